@@ -1,0 +1,3 @@
+from tussock.cli import app
+
+app(prog_name="tussock")

@@ -1,0 +1,40 @@
+"""The tussock command."""
+
+import typer
+import uvicorn
+from sqlmodel import select
+
+from tussock.accounts.cli import app as accounts_commands
+from tussock.accounts.models import Org
+from tussock.commands import load_settings, open_engine, open_transaction
+from tussock.config import Settings
+from tussock.database import migrate_database
+from tussock.plants.cli import app as plants_commands
+from tussock.templates.service import publish_library
+
+app = typer.Typer(
+    help="The Tussock server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(accounts_commands)
+app.add_typer(plants_commands)
+
+
+@app.command("migrate")
+def migrate_server() -> None:
+    """Update the database schema and publish the built-in templates."""
+    with open_engine() as engine:
+        migrate_database(engine)
+    with open_transaction() as session:
+        for org_id in session.exec(select(Org.id)).all():
+            publish_library(session, org_id)
+    typer.echo("The database is up to date.")
+
+
+@app.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve the API."""
+    load_settings(Settings)
+    uvicorn.run("tussock.main:create_app", factory=True, host=host, port=port, workers=workers)

@@ -1,0 +1,46 @@
+"""What the CLI commands share: settings, a transaction, and errors as one line."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import NoReturn, TypeVar
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy import Engine
+from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
+
+from tussock.config import DatabaseSettings
+from tussock.database import create_database_engine
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        exit_with_error(f"Invalid environment or .env file. {'; '.join(problems)}")
+
+
+@contextmanager
+def open_engine() -> Iterator[Engine]:
+    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
+    try:
+        yield engine
+    except OperationalError as error:
+        exit_with_error(f"Cannot use DATABASE_URL: {str(error.orig).splitlines()[0]}")
+    finally:
+        engine.dispose()
+
+
+@contextmanager
+def open_transaction() -> Iterator[Session]:
+    with open_engine() as engine, Session(engine) as session, session.begin():
+        yield session

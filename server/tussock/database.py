@@ -1,0 +1,33 @@
+"""The PostgreSQL engine and schema migration."""
+
+from typing import Any
+
+import pydantic_core
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Engine, make_url
+from sqlmodel import create_engine
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        connect_args={"options": "-c timezone=UTC", "client_encoding": "utf8"},
+        json_serializer=serialize_json,
+        json_deserializer=pydantic_core.from_json,
+        # Bound parameters hold survey values and password hashes, which must stay out of logs.
+        hide_parameters=True,
+        pool_pre_ping=True,
+    )
+
+
+def serialize_json(value: Any) -> bytes:
+    return pydantic_core.to_json(value)
+
+
+def migrate_database(engine: Engine) -> None:
+    config = Config()
+    config.set_main_option("script_location", "tussock:migrations")
+    with engine.begin() as connection:
+        config.attributes["connection"] = connection
+        command.upgrade(config, "head")

@@ -1,0 +1,28 @@
+"""Request dependencies that every router shares."""
+
+from collections.abc import Iterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlmodel import Session
+
+from tussock.config import Settings
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+def open_session(request: Request) -> Iterator[Session]:
+    """Yield the request's only transaction, which commits before the response is sent."""
+    engine = request.app.state.engine
+    if request.method == "GET":
+        # A pull must read membership and every table from one snapshot.
+        engine = engine.execution_options(isolation_level="REPEATABLE READ")
+    with Session(engine, expire_on_commit=False) as session, session.begin():
+        yield session
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
+SessionDependency = Annotated[Session, Depends(open_session, scope="function")]

@@ -1,0 +1,40 @@
+"""Builds a record's JSON inside PostgreSQL, so that a pull never parses it in Python."""
+
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+import pydantic_core
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ColumnElement, Text, cast, literal_column
+from sqlalchemy.orm import class_mapper
+from sqlmodel import Session, col, func, select
+
+from tussock.sync.record_types import TABLES
+
+PRIVATE_COLUMNS = {"synced_at", "device_id", "password_hash"}
+TIMESTAMP_COLUMNS = {"updated_at", "created_at", "captured_at", "edited_at"}
+# The format of JavaScript's Date.toISOString. Connections use the UTC time zone.
+TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
+
+
+@cache
+def build_record_json(record_type: str) -> ColumnElement[str]:
+    values: dict[str, Any] = {"type": literal_column(f"'{record_type}'")}
+    for column in class_mapper(TABLES[record_type]).columns:
+        if column.name in TIMESTAMP_COLUMNS:
+            values[column.name] = func.to_char(column, literal_column(TIMESTAMP_FORMAT))
+        elif column.name not in PRIVATE_COLUMNS:
+            values[column.name] = column
+    arguments: list[Any] = []
+    for name, value in values.items():
+        arguments += [literal_column(f"'{to_camel(name)}'"), value]
+    return cast(func.json_build_object(*arguments), Text)
+
+
+def load_record(session: Session, record_type: str, record_id: UUID) -> dict[str, Any]:
+    """Return one record as a pull would deliver it."""
+    table = TABLES[record_type]
+    statement = select(build_record_json(record_type)).where(col(table.id) == record_id)
+    record: dict[str, Any] = pydantic_core.from_json(session.exec(statement).one())
+    return record
