@@ -1,0 +1,14 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { useColors } from '../Themes/theme';
+
+export const Icon = ({ name, size = 24, color = 'text' }) => {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+};

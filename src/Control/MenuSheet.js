@@ -1,0 +1,25 @@
+import { ListRow } from './ListRow';
+import { Sheet, useCloseSheet } from './Sheet';
+
+/** A row that closes its sheet and then calls onPress. */
+export const SheetRow = ({ onPress, ...listRowProps }) => {
+  const closeSheet = useCloseSheet();
+  return <ListRow {...listRowProps} onPress={() => closeSheet(onPress)} />;
+};
+
+/** items is [{ icon, label, description?, isDestructive?, onPress }]. Falsy items are omitted. */
+export const MenuSheet = ({ title, items, onClose }) => (
+  <Sheet hasRows title={title} onClose={onClose}>
+    {items.filter(Boolean).map(item => (
+      <SheetRow
+        key={item.label}
+        icon={item.icon}
+        title={item.label}
+        subtitle={item.description}
+        color={item.isDestructive ? 'errorText' : 'text'}
+        trailing={null}
+        onPress={item.onPress}
+      />
+    ))}
+  </Sheet>
+);

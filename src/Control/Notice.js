@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { TONES } from '../Themes/colors';
+import {
+  CONTENT_COLUMN,
+  RADIUS,
+  SCREEN_MARGIN,
+  TOUCH_TARGET,
+} from '../Themes/metrics';
+import { useColors } from '../Themes/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ProgressBar } from './ProgressBar';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS = {
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+  info: 'information-outline',
+  neutral: 'information-outline',
+};
+
+/**
+ * A full-width message strip: a bold title, then message. With onPress the whole strip is a
+ * button, and actionLabel names what it does. progress runs from 0 to 1.
+ */
+export const Banner = ({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  actionLabel,
+  progress,
+  onPress,
+  style,
+}) => {
+  const backgroundColor = useColors()[TONES[tone].fill];
+  const color = TONES[tone].text;
+  const Container = onPress ? Touchable : View;
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[{ backgroundColor }, style]}
+    >
+      <Container style={styles.row} onPress={onPress}>
+        <Icon name={icon} size={22} color={color} />
+        <AppText variant="secondary" color={color} style={styles.message}>
+          {Boolean(title) && (
+            <AppText variant="label" color={color}>
+              {title}{' '}
+            </AppText>
+          )}
+          {message}
+        </AppText>
+        {Boolean(actionLabel) && (
+          <AppText variant="label" color={color}>
+            {actionLabel}
+          </AppText>
+        )}
+      </Container>
+      {progress !== undefined && (
+        <ProgressBar
+          label={title ?? message}
+          progress={progress}
+          color={color}
+        />
+      )}
+    </View>
+  );
+};
+
+/** A Banner with rounded corners, for use among cards and inside sheets. */
+export const Notice = ({ style, ...bannerProps }) => (
+  <Banner {...bannerProps} style={[styles.notice, style]} />
+);
+
+const styles = StyleSheet.create({
+  row: {
+    ...CONTENT_COLUMN,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10,
+  },
+  message: { flex: 1 },
+  notice: { overflow: 'hidden', borderRadius: RADIUS.input },
+});

@@ -1,0 +1,117 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, RADIUS } from '../Themes/metrics';
+import { createStyles } from '../Themes/theme';
+import { AppText } from './AppText';
+
+const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
+
+const CloseSheetContext = createContext(null);
+
+/**
+ * Returns closeSheet(afterClose) for the enclosing Sheet. afterClose runs once the sheet is gone,
+ * because iOS cannot present a picker or a second modal over one that is closing.
+ */
+export const useCloseSheet = () => useContext(CloseSheetContext);
+
+/** A bottom sheet that opens when it mounts. Its parent unmounts it in onClose. */
+export const Sheet = ({
+  title,
+  titleAccessory,
+  hasRows,
+  onClose,
+  children,
+}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  const afterCloseRef = useRef(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current.show();
+  }, []);
+
+  const closeSheet = useCallback(afterClose => {
+    afterCloseRef.current = afterClose;
+    sheetRef.current?.hide();
+  }, []);
+
+  const handleClose = () => {
+    const afterClose = afterCloseRef.current;
+    afterCloseRef.current = null;
+    onClose();
+    afterClose?.();
+  };
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={0.45}
+      safeAreaInsets={insets}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={handleClose}
+    >
+      <CloseSheetContext value={closeSheet}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {Boolean(title) && (
+            <View style={styles.titleRow}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="title"
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {titleAccessory}
+            </View>
+          )}
+          <View style={hasRows ? styles.rows : styles.content}>{children}</View>
+        </ScrollView>
+      </CloseSheetContext>
+    </ActionSheet>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  sheet: {
+    ...CONTENT_COLUMN,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  indicator: {
+    width: 40,
+    height: 4,
+    marginTop: 8,
+    backgroundColor: colors.divider,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 20,
+    paddingTop: 12,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: 12,
+    paddingHorizontal: 20,
+    paddingTop: 12,
+    paddingBottom: 16,
+  },
+  rows: { paddingHorizontal: 4, paddingVertical: 8 },
+}));

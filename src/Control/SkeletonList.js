@@ -1,0 +1,50 @@
+import { Skeleton } from '@rneui/themed';
+import { View } from 'react-native';
+import { CARD_GAP, CONTENT_COLUMN, SCREEN_MARGIN } from '../Themes/metrics';
+import { createStyles } from '../Themes/theme';
+import { Card } from './Card';
+
+const TITLE_WIDTHS = ['70%', '55%', '80%', '60%'];
+
+export const SkeletonList = () => {
+  const styles = useStyles();
+  const renderBlock = (width, height) => (
+    <Skeleton
+      animation="none"
+      width={width}
+      height={height}
+      style={styles.block}
+    />
+  );
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.list}
+    >
+      {TITLE_WIDTHS.map(width => (
+        <Card key={width} aria-hidden style={styles.card}>
+          {renderBlock(48, 48)}
+          <View style={styles.lines}>
+            {renderBlock(width, 16)}
+            {renderBlock('40%', 12)}
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  list: {
+    ...CONTENT_COLUMN,
+    flex: 1,
+    gap: CARD_GAP,
+    padding: SCREEN_MARGIN,
+    overflow: 'hidden',
+  },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  lines: { flex: 1, gap: 8 },
+  block: { borderRadius: 8, backgroundColor: colors.neutralFill },
+}));

@@ -1,0 +1,25 @@
+// Android finds a font by file name and iOS by PostScript name, so the two are equal.
+export const FONTS = {
+  regular: 'Inter-Regular',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+  semiBoldItalic: 'Inter-SemiBoldItalic',
+};
+
+export const TEXT_VARIANTS = {
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  secondary: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 20 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
+  scientific: {
+    fontFamily: FONTS.semiBoldItalic,
+    fontSize: 16,
+    lineHeight: 22,
+  },
+  header: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+  title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
+  result: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38 },
+  display: { fontFamily: FONTS.bold, fontSize: 36, lineHeight: 44 },
+};
