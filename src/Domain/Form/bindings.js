@@ -1,0 +1,26 @@
+const resolveBinding = (scope, binding) => {
+  if (typeof binding === 'string') {
+    return scope.resolveReference(binding);
+  }
+  if (Array.isArray(binding)) {
+    return binding.map(part => resolveBinding(scope, part));
+  }
+  if (binding.rows) {
+    return scope
+      .resolveRows(binding.rows)
+      .map(row => resolveBindings(row, binding.columns));
+  }
+  if (binding.map) {
+    return binding.map[scope.resolveReference(binding.field)];
+  }
+  return binding.value;
+};
+
+/** Returns the value of each named binding. docs/templates.md has the format. */
+export const resolveBindings = (scope, bindings = {}) =>
+  Object.fromEntries(
+    Object.entries(bindings).map(([name, binding]) => [
+      name,
+      resolveBinding(scope, binding),
+    ]),
+  );

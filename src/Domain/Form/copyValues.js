@@ -1,0 +1,72 @@
+import { createId } from '../../Utils/ids';
+import { hasRows } from './fieldTypes';
+import { isEmptyValue, OTHER_SUFFIX } from './values';
+
+// These are evidence of one place and time, so they would be false in a duplicate.
+const EVIDENCE_TYPES = ['point', 'photo', 'drawing', 'geometry'];
+
+/** Returns the values of fields. Calculated results and their overrides are never copied. */
+const copyValues = (fields, values) => {
+  const copy = {};
+  for (const field of fields) {
+    const value = values[field.key];
+    if (field.type === 'computed' || isEmptyValue(value)) {
+      continue;
+    }
+    copy[field.key] = hasRows(field)
+      ? value.map(row => copyRow(field, row))
+      : value;
+    if (values[field.key + OTHER_SUFFIX]) {
+      copy[field.key + OTHER_SUFFIX] = values[field.key + OTHER_SUFFIX];
+    }
+  }
+  return copy;
+};
+
+const copyRow = (field, row) =>
+  field.type === 'species'
+    ? row
+    : { id: row.id, ...copyValues(field.columns, row) };
+
+const listAnswerFields = (fields = []) =>
+  fields
+    .filter(field => !EVIDENCE_TYPES.includes(field.type))
+    .map(field => ({ ...field, columns: listAnswerFields(field.columns) }));
+
+/** Returns the carried-forward fields that have the same type in sourceFields, an older version. */
+const listCarriedFields = (fields = [], sourceFields = []) =>
+  fields.flatMap(field => {
+    const sourceField = sourceFields.find(
+      ({ key, type }) => key === field.key && type === field.type,
+    );
+    return field.isCarriedForward && sourceField
+      ? [
+          {
+            ...field,
+            columns: listCarriedFields(field.columns, sourceField.columns),
+          },
+        ]
+      : [];
+  });
+
+/** Returns the values for a duplicate: every answer except positions, photos and drawings. */
+export const copyAnswers = (fields, values) =>
+  copyValues(listAnswerFields(fields), values);
+
+/** Returns the values for a follow-up: those of the fields and columns with isCarriedForward. */
+export const carryForward = (fields, sourceFields, values) =>
+  copyValues(listCarriedFields(fields, sourceFields), values);
+
+/** Gives each attachment that values lists a new id, for use in another survey. */
+export const reidentifyAttachments = (values, attachments) => {
+  let valuesJson = JSON.stringify(values);
+  const copies = [];
+  for (const attachment of attachments.filter(({ id }) =>
+    valuesJson.includes(id),
+  )) {
+    const copy = { ...attachment, id: createId(), deleted: false };
+    valuesJson = valuesJson.replaceAll(attachment.id, copy.id);
+    copies.push(copy);
+  }
+  return { values: JSON.parse(valuesJson), attachments: copies };
+};

@@ -1,0 +1,81 @@
+import isEqual from 'fast-deep-equal';
+import { resolveBindings } from './bindings';
+import { hasRows } from './fieldTypes';
+import { toPathKey } from './paths';
+import { Scope } from './scope';
+import { validateField } from './validateField';
+import { HIDDEN_KEY } from './values';
+
+/** Returns the new value to store for field, which is the stored one unless results changed. */
+const evaluateField = (scope, field, evaluation) => {
+  for (const issue of validateField(scope, field)) {
+    evaluation.issues.push({ ...issue, path: [...scope.path, field.key] });
+  }
+  if (field.type === 'computed') {
+    return scope.getValue(field);
+  }
+  if (field.inputs) {
+    evaluation.inputsByPath[toPathKey([...scope.path, field.key])] =
+      resolveBindings(scope, field.inputs);
+  }
+  const rows =
+    hasRows(field) && field.columns
+      ? scope.getRowScopes(field).map(row => evaluateScope(row, evaluation))
+      : [];
+  // A matrix checklist stores only the rows that the user answered.
+  const storedRows = field.isMatrix
+    ? rows.filter(row =>
+        scope.values[field.key]?.some(({ id }) => id === row.id),
+      )
+    : rows;
+  return storedRows.length > 0 ? storedRows : scope.values[field.key];
+};
+
+/** Returns scope's values with current results. Unchanged values keep their identity. */
+const evaluateScope = (scope, evaluation) => {
+  const changes = {};
+  const hiddenKeys = [];
+  for (const field of scope.fields) {
+    if (!scope.isVisible(field)) {
+      hiddenKeys.push(field.key);
+      continue;
+    }
+    const value = evaluateField(scope, field, evaluation);
+    if (!isEqual(value, scope.values[field.key])) {
+      changes[field.key] = value;
+    }
+  }
+  if (hiddenKeys.length > 0) {
+    evaluation.hiddenKeysByPath[toPathKey(scope.path)] = hiddenKeys;
+  }
+  if (!isEqual(hiddenKeys, scope.values[HIDDEN_KEY] ?? [])) {
+    changes[HIDDEN_KEY] = hiddenKeys;
+  }
+  return Object.keys(changes).length > 0
+    ? { ...scope.values, ...changes }
+    : scope.values;
+};
+
+/**
+ * Applies template's visibility conditions, formulas and validation to values.
+ *
+ * context has the project, the survey's points by id, and otherSurveyValues. Returns the values to
+ * store, the issues in form order, the resolved inputs of fields that are not computed, and the
+ * hidden keys of the survey and of each row.
+ */
+export const evaluateForm = (template, values, context = {}) => {
+  const scope = new Scope({
+    fields: template.fields,
+    values,
+    context: {
+      points: {},
+      otherSurveyValues: [],
+      ...context,
+      sections: template.sections ?? [],
+    },
+  });
+  const evaluation = { issues: [], inputsByPath: {}, hiddenKeysByPath: {} };
+  return { values: evaluateScope(scope, evaluation), ...evaluation };
+};
+
+export const isError = issue => issue.severity === 'error';

@@ -1,0 +1,36 @@
+import { isEmptyValue } from './values';
+
+const DEFAULT_SECTION = { key: 'form', label: 'Form' };
+
+/** Returns the sections that have a visible field, each with those fields. */
+export const listSections = (template, hiddenKeys = []) => {
+  const sections =
+    template.sections?.length > 0 ? template.sections : [DEFAULT_SECTION];
+  const sectionKeys = sections.map(section => section.key);
+  const getSectionKey = field =>
+    sectionKeys.includes(field.section) ? field.section : sectionKeys[0];
+  const visibleFields = template.fields.filter(
+    field => !hiddenKeys.includes(field.key),
+  );
+  return sections
+    .map(section => ({
+      ...section,
+      fields: visibleFields.filter(
+        field => getSectionKey(field) === section.key,
+      ),
+    }))
+    .filter(section => section.fields.length > 0);
+};
+
+/** Returns whether a section without errors has been filled in. Defaults alone do not count. */
+export const isSectionComplete = (section, values) => {
+  const inputFields = section.fields.filter(field => field.type !== 'computed');
+  const answeredFields = inputFields.filter(
+    field => !isEmptyValue(values[field.key]),
+  );
+  const isFullyAnswered =
+    answeredFields.length > 0 && answeredFields.length === inputFields.length;
+  return (
+    isFullyAnswered || answeredFields.some(field => field.default === undefined)
+  );
+};

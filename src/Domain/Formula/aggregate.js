@@ -1,0 +1,41 @@
+import { sumBy } from '../../Utils/collections';
+import { roundHalfUp } from './rounding';
+
+const calculateSum = numbers => sumBy(numbers, number => number);
+
+const OPERATIONS = {
+  sum: calculateSum,
+  count: numbers => numbers.length,
+  mean: numbers => calculateSum(numbers) / numbers.length,
+  min: numbers => Math.min(...numbers),
+  max: numbers => Math.max(...numbers),
+};
+
+/** Skips empty cells. With none filled, sum and count are 0 and the other operations are null. */
+export const calculateColumnAggregate = ({ values = [], operation }) => {
+  const value = OPERATIONS[operation]?.(values.filter(Number.isFinite));
+  return { value: Number.isFinite(value) ? roundHalfUp(value, 2) : null };
+};
+
+export const AGGREGATE_FORMULAS = {
+  columnAggregate: {
+    label: 'Total, mean or count of a column',
+    inputs: [
+      { key: 'values', label: 'Column', type: 'number', isList: true },
+      {
+        key: 'operation',
+        label: 'Operation',
+        type: 'choice',
+        options: [
+          { value: 'sum', label: 'Total' },
+          { value: 'mean', label: 'Mean' },
+          { value: 'min', label: 'Minimum' },
+          { value: 'max', label: 'Maximum' },
+          { value: 'count', label: 'Count' },
+        ],
+      },
+    ],
+    outputs: [{ key: 'value', label: 'Result', type: 'number' }],
+    calculate: calculateColumnAggregate,
+  },
+};

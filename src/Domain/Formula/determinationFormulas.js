@@ -1,0 +1,1 @@
+export const DETERMINATION_FORMULAS = {};

@@ -1,0 +1,6 @@
+/** Rounds halves up as in decimal arithmetic, so that 80.625 gives 80.63 and 1.005 gives 1.01. */
+export const roundHalfUp = (number, decimalCount = 0) => {
+  const scale = 10 ** decimalCount;
+  // Fourteen significant digits drop the binary error of the scaling and of earlier steps.
+  return Math.floor(Number((number * scale).toPrecision(14)) + 0.5) / scale;
+};
