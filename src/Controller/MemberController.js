@@ -1,0 +1,3 @@
+import { selectMembers } from '../Database/memberTable';
+
+export const listMembers = ({ database }) => selectMembers(database);

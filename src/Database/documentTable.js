@@ -1,0 +1,6 @@
+import { createRecordTable } from './recordTable';
+
+export const documentTable = createRecordTable({
+  type: 'document',
+  columns: ['name', 'mediaId', 'remotePath'],
+});

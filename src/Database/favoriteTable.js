@@ -1,0 +1,6 @@
+import { createRecordTable } from './recordTable';
+
+export const favoriteTable = createRecordTable({
+  type: 'favorite',
+  columns: ['speciesId'],
+});

@@ -1,0 +1,6 @@
+import { createRecordTable } from './recordTable';
+
+export const mapLayerTable = createRecordTable({
+  type: 'mapLayer',
+  columns: ['name', 'mediaId', 'remotePath'],
+});

@@ -1,0 +1,87 @@
+import { UserError } from '../Utils/errors';
+
+/**
+ * Returns the statements that create a synced table. data holds the whole record as JSON, and
+ * columns repeat the keys that queries filter or sort by. data comes last so that SQLite can read
+ * the other columns without its overflow pages.
+ */
+const buildRecordTable = (name, columns) => [
+  `CREATE TABLE ${name} (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT,
+    ${columns},
+    updatedAt TEXT NOT NULL,
+    baseUpdatedAt TEXT,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL,
+    syncError TEXT,
+    data TEXT NOT NULL
+  )`,
+  `CREATE INDEX ${name}Project ON ${name} (projectId, deleted)`,
+  `CREATE INDEX ${name}Local ON ${name} (syncState, id) WHERE syncState = 'local'`,
+];
+
+// Append a migration for each change and never edit a released one. Android 7 has SQLite 3.9.
+const MIGRATIONS = [
+  [
+    ...buildRecordTable('member', 'displayName TEXT'),
+    ...buildRecordTable(
+      'brandingProfile',
+      'name TEXT, mediaId TEXT, remotePath TEXT',
+    ),
+    ...buildRecordTable('favorite', 'speciesId TEXT'),
+    ...buildRecordTable(
+      'template',
+      'familyId TEXT, name TEXT, discipline TEXT, version INTEGER, builtIn INTEGER, description TEXT',
+    ),
+    ...buildRecordTable('project', 'name TEXT, status TEXT'),
+    ...buildRecordTable('document', 'name TEXT, mediaId TEXT, remotePath TEXT'),
+    ...buildRecordTable('mapLayer', 'name TEXT, mediaId TEXT, remotePath TEXT'),
+    ...buildRecordTable(
+      'survey',
+      'templateId TEXT, authorId TEXT, name TEXT, status TEXT, summary TEXT, reviewComment TEXT, createdAt TEXT',
+    ),
+    ...buildRecordTable('point', 'surveyId TEXT, lat REAL, lon REAL'),
+    ...buildRecordTable(
+      'photo',
+      'surveyId TEXT, mediaId TEXT, remotePath TEXT',
+    ),
+    ...buildRecordTable('surveyConflict', 'surveyId TEXT'),
+    ...buildRecordTable('report', 'createdAt TEXT'),
+    'CREATE INDEX surveyCreated ON survey (projectId, deleted, createdAt)',
+    'CREATE INDEX surveyStatus ON survey (projectId, deleted, status, createdAt)',
+    'CREATE INDEX surveyName ON survey (projectId, deleted, name)',
+    'CREATE INDEX pointSurvey ON point (surveyId)',
+    'CREATE INDEX photoSurvey ON photo (surveyId, deleted)',
+    'CREATE INDEX photoMedia ON photo (mediaId)',
+    'CREATE INDEX surveyConflictSurvey ON surveyConflict (surveyId)',
+    'CREATE TABLE keyValue (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+    `CREATE TABLE projectAccess (
+      projectId TEXT PRIMARY KEY NOT NULL,
+      backfillSince TEXT,
+      isLost INTEGER NOT NULL DEFAULT 0
+    )`,
+  ],
+];
+
+export const migrateDatabase = (database, migrations = MIGRATIONS) =>
+  database.transact(async transaction => {
+    const [{ user_version: version }] = await transaction.execute(
+      'PRAGMA user_version',
+    );
+    if (version > migrations.length) {
+      throw new UserError(
+        'A newer version of Tussock saved your data. Update the app to open it.',
+      );
+    }
+    if (version < migrations.length) {
+      for (const statement of migrations.slice(version).flat()) {
+        await transaction.execute(statement);
+      }
+      await transaction.execute(`PRAGMA user_version = ${migrations.length}`);
+    }
+  });
+
+export const TABLE_NAMES = MIGRATIONS.flat()
+  .map(statement => /^CREATE TABLE (\w+)/.exec(statement)?.[1])
+  .filter(Boolean);

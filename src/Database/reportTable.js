@@ -1,0 +1,6 @@
+import { createRecordTable } from './recordTable';
+
+export const reportTable = createRecordTable({
+  type: 'report',
+  columns: ['createdAt'],
+});

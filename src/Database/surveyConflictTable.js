@@ -1,0 +1,6 @@
+import { createRecordTable } from './recordTable';
+
+export const surveyConflictTable = createRecordTable({
+  type: 'surveyConflict',
+  columns: ['surveyId'],
+});
