@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AppNavigator } from './src/AppNavigator';
+import { AppShell } from './src/Component/Startup/AppShell';
+import { DeviceContext } from './src/Context/DeviceContext';
+import { createStore } from './src/Redux/store';
+
+export const App = ({ device }) => {
+  const [store] = useState(() => createStore(device));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <DeviceContext value={device}>
+            <Provider store={store}>
+              <AppShell>
+                <AppNavigator />
+              </AppShell>
+            </Provider>
+          </DeviceContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

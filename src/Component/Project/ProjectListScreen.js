@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { NoResults } from '../../Control/EmptyState';
+import { FloatingButton } from '../../Control/FloatingButton';
+import { Header } from '../../Control/Header';
+import { CardGap, List } from '../../Control/List';
+import { QueryView } from '../../Control/QueryView';
+import { Screen } from '../../Control/Screen';
+import { SearchBox } from '../../Control/SearchBox';
+import { canManage } from '../../Domain/Account/roles';
+import { usePullToRefresh } from '../../Hooks/usePullToRefresh';
+import { useScreenQuery } from '../../Hooks/useScreenQuery';
+import { useUser } from '../../Hooks/useUser';
+import { projectEndpoints } from '../../Redux/Endpoints/projectEndpoints';
+import { matchesQuery } from '../../Utils/text';
+import { SyncBanner } from '../Sync/Page/SyncBanner';
+import { useLastSyncText } from '../Sync/useLastSyncText';
+import { ProjectCard } from './Item/ProjectCard';
+import { NoProjects } from './Page/NoProjects';
+
+export const ProjectListScreen = ({ navigation }) => {
+  const user = useUser();
+  const projectsQuery = useScreenQuery(projectEndpoints.listProjects);
+  const refreshProps = usePullToRefresh();
+  const lastSyncText = useLastSyncText();
+  const [query, setQuery] = useState('');
+  const openEditor = canManage(user)
+    ? () => navigation.navigate('ProjectEditor', {})
+    : undefined;
+
+  const renderProject = ({ item: project }) => (
+    <ProjectCard
+      project={project}
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    />
+  );
+
+  const renderProjects = projects => {
+    if (projects.length === 0) {
+      return <NoProjects onCreate={openEditor} />;
+    }
+    const matches = projects.filter(project =>
+      matchesQuery(`${project.name} ${project.client}`, query),
+    );
+    if (matches.length === 0) {
+      return <NoResults query={query} onClear={() => setQuery('')} />;
+    }
+    return (
+      <>
+        <List
+          data={matches}
+          renderItem={renderProject}
+          ItemSeparatorComponent={CardGap}
+          {...refreshProps}
+        />
+        {openEditor && (
+          <FloatingButton label="New project" onPress={openEditor} />
+        )}
+      </>
+    );
+  };
+
+  return (
+    <Screen>
+      <Header
+        title="Projects"
+        subtitle={lastSyncText}
+        action={{
+          icon: 'cog-outline',
+          label: 'Settings',
+          onPress: () => navigation.navigate('Settings'),
+        }}
+      >
+        <SearchBox
+          label="Search projects or clients"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Header>
+      <SyncBanner />
+      <QueryView query={projectsQuery}>{renderProjects}</QueryView>
+    </Screen>
+  );
+};

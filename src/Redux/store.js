@@ -1,0 +1,37 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createCoalescingRunner } from '../Utils/coalescingRunner';
+import { localApi } from './localApi';
+import { openSurveySlice } from './openSurveySlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { syncSlice } from './syncSlice';
+import { uploadSlice } from './uploadSlice';
+
+export const createStore = device => {
+  // The third argument of every thunk: what is not serializable and so stays out of the state.
+  const services = {
+    device,
+    session: null,
+    syncTimer: null,
+    syncRunner: createCoalescingRunner(),
+    saveRunner: createCoalescingRunner(),
+    uploadRunner: createCoalescingRunner(),
+  };
+  return configureStore({
+    reducer: combineSlices(
+      localApi,
+      openSurveySlice,
+      sessionSlice,
+      settingsSlice,
+      syncSlice,
+      uploadSlice,
+    ),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks would walk the whole state on every keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(localApi.middleware),
+  });
+};
