@@ -1,0 +1,47 @@
+import { execSync } from 'child_process';
+import { defineConfig } from '@playwright/test';
+import { PREVIEW_URL } from './e2e/environment';
+
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser', {
+    encoding: 'utf8',
+  }).trim();
+
+export default defineConfig({
+  outputDir: 'out/playwright',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 180000,
+  expect: { timeout: 20000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.screenshots.js',
+    },
+  ],
+  webServer: {
+    command: 'node -r @babel/register e2e/startServers.js',
+    url: PREVIEW_URL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 600000,
+    stderr: 'ignore',
+  },
+  globalSetup: './e2e/buildBundle.js',
+});
