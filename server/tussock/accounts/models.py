@@ -22,6 +22,7 @@ class User(SyncedRow, table=True):
     role: Role = Field(sa_type=String)
     display_name: str
     is_active: bool = True
+    has_temporary_password: bool = False
 
     @property
     def can_manage(self) -> bool:
@@ -35,3 +36,13 @@ class RefreshToken(SQLModel, table=True):
     token_hash: str = Field(unique=True)
     user_id: UUID = Field(foreign_key="user_account.id", index=True)
     expires_at: datetime
+
+
+class PasswordFailureCounter(SQLModel, table=True):
+    """The recent wrong passwords for an e-mail address, whether or not it has an account."""
+
+    __tablename__ = "password_failure_counter"
+
+    email_hash: str = Field(primary_key=True)
+    failure_count: int
+    expires_at: datetime = Field(index=True)
