@@ -1,1 +1,3 @@
-export const WETLAND_FIELD_ITEMS = {};
+import { MunsellItem } from './Item/MunsellItem';
+
+export const WETLAND_FIELD_ITEMS = { munsell: { Item: MunsellItem } };

@@ -1,1 +1,3 @@
-export const WETLAND_SCREENS = {};
+import { MunsellPickerScreen } from './MunsellPickerScreen';
+
+export const WETLAND_SCREENS = { MunsellPicker: () => MunsellPickerScreen };
