@@ -6,7 +6,10 @@ const DEFAULT_PAGE_LABEL = '10YR';
 const INTERMEDIATE_CHROMAS = { 1: 1.5, 2: 2.5, 3: 3.5, 4: 5, 6: 7 };
 
 const getRowKey = ({ hue, value }) => `${hue} ${value}`;
-const CHIPS_BY_ROW = groupBy(SOIL_COLORS.chips, getRowKey);
+const CHIPS_BY_ROW = groupBy(
+  [...SOIL_COLORS.chips].sort((first, second) => first.chroma - second.chroma),
+  getRowKey,
+);
 const listRowChips = color => CHIPS_BY_ROW.get(getRowKey(color)) ?? [];
 
 /** The pages of the soil color book: [{ label, values, columns: [{ hue, chroma }] }]. */
