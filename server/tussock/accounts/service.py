@@ -1,23 +1,30 @@
+from uuid import UUID
+
+from fastapi import HTTPException, status
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
 
+from tussock.accounts import rate_limit
 from tussock.accounts.models import Org, User
-from tussock.accounts.passwords import hash_password, verify_password
+from tussock.accounts.passwords import generate_temporary_password, hash_password, verify_password
 from tussock.accounts.schemas import UserCreate
+from tussock.accounts.tokens import revoke_refresh_tokens
 from tussock.reports.models import BrandingProfile
 from tussock.sync.clock import save_server_rows
 from tussock.sync.models import OrgSyncState
 from tussock.templates.service import publish_library
 
 
-class DuplicateEmailError(Exception):
-    """An account with the e-mail address exists. The message is shown to the user."""
+class DuplicateEmailError(HTTPException):
+    def __init__(self) -> None:
+        super().__init__(status.HTTP_409_CONFLICT, "This e-mail address already has an account.")
 
 
 def find_user(session: Session, email: str) -> User | None:
     return session.exec(select(User).where(User.email == email)).first()
 
 
-def authenticate_user(session: Session, email: str, password: str) -> User | None:
+def verify_credentials(session: Session, email: str, password: str) -> User | None:
     user = find_user(session, email)
     if user is None:
         # Equalize the response time, which would otherwise reveal whether the account exists.
@@ -25,6 +32,18 @@ def authenticate_user(session: Session, email: str, password: str) -> User | Non
         return None
     is_valid = verify_password(password, user.password_hash) and user.is_active
     return user if is_valid else None
+
+
+def authenticate_user(session: Session, email: str, password: str) -> User | None:
+    """Return the user, or commit the failure and return None. Raises 429 at the failure limit."""
+    counter = rate_limit.lock_failure_counter(session, email)
+    rate_limit.check_failure_limit(counter)
+    user = verify_credentials(session, email, password)
+    if user is None:
+        rate_limit.commit_failure(session, counter)
+    else:
+        counter.failure_count = 0
+    return user
 
 
 def create_org(session: Session, name: str) -> Org:
@@ -39,15 +58,41 @@ def create_org(session: Session, name: str) -> Org:
     return org
 
 
+def save_user(session: Session, user: User) -> None:
+    try:
+        save_server_rows(session, user.org_id, [user])
+    except IntegrityError as error:
+        raise DuplicateEmailError from error
+
+
 def create_user(session: Session, org: Org, user_create: UserCreate) -> User:
-    if find_user(session, user_create.email):
-        raise DuplicateEmailError(f"An account for {user_create.email} already exists.")
     user = User(
         org_id=org.id,
-        email=user_create.email,
         password_hash=hash_password(user_create.password),
-        role=user_create.role,
-        display_name=user_create.display_name,
+        **user_create.model_dump(exclude={"password"}),
     )
-    save_server_rows(session, org.id, [user])
+    save_user(session, user)
     return user
+
+
+def set_password(
+    session: Session,
+    user: User,
+    password: str,
+    *,
+    is_temporary: bool,
+    kept_token_id: UUID | None = None,
+) -> None:
+    """Replace the password and sign user out of every phone that does not hold kept_token_id."""
+    user.password_hash = hash_password(password)
+    user.has_temporary_password = is_temporary
+    save_user(session, user)
+    # This waits for a login that is checking the old password, so its token is revoked too.
+    rate_limit.clear_failures(session, user.email)
+    revoke_refresh_tokens(session, user, kept_token_id)
+
+
+def issue_temporary_password(session: Session, user: User) -> str:
+    password = generate_temporary_password()
+    set_password(session, user, password, is_temporary=True)
+    return password
