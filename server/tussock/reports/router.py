@@ -1,3 +1,39 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, HTTPException, status
+from fastapi.responses import FileResponse
+
+from tussock.accounts.dependencies import CurrentManager
+from tussock.dependencies import SessionDependency, SettingsDependency
+from tussock.projects.service import list_accessible_project_ids
+from tussock.reports.models import Report
+from tussock.reports.schemas import ReportCreate, ReportPublic
+from tussock.reports.service import generate_report
+from tussock.reports.worker import run_job
 
 router = APIRouter(tags=["reports"])
+
+
+@router.post("/reports", status_code=status.HTTP_201_CREATED)
+async def create_report(
+    body: ReportCreate,
+    user: CurrentManager,
+    session: SessionDependency,
+    settings: SettingsDependency,
+) -> ReportPublic:
+    """Build a report, and respond once its PDF can be downloaded from pdfPath."""
+    return await run_job(generate_report, session, settings, user, body)
+
+
+@router.get("/reports/{report_id}.pdf", response_class=FileResponse)
+def download_report(
+    report_id: UUID, user: CurrentManager, session: SessionDependency, settings: SettingsDependency
+) -> FileResponse:
+    report = session.get(Report, report_id)
+    if (
+        report is None
+        or report.deleted
+        or report.project_id not in list_accessible_project_ids(session, user)
+    ):
+        raise HTTPException(status.HTTP_404_NOT_FOUND, "This report is not on the server.")
+    return FileResponse(settings.media_directory / report.pdf_path)

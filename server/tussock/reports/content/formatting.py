@@ -1,0 +1,174 @@
+"""Formats answers as plain text, in the same formats as the app."""
+
+from collections.abc import Callable
+from datetime import date, datetime, time
+from decimal import ROUND_HALF_UP, Decimal, localcontext
+from typing import Any
+
+from tussock.reports.content.answers import Answer, PhotoSet, Row, SurveyContent
+from tussock.reports.content.form import OTHER_VALUE, Quantity
+from tussock.reports.content.values import Drawing, Geometry, Position
+
+UNSPACED_UNITS = ("%", "°")
+MAX_DECIMALS = 10
+COORDINATE_DECIMALS = 8
+SOURCE_LABELS = {"device": "phone GNSS", "external": "external receiver", "manual": "typed in"}
+
+
+def join_details(*parts: str | None) -> str:
+    return " · ".join(part for part in parts if part)
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}" + ("" if count == 1 else "s")
+
+
+def format_fixed(number: float, decimals: int) -> str:
+    """Round halves up in decimal, as the app's formulas do."""
+    with localcontext(rounding=ROUND_HALF_UP):
+        return f"{Decimal(str(number)):z,.{decimals}f}"
+
+
+def format_number(number: float, max_decimals: int = MAX_DECIMALS) -> str:
+    return format_fixed(number, max_decimals).rstrip("0").rstrip(".")
+
+
+def format_quantity(number: float, unit: str, decimals: int | None = None) -> str:
+    text = format_fixed(number, decimals) if decimals else format_number(number)
+    if not unit:
+        # A number without a unit may be a year or a code, which takes no thousands separator.
+        return text.replace(",", "")
+    return text + unit if unit in UNSPACED_UNITS else f"{text} {unit}"
+
+
+def format_date(value: date | None) -> str:
+    return f"{value:%b} {value.day}, {value.year}" if value else ""
+
+
+def format_time(value: time | datetime) -> str:
+    return f"{value:%I:%M %p}".lstrip("0")
+
+
+def format_date_time(value: datetime | None) -> str:
+    """Return the clock time at which value was recorded, with no time zone conversion."""
+    return f"{format_date(value)}, {format_time(value)}" if value else ""
+
+
+def format_degrees(degrees: float) -> str:
+    return format_number(degrees, COORDINATE_DECIMALS)
+
+
+def format_coordinates(position: Position) -> str:
+    return f"{format_degrees(position.lat)}, {format_degrees(position.lon)}"
+
+
+def format_accuracy(position: Position) -> str:
+    return f"±{format_number(position.accuracy_m, 3)} m" if position.accuracy_m else ""
+
+
+def format_position(position: Position) -> str:
+    return join_details(
+        f"{format_coordinates(position)} ({position.datum})",
+        format_accuracy(position),
+        SOURCE_LABELS.get(position.source),
+    )
+
+
+def format_geometry(geometry: Geometry) -> str:
+    is_line = geometry.shape == "line"
+    length_unit = "ft" if is_line else "ft perimeter"
+    return join_details(
+        f"{'Line' if is_line else 'Boundary'} of {format_count(len(geometry.flags), 'flag')}",
+        format_quantity(geometry.area_acres, "acres") if geometry.area_acres else "",
+        format_quantity(geometry.length_ft, length_unit) if geometry.length_ft else "",
+    )
+
+
+def format_photo_set(photo_set: PhotoSet) -> str:
+    numbers = ", ".join(str(photo.number) for photo in photo_set.photos)
+    missing_count = photo_set.missing_count
+    return join_details(
+        numbers and f"{'Photo' if len(photo_set.photos) == 1 else 'Photos'} {numbers}",
+        f"{format_count(missing_count, 'photo')} not yet uploaded" if missing_count else "",
+    )
+
+
+def format_drawing(drawing: Drawing | PhotoSet) -> str:
+    if isinstance(drawing, PhotoSet):
+        return format_photo_set(drawing)
+    return join_details(drawing.name, drawing.title, format_date_time(drawing.signed_at))
+
+
+def format_output(output: Quantity, value: Any) -> str:
+    """Format one output of a computed field. Return "" for an undetermined one."""
+    if value is None:
+        return ""
+    if isinstance(value, list):
+        return "\n".join(format_output(output, item) for item in value)
+    if output.options:
+        return output.get_option_label(value)
+    if isinstance(value, bool):
+        return "Yes" if value else "No"
+    if isinstance(value, int | float):
+        return format_quantity(value, output.unit, output.decimals)
+    return str(value)
+
+
+def format_first_output(answer: Answer, result: dict[str, Any]) -> str:
+    outputs = answer.field.outputs
+    return format_output(outputs[0], result.get(outputs[0].key)) if outputs else ""
+
+
+def format_override(answer: Answer) -> str:
+    """Return the note under an overridden result, or "" if the formula's result stands."""
+    if answer.override_remark is None:
+        return ""
+    calculated_text = format_first_output(answer, answer.value["calculated"]) or "undetermined"
+    return f"Overridden (calculated: {calculated_text}). {answer.override_remark}".strip()
+
+
+def format_option(answer: Answer, value: Any) -> str:
+    if value == OTHER_VALUE and answer.field.allows_other:
+        return f"Other: {answer.other_text}" if answer.other_text else "Other"
+    return answer.field.get_option_label(value)
+
+
+FORMATTERS: dict[str, Callable[[Answer], str]] = {
+    "text": lambda answer: answer.value,
+    "munsell": lambda answer: answer.value,
+    "number": lambda answer: format_quantity(answer.value, answer.field.unit),
+    "choice": lambda answer: "; ".join(format_option(answer, value) for value in answer.value),
+    "yesNo": lambda answer: "Yes" if answer.value else "No",
+    "date": lambda answer: format_date(answer.value),
+    "time": lambda answer: format_time(answer.value),
+    "dateTime": lambda answer: format_date_time(answer.value),
+    "point": lambda answer: format_position(answer.value),
+    "geometry": lambda answer: format_geometry(answer.value),
+    "photo": lambda answer: format_photo_set(answer.value),
+    "drawing": lambda answer: format_drawing(answer.value),
+    "species": lambda answer: "; ".join(format_key(row, "scientificName") for row in answer.rows),
+    "checklist": lambda answer: "; ".join(format_key(row, "id") for row in answer.rows),
+    "table": lambda answer: f"{answer.field.label}: {len(answer.rows)}",
+    "surveyLink": lambda answer: answer.value.name,
+    "computed": lambda answer: format_first_output(answer, answer.value),
+}
+
+
+def format_answer(answer: Answer) -> str:
+    if answer.value is None:
+        return answer.substitute_text
+    return FORMATTERS[answer.field.type](answer)
+
+
+def format_key(row: Row, key: str) -> str:
+    """Format row's answer to the field key, or return "" if the field is absent or hidden."""
+    return format_answer(row.answers[key]) if key in row.answers else ""
+
+
+def format_summary(survey: SurveyContent) -> str:
+    # The survey's summary column is not used, because it may repeat a withheld value.
+    return format_key(survey.values, survey.form.properties.summary_field)
+
+
+def format_status(survey: SurveyContent) -> str:
+    return "Approved" if survey.is_approved else f"Not approved ({survey.status})"

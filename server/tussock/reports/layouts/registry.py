@@ -1,0 +1,16 @@
+"""The layouts, by a template's properties.reportLayout."""
+
+from collections.abc import Callable
+
+from reportlab.platypus import Flowable
+
+from tussock.reports.content.answers import SurveyContent
+from tussock.reports.layouts.general import build_general_layout
+from tussock.reports.pdf.style import Brand
+
+LAYOUTS: dict[str, Callable[[SurveyContent, Brand], list[Flowable]]] = {}
+
+
+def build_survey_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
+    build_layout = LAYOUTS.get(survey.form.properties.report_layout, build_general_layout)
+    return build_layout(survey, brand)
