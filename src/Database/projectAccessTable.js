@@ -1,3 +1,4 @@
+import { EPOCH } from '../Domain/Sync/timestamps';
 import { replaceRows } from './sql';
 
 /**
@@ -15,6 +16,13 @@ export const putProjectAccess = (transaction, projectIds, backfillSince) =>
     'projectAccess',
     ['projectId', 'backfillSince'],
     projectIds.map(projectId => [projectId, backfillSince]),
+  );
+
+/** Has the next pull download a project again. A lost project stays lost. */
+export const restartBackfill = (transaction, projectId) =>
+  transaction.execute(
+    'UPDATE projectAccess SET backfillSince = ? WHERE projectId = ?',
+    [EPOCH, projectId],
   );
 
 export const markProjectAccessLost = async (transaction, projectId) => {

@@ -1,0 +1,22 @@
+import { EPOCH } from '../Domain/Sync/timestamps';
+import { createId } from '../Utils/ids';
+import { readValue, writeValue } from './keyValueTable';
+
+/**
+ * The server treats a device's later edit as including its earlier ones, so a phone that drops an
+ * unsynced edit continues under a new id.
+ */
+export const replaceDeviceId = async transaction => {
+  const deviceId = createId();
+  await writeValue(transaction, 'deviceId', deviceId);
+  return deviceId;
+};
+
+export const ensureDeviceId = async transaction =>
+  (await readValue(transaction, 'deviceId')) ?? replaceDeviceId(transaction);
+
+export const readPullCursor = async executor =>
+  (await readValue(executor, 'pullCursor')) ?? EPOCH;
+
+export const writePullCursor = (transaction, cursor) =>
+  writeValue(transaction, 'pullCursor', cursor);
