@@ -1,21 +1,21 @@
-import { sumBy } from '../../Utils/collections';
-import { roundHalfUp } from './rounding';
-
-const calculateSum = numbers => sumBy(numbers, number => number);
+import { calculateMean, calculateSum } from './arithmetic';
+import { roundOutput } from './rounding';
 
 const OPERATIONS = {
   sum: calculateSum,
   count: numbers => numbers.length,
-  mean: numbers => calculateSum(numbers) / numbers.length,
+  mean: calculateMean,
   min: numbers => Math.min(...numbers),
   max: numbers => Math.max(...numbers),
 };
 
 /** Skips empty cells. With none filled, sum and count are 0 and the other operations are null. */
-export const calculateColumnAggregate = ({ values = [], operation }) => {
-  const value = OPERATIONS[operation]?.(values.filter(Number.isFinite));
-  return { value: Number.isFinite(value) ? roundHalfUp(value, 2) : null };
-};
+export const calculateColumnAggregate = ({ values = [], operation }) => ({
+  value: roundOutput(
+    OPERATIONS[operation]?.(values.filter(Number.isFinite)),
+    2,
+  ),
+});
 
 export const AGGREGATE_FORMULAS = {
   columnAggregate: {

@@ -4,3 +4,7 @@ export const roundHalfUp = (number, decimalCount = 0) => {
   // Fourteen significant digits drop the binary error of the scaling and of earlier steps.
   return Math.floor(Number((number * scale).toPrecision(14)) + 0.5) / scale;
 };
+
+/** Rounds a formula output. NaN and Infinity, from a missing input or a zero divisor, give null. */
+export const roundOutput = (number, decimalCount) =>
+  Number.isFinite(number) ? roundHalfUp(number, decimalCount) : null;

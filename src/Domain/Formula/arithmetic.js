@@ -1,0 +1,12 @@
+import { sumBy } from '../../Utils/collections';
+
+export const SQUARE_METERS_PER_ACRE = 4046.8564224;
+
+/** Returns NaN for a missing number, so that it cannot count as 0 in a result. */
+export const toNumber = value => (Number.isFinite(value) ? value : NaN);
+
+/** Returns NaN if any of values is missing. */
+export const calculateSum = values => sumBy(values, toNumber);
+
+/** Returns NaN if values is empty or any of them is missing. */
+export const calculateMean = values => calculateSum(values) / values.length;
