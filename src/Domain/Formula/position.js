@@ -48,7 +48,7 @@ export const calculateCompassDirection = ({ bearingDeg }) => ({
 export const POSITION_FORMULAS = {
   utmCoordinates: {
     label: 'UTM coordinates',
-    isConfidential: true,
+    isLocation: true,
     inputs: [
       { key: 'lat', label: 'Latitude', type: 'number', unit: '°' },
       { key: 'lon', label: 'Longitude', type: 'number', unit: '°' },
