@@ -5,6 +5,8 @@ from typing import Any
 import pydantic_core
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, make_url
 from sqlmodel import create_engine
 
@@ -25,9 +27,20 @@ def serialize_json(value: Any) -> bytes:
     return pydantic_core.to_json(value)
 
 
-def migrate_database(engine: Engine) -> None:
+def build_migration_config() -> Config:
     config = Config()
     config.set_main_option("script_location", "tussock:migrations")
+    return config
+
+
+def is_schema_current(engine: Engine) -> bool:
+    head_revision = ScriptDirectory.from_config(build_migration_config()).get_current_head()
+    with engine.connect() as connection:
+        return MigrationContext.configure(connection).get_current_revision() == head_revision
+
+
+def migrate_database(engine: Engine) -> None:
+    config = build_migration_config()
     with engine.begin() as connection:
         config.attributes["connection"] = connection
         command.upgrade(config, "head")
