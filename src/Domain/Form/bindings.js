@@ -1,3 +1,5 @@
+import { toSelection } from './values';
+
 const resolveBinding = (scope, binding) => {
   if (typeof binding === 'string') {
     return scope.resolveReference(binding);
@@ -11,7 +13,19 @@ const resolveBinding = (scope, binding) => {
       .map(row => resolveBindings(row, binding.columns));
   }
   if (binding.map) {
-    return binding.map[scope.resolveReference(binding.field)];
+    const value = scope.resolveReference(binding.field);
+    return Array.isArray(value)
+      ? value.map(item => binding.map[item])
+      : binding.map[value];
+  }
+  if (binding.cases) {
+    const selected = binding.cases[scope.resolveReference(binding.field)];
+    return selected && resolveBinding(scope, selected);
+  }
+  if (binding.count) {
+    return binding.count.flatMap(reference =>
+      toSelection(scope.resolveReference(reference)),
+    ).length;
   }
   return binding.value;
 };

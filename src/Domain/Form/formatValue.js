@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { formatCount, formatNumber } from '../../Utils/format';
+import { formatCount, formatDate, formatNumber } from '../../Utils/format';
 import { TEMPORAL_FORMATS } from './fieldTypes';
 import { getOptionLabel } from './options';
 import { isEmptyValue, OTHER_VALUE, toSelection } from './values';
@@ -29,6 +29,9 @@ export const formatOutput = (output, value) => {
   }
   if (output.options) {
     return getOptionLabel(output, value);
+  }
+  if (output.type === 'date') {
+    return formatDate(value);
   }
   if (typeof value === 'boolean') {
     return formatYesNo(value);
