@@ -15,6 +15,8 @@ const buildRecordTable = (name, columns) => [
     deleted INTEGER NOT NULL,
     syncState TEXT NOT NULL,
     syncError TEXT,
+    receipt TEXT,
+    serverFields TEXT,
     data TEXT NOT NULL
   )`,
   `CREATE INDEX ${name}Project ON ${name} (projectId, deleted)`,

@@ -63,3 +63,4 @@ class SurveyConflict(ProjectRow, table=True):
     points: list[dict[str, Any]] = Field(sa_type=JSON)
     photos: list[dict[str, Any]] = Field(sa_type=JSON)
     edited_at: datetime
+    resolution: str | None = None

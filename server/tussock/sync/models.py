@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from secrets import token_bytes
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -9,12 +10,22 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 class OrgSyncState(SQLModel, table=True):
-    """The clock that issues an organization's synced_at stamps."""
+    """The clock that issues an organization's synced_at stamps, and the key of its receipts."""
 
     __tablename__ = "org_sync_state"
 
     org_id: UUID = Field(foreign_key="org.id", primary_key=True)
     last_synced_at: datetime = EPOCH
+    signing_key: bytes = Field(default_factory=token_bytes)
+
+
+class SyncCheckpoint(SQLModel, table=True):
+    """A value that last_synced_at has had. A restored backup lacks the later ones."""
+
+    __tablename__ = "sync_checkpoint"
+
+    org_id: UUID = Field(foreign_key="org.id", primary_key=True)
+    synced_at: datetime = Field(primary_key=True)
 
 
 class SyncedRow(SQLModel):
@@ -28,8 +39,15 @@ class SyncedRow(SQLModel):
     org_id: UUID = Field(foreign_key="org.id")
     updated_at: datetime = EPOCH
     synced_at: datetime = EPOCH
-    device_id: UUID | None = None
     deleted: bool = False
+    # The phone and the sync run that pushed this version, and the version that it was an edit of.
+    device_id: UUID | None = None
+    sync_id: UUID | None = None
+    base_updated_at: datetime | None = None
+    # Proof that the server accepted this version. See receipts.py.
+    receipt: str | None = None
+    # The updated_at of the latest version that a phone sent back after a backup was restored.
+    restored_updated_at: datetime | None = None
 
     @declared_attr.directive
     @classmethod

@@ -12,7 +12,14 @@ from sqlmodel import Session, col, func, select
 
 from tussock.sync.record_types import TABLES
 
-PRIVATE_COLUMNS = {"synced_at", "device_id", "password_hash"}
+PRIVATE_COLUMNS = {
+    "sync_id",
+    "base_updated_at",
+    "restored_updated_at",
+    "synced_at",
+    "device_id",
+    "password_hash",
+}
 TIMESTAMP_COLUMNS = {"updated_at", "created_at", "captured_at", "edited_at"}
 # The format of JavaScript's Date.toISOString. Connections use the UTC time zone.
 TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
