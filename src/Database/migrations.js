@@ -57,6 +57,22 @@ const MIGRATIONS = [
     'CREATE INDEX photoSurvey ON photo (surveyId, deleted)',
     'CREATE INDEX photoMedia ON photo (mediaId)',
     'CREATE INDEX surveyConflictSurvey ON surveyConflict (surveyId)',
+    `CREATE TABLE media (
+      id TEXT PRIMARY KEY NOT NULL,
+      kind TEXT NOT NULL,
+      name TEXT NOT NULL,
+      path TEXT NOT NULL,
+      sizeBytes INTEGER NOT NULL,
+      uploadState TEXT NOT NULL,
+      retryCount INTEGER NOT NULL DEFAULT 0,
+      nextAttemptAt INTEGER NOT NULL DEFAULT 0,
+      error TEXT,
+      transferredAt INTEGER,
+      orphanedAt INTEGER
+    )`,
+    'CREATE INDEX mediaUploadState ON media (uploadState)',
+    'CREATE INDEX documentMedia ON document (mediaId)',
+    'CREATE INDEX mapLayerMedia ON mapLayer (mediaId)',
     'CREATE TABLE keyValue (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
     `CREATE TABLE projectAccess (
       projectId TEXT PRIMARY KEY NOT NULL,
