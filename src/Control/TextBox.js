@@ -13,6 +13,7 @@ export const TextBox = ({
   trailing,
   hasError,
   style,
+  inputStyle,
   onBlur,
   ...inputProps
 }) => {
@@ -36,7 +37,11 @@ export const TextBox = ({
         aria-label={label}
         aria-invalid={hasError}
         placeholderTextColor={colors.secondaryText}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

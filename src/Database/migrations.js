@@ -32,6 +32,13 @@ const MIGRATIONS = [
       'name TEXT, mediaId TEXT, remotePath TEXT',
     ),
     ...buildRecordTable('favorite', 'speciesId TEXT'),
+    ...buildRecordTable('plantList', 'edition TEXT'),
+    `CREATE TABLE species (
+      plantListId TEXT NOT NULL,
+      id TEXT NOT NULL,
+      data TEXT NOT NULL,
+      PRIMARY KEY (plantListId, id)
+    )`,
     ...buildRecordTable(
       'template',
       'familyId TEXT, name TEXT, discipline TEXT, version INTEGER, builtIn INTEGER, description TEXT',

@@ -18,6 +18,11 @@ export const TEXT_VARIANTS = {
     fontSize: 16,
     lineHeight: 22,
   },
+  scientificTitle: {
+    fontFamily: FONTS.semiBoldItalic,
+    fontSize: 20,
+    lineHeight: 26,
+  },
   header: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
   result: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38 },
