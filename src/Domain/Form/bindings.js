@@ -12,6 +12,10 @@ const resolveBinding = (scope, binding) => {
       .resolveRows(binding.rows)
       .map(row => resolveBindings(row, binding.columns));
   }
+  if (binding.optionsOf) {
+    const field = scope.findField(binding.optionsOf)?.field;
+    return field?.items ?? field?.options;
+  }
   if (binding.map) {
     const value = scope.resolveReference(binding.field);
     return Array.isArray(value)
