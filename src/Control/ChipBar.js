@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
@@ -12,12 +12,14 @@ const SELECTED_CHIP_OFFSET = 96;
 export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const chipOffsets = useRef({});
+  const [chipOffsets, setChipOffsets] = useState({});
+  const selectedOffset = chipOffsets[value] ?? 0;
 
   useEffect(() => {
-    const offset = (chipOffsets.current[value] ?? 0) - SELECTED_CHIP_OFFSET;
-    scrollRef.current.scrollTo({ x: Math.max(0, offset) });
-  }, [value]);
+    scrollRef.current.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_CHIP_OFFSET),
+    });
+  }, [selectedOffset]);
 
   return (
     <View style={hasSurface && styles.surface}>
@@ -39,7 +41,8 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
                 aria-selected={isSelected}
                 style={styles.target}
                 onLayout={event => {
-                  chipOffsets.current[chip.value] = event.nativeEvent.layout.x;
+                  const { x } = event.nativeEvent.layout;
+                  setChipOffsets(offsets => ({ ...offsets, [chip.value]: x }));
                 }}
                 onPress={() => onChange(chip.value)}
               >
