@@ -14,8 +14,8 @@ class ApiModel(BaseModel):
 
 
 def truncate_to_milliseconds(timestamp: datetime) -> datetime:
-    """Drop the precision that a JavaScript Date cannot send back."""
-    return timestamp.replace(microsecond=timestamp.microsecond // 1000 * 1000)
+    """Drop the precision and the UTC offset that a JavaScript Date cannot send back."""
+    return timestamp.astimezone(UTC).replace(microsecond=timestamp.microsecond // 1000 * 1000)
 
 
 def format_timestamp(timestamp: datetime) -> str:

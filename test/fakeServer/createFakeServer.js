@@ -54,7 +54,8 @@ export const createFakeServer = ({ password, rows }) => {
 
   const routes = {
     ...publicRoutes,
-    'POST /sync/push': ({ user, body }) => store.pushRecords(user, body),
+    'POST /sync/push': ({ user, body, params }) =>
+      store.pushRecords(user, body, params),
     'GET /sync/pull': ({ user, params }) => store.pullRecords(user, params),
     ...createMediaRoutes(store),
     ...createPlantRoutes(store),

@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { gunzipSync, strFromU8 } from 'fflate';
 
 /** Thrown by a route to answer with an error status and the API's error body. */
 export class HttpError extends Error {
@@ -10,6 +11,13 @@ export class HttpError extends Error {
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
+const parseBody = ({ data, headers }) => {
+  if (headers['Content-Encoding'] === 'gzip') {
+    return JSON.parse(strFromU8(gunzipSync(new Uint8Array(data))));
+  }
+  return typeof data === 'string' ? JSON.parse(data) : data;
+};
+
 /** Returns an axios adapter that answers from handleRequest({ method, path, params, body, token }). */
 export const createHttpAdapter = handleRequest => async config => {
   try {
@@ -17,8 +25,7 @@ export const createHttpAdapter = handleRequest => async config => {
       method: config.method.toUpperCase(),
       path: config.url.replace(/^https?:\/\/[^/]+/, ''),
       params: config.params ?? {},
-      body:
-        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      body: parseBody(config),
       token: config.headers.Authorization?.replace('Bearer ', ''),
     });
     const isBinary = ['arraybuffer', 'blob'].includes(config.responseType);
