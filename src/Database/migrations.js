@@ -41,7 +41,7 @@ const MIGRATIONS = [
     )`,
     ...buildRecordTable(
       'template',
-      'familyId TEXT, name TEXT, discipline TEXT, version INTEGER, builtIn INTEGER, description TEXT',
+      'familyId TEXT, name TEXT, discipline TEXT, version INTEGER, builtIn INTEGER, isRetired INTEGER, description TEXT',
     ),
     ...buildRecordTable('project', 'name TEXT, status TEXT'),
     ...buildRecordTable('document', 'name TEXT, mediaId TEXT, remotePath TEXT'),
@@ -81,6 +81,12 @@ const MIGRATIONS = [
     'CREATE INDEX documentMedia ON document (mediaId)',
     'CREATE INDEX mapLayerMedia ON mapLayer (mediaId)',
     'CREATE TABLE keyValue (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+    `CREATE TABLE templateDraft (
+      familyId TEXT PRIMARY KEY NOT NULL,
+      name TEXT NOT NULL,
+      updatedAt TEXT NOT NULL,
+      data TEXT NOT NULL
+    )`,
     `CREATE TABLE projectAccess (
       projectId TEXT PRIMARY KEY NOT NULL,
       backfillSince TEXT,

@@ -5,6 +5,7 @@ import { openSurveySlice } from './openSurveySlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { syncSlice } from './syncSlice';
+import { templateDraftSlice } from './templateDraftSlice';
 import { uploadSlice } from './uploadSlice';
 
 export const createStore = device => {
@@ -15,6 +16,7 @@ export const createStore = device => {
     syncTimer: null,
     syncRunner: createCoalescingRunner(),
     saveRunner: createCoalescingRunner(),
+    draftRunner: createCoalescingRunner(),
     uploadRunner: createCoalescingRunner(),
   };
   return configureStore({
@@ -24,6 +26,7 @@ export const createStore = device => {
       sessionSlice,
       settingsSlice,
       syncSlice,
+      templateDraftSlice,
       uploadSlice,
     ),
     middleware: getDefaultMiddleware =>
