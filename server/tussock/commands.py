@@ -6,12 +6,13 @@ from typing import NoReturn, TypeVar
 
 import typer
 from pydantic import ValidationError
+from pydantic_settings import SettingsError
 from sqlalchemy import Engine
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlmodel import Session
 
 from tussock.config import DatabaseSettings
-from tussock.database import create_database_engine
+from tussock.database import create_database_engine, is_schema_current
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -27,11 +28,17 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         exit_with_error(f"Invalid environment or .env file. {'; '.join(problems)}")
+    except SettingsError as error:
+        exit_with_error(f"Invalid environment or .env file. A list must be JSON: {error}")
 
 
 @contextmanager
 def open_engine() -> Iterator[Engine]:
-    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
+    database_url = load_settings(DatabaseSettings).database_url
+    try:
+        engine = create_database_engine(database_url)
+    except (ArgumentError, ValueError):
+        exit_with_error("DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST/DATABASE")
     try:
         yield engine
     except OperationalError as error:
@@ -40,7 +47,14 @@ def open_engine() -> Iterator[Engine]:
         engine.dispose()
 
 
+def require_current_schema(engine: Engine) -> None:
+    if not is_schema_current(engine):
+        exit_with_error("The database schema does not match this version. Run: tussock migrate")
+
+
 @contextmanager
 def open_transaction() -> Iterator[Session]:
-    with open_engine() as engine, Session(engine) as session, session.begin():
-        yield session
+    with open_engine() as engine:
+        require_current_schema(engine)
+        with Session(engine) as session, session.begin():
+            yield session

@@ -12,6 +12,7 @@ from tests.accounts.support import (
     update_member,
 )
 from tests.factories import create_id
+from tussock.accounts.models import User
 from tussock.accounts.team import has_active_admin
 from tussock.sync.clock import lock_org
 
@@ -80,6 +81,21 @@ def test_concurrent_additions_of_one_email_create_one_account(team, other_team):
     )
 
     assert status_codes == [201, 409]
+
+
+def test_member_added_again_after_a_restore_has_the_same_id(engine, team):
+    user = add_member(team.admin).json()["user"]
+    with Session(engine) as session, session.begin():
+        session.delete(session.get(User, user["id"]))
+
+    assert add_member(team.admin, email=user["email"]).json()["user"]["id"] == user["id"]
+
+
+def test_former_email_of_a_member_can_be_given_to_a_new_one(team):
+    user = add_member(team.admin).json()["user"]
+    team.admin.request("PATCH", f"/members/{user['id']}", json={"email": f"new.{user['email']}"})
+
+    assert add_member(team.admin, email=user["email"]).json()["user"]["id"] != user["id"]
 
 
 def test_role_change_reaches_the_phone_of_the_member(team):

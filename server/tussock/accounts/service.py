@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 from fastapi import HTTPException, status
 from sqlalchemy.exc import IntegrityError
@@ -65,8 +65,19 @@ def save_user(session: Session, user: User) -> None:
         raise DuplicateEmailError from error
 
 
+def choose_user_id(session: Session, org: Org, email: str) -> UUID:
+    """Derive the id from email, unless a member whose address has since changed holds that id.
+
+    A phone names its database after the user id, so a member who is added again after the
+    restore of a backup gets their unsynced work back.
+    """
+    user_id = uuid5(org.id, email)
+    return uuid4() if session.get(User, user_id) else user_id
+
+
 def create_user(session: Session, org: Org, user_create: UserCreate) -> User:
     user = User(
+        id=choose_user_id(session, org, user_create.email),
         org_id=org.id,
         password_hash=hash_password(user_create.password),
         **user_create.model_dump(exclude={"password"}),
