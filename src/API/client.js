@@ -39,14 +39,21 @@ const checkContentType = response => {
   return response;
 };
 
-/** Returns an axios instance for serverUrl whose failed requests reject with an ApiError. */
-export const createClient = (device, serverUrl) => {
+/**
+ * Returns an axios instance for serverUrl whose failed requests reject with an ApiError.
+ * sessionSignal, if given, aborts each request that has no signal of its own.
+ */
+export const createClient = (device, serverUrl, sessionSignal) => {
   const client = axios.create({
     baseURL: serverUrl,
     timeout: DEFAULT_TIMEOUT_MS,
     adapter: device.httpAdapter,
+    signal: sessionSignal,
   });
   client.interceptors.response.use(checkContentType, error => {
+    if (sessionSignal?.aborted) {
+      throw new ApiError('You are signed out');
+    }
     throw axios.isAxiosError(error) && !axios.isCancel(error)
       ? toApiError(error)
       : error;
@@ -55,11 +62,10 @@ export const createClient = (device, serverUrl) => {
 };
 
 /**
- * Returns a client that sends the access token. After a 401 it calls
+ * Wraps client to send the access token. After a 401 it calls
  * tokenSource.refreshAccessToken(rejectedToken) and repeats the request once.
  */
-export const createAuthorizedClient = (device, serverUrl, tokenSource) => {
-  const client = createClient(device, serverUrl);
+export const createAuthorizedClient = (client, tokenSource) => {
   const sendWithToken = (config, token) =>
     client.request({
       ...config,

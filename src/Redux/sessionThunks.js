@@ -52,6 +52,13 @@ const startSession = credentials => async (dispatch, getState, services) => {
     }
   });
   services.session = session;
+  // On iOS the credentials outlive a reinstall, and the settings do not.
+  dispatch(
+    settingsChanged({
+      serverUrl: session.serverUrl,
+      email: session.user.email,
+    }),
+  );
   dispatch(localApi.util.resetApiState());
   dispatch(lastSyncTimeLoaded(await readLastSyncTime(session)));
   dispatch(sessionStarted(session.user));

@@ -1,3 +1,4 @@
+import { createAccounts } from './accounts';
 import { createHttpAdapter, HttpError } from './httpAdapter';
 import { createMediaRoutes } from './mediaRoutes';
 import { createPlantRoutes } from './plantRoutes';
@@ -6,51 +7,15 @@ import { createSyncStore } from './syncStore';
 import { createTeamRoutes } from './teamRoutes';
 
 /**
- * Returns an in-memory server whose users are its member records, all with one password.
+ * Returns an in-memory server whose users are its member records, at first all with password.
  * routes maps "METHOD /path" to a handler, and a test may replace any of them. A key that ends in
  * "/*" matches every longer path. requests logs each request's method and path.
  */
 export const createFakeServer = ({ password, rows }) => {
   const store = createSyncStore(rows);
   const requests = [];
-  const tokenVersions = { access: 0, refresh: 0 };
-
-  const buildToken = (kind, user) =>
-    `${kind}:${tokenVersions[kind]}:${user.id}`;
-  const issueTokens = user => ({
-    accessToken: buildToken('access', user),
-    refreshToken: buildToken('refresh', user),
-    user,
-  });
-
-  const requireUser = (isMatch, detail = 'Sign in again.') => {
-    const user = store
-      .listRecords('member')
-      .find(member => member.isActive && isMatch(member));
-    if (!user) {
-      throw new HttpError(401, detail);
-    }
-    return user;
-  };
-
-  const publicRoutes = {
-    'POST /auth/login': ({ body }) =>
-      issueTokens(
-        requireUser(
-          member =>
-            member.email === body.email.trim().toLowerCase() &&
-            body.password === password,
-          'Wrong e-mail or password.',
-        ),
-      ),
-    'POST /auth/refresh': ({ body }) =>
-      issueTokens(
-        requireUser(
-          member => buildToken('refresh', member) === body.refreshToken,
-        ),
-      ),
-    'POST /auth/logout': () => null,
-  };
+  const accounts = createAccounts(store, password);
+  const { publicRoutes } = accounts;
 
   const routes = {
     ...publicRoutes,
@@ -60,7 +25,7 @@ export const createFakeServer = ({ password, rows }) => {
     ...createMediaRoutes(store),
     ...createPlantRoutes(store),
     ...createReportRoutes(store),
-    ...createTeamRoutes(store),
+    ...createTeamRoutes(store, accounts),
   };
 
   const handleRequest = request => {
@@ -77,7 +42,7 @@ export const createFakeServer = ({ password, rows }) => {
     const user =
       name in publicRoutes
         ? null
-        : requireUser(member => buildToken('access', member) === request.token);
+        : accounts.requireTokenUser('access', request.token);
     return routes[routeKey]({ ...request, user });
   };
 
@@ -87,8 +52,6 @@ export const createFakeServer = ({ password, rows }) => {
     requests,
     httpAdapter: createHttpAdapter(handleRequest),
     /** Invalidates every token of a kind, 'access' or 'refresh'. */
-    revokeTokens: kind => {
-      tokenVersions[kind] += 1;
-    },
+    revokeTokens: accounts.revokeTokens,
   };
 };

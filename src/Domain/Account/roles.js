@@ -4,6 +4,12 @@ export const ROLE_LABELS = {
   admin: 'Admin',
 };
 
+export const ROLE_DESCRIPTIONS = {
+  technician: 'Fills in and submits surveys in their projects',
+  manager: 'Also creates projects, reviews surveys and makes reports',
+  admin: 'Also sees every project and manages forms, branding and the team',
+};
+
 export const canManage = user =>
   user.role === 'manager' || user.role === 'admin';
 

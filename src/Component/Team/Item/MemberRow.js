@@ -1,0 +1,31 @@
+import { IconTile } from '../../../Control/IconTile';
+import { ListRow } from '../../../Control/ListRow';
+import { ROLE_LABELS } from '../../../Domain/Account/roles';
+import { joinDetails } from '../../../Utils/format';
+
+const ROLE_ICONS = {
+  technician: 'account-hard-hat-outline',
+  manager: 'clipboard-account-outline',
+  admin: 'shield-account-outline',
+};
+
+export const MemberRow = ({ member, isCurrentUser, onPress }) => {
+  const details = joinDetails(
+    ROLE_LABELS[member.role],
+    member.isActive && member.hasTemporaryPassword && 'Temporary password',
+  );
+  return (
+    <ListRow
+      leading={
+        member.isActive ? (
+          <IconTile icon={ROLE_ICONS[member.role]} />
+        ) : (
+          <IconTile icon="account-off-outline" tone="neutral" />
+        )
+      }
+      title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
+      subtitle={`${details}\n${member.email}`}
+      onPress={onPress}
+    />
+  );
+};

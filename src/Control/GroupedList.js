@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardSegment } from './Card';
+import { List } from './List';
+import { SectionLabel } from './SectionLabel';
+
+const buildItems = groups =>
+  groups
+    .filter(({ rows }) => rows.length > 0)
+    .flatMap(({ heading, rows }) => [
+      { id: `heading:${rows[0].id}`, heading },
+      ...rows.map((row, index) => ({
+        id: row.id,
+        row,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      })),
+    ]);
+
+const getItemType = item => (item.row ? 'row' : 'heading');
+
+/** A List with one card for each group that has rows. groups is [{ heading, rows: [{ id }] }]. */
+export const GroupedList = ({ groups, renderRow, ...listProps }) => {
+  const items = useMemo(() => buildItems(groups), [groups]);
+
+  const renderItem = ({ item }) =>
+    item.row ? (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        {renderRow(item.row)}
+      </CardSegment>
+    ) : (
+      <SectionLabel style={styles.heading}>{item.heading}</SectionLabel>
+    );
+
+  return (
+    <List
+      data={items}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      topPadding={0}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 12, paddingBottom: 8 },
+});
