@@ -4,18 +4,21 @@ from sqlmodel import Field, SQLModel
 
 
 class MediaFile(SQLModel, table=True):
-    """An uploaded file. It can arrive before or after the record that owns it."""
+    """An uploaded file. It can arrive before or after the records that own it.
+
+    A media_id has one file in each project that uses it, since a survey can move between projects.
+    """
 
     __tablename__ = "media_file"
 
-    id: UUID = Field(primary_key=True)
+    remote_path: str = Field(primary_key=True)
+    media_id: UUID = Field(index=True)
     org_id: UUID = Field(foreign_key="org.id")
     project_id: UUID | None = Field(foreign_key="project.id")
     uploader_id: UUID = Field(foreign_key="user_account.id")
     kind: str
     mime: str
     size_bytes: int
-    remote_path: str = Field(unique=True)
 
 
 class MediaOwner(SQLModel):

@@ -1,0 +1,20 @@
+export const encodeJpeg = async (canvas, quality) => {
+  const options = { type: 'image/jpeg', quality: quality / 100 };
+  return (await canvas.convertToBlob(options)).arrayBuffer();
+};
+
+export const createImages = files => ({
+  saveAsJpeg: async (sourcePath, targetPath, { maxSide, quality }) => {
+    // createImageBitmap applies the EXIF orientation.
+    const image = await createImageBitmap(
+      new Blob([await files.readBytes(sourcePath)]),
+    );
+    const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
+    const canvas = new OffscreenCanvas(
+      Math.ceil(image.width * scale),
+      Math.ceil(image.height * scale),
+    );
+    canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
+    await files.writeBytes(targetPath, await encodeJpeg(canvas, quality));
+  },
+});

@@ -1,0 +1,107 @@
+import {
+  DocumentDirectoryPath,
+  downloadFile,
+  exists,
+  mkdir,
+  moveFile,
+  read,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { Buffer } from 'buffer';
+import { createTemporaryPath, getExtension } from '../Domain/Media/paths';
+
+const CONNECTION_TIMEOUT_MS = 15000;
+// An export sends nothing until the server has built it.
+const READ_TIMEOUT_MS = 120000;
+const PROGRESS_INTERVAL_MS = 200;
+
+export const toAbsolutePath = path => `${DocumentDirectoryPath}/${path}`;
+
+const toUri = path => encodeURI(`file://${toAbsolutePath(path)}`);
+
+const getSize = async path => (await stat(toAbsolutePath(path))).size;
+
+const deleteFile = async path => {
+  if (await exists(toAbsolutePath(path))) {
+    await unlink(toAbsolutePath(path));
+  }
+};
+
+/** Returns the absolute path, with its directory present and no file there: iOS overwrites none. */
+const prepareTarget = async path => {
+  await mkdir(toAbsolutePath(path).replace(/\/[^/]+$/, ''));
+  await deleteFile(path);
+  return toAbsolutePath(path);
+};
+
+/** Moves a picker's or the camera's file to the temporary directory. Returns { path, name, sizeBytes }. */
+export const importFile = async (uri, name) => {
+  const path = createTemporaryPath(getExtension(name));
+  await moveFile(decodeURIComponent(uri), await prepareTarget(path));
+  return { path, name, sizeBytes: await getSize(path) };
+};
+
+const findContentType = (headers = {}) =>
+  Object.entries(headers).find(([name]) => /^content-type$/i.test(name))?.[1];
+
+/** Resolves to { status, contentType, errorBody } for any status. A failure can leave a partial file. */
+const download = async ({ url, headers, path, onProgress }) => {
+  const toFile = await prepareTarget(path);
+  const result = await new Promise((resolve, reject) =>
+    downloadFile({
+      fromUrl: url,
+      toFile,
+      headers,
+      cacheable: false,
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      readTimeout: READ_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({ bytesWritten, contentLength }) =>
+        contentLength > 0 && onProgress?.(bytesWritten / contentLength),
+      // On iOS the promise of an interrupted download never settles.
+      resumable: () => reject(new Error('The download was interrupted')),
+    }).promise.then(resolve, reject),
+  );
+  return {
+    status: result.statusCode,
+    contentType: findContentType(result.headers),
+    errorBody: result.body,
+  };
+};
+
+/** Every path is relative to the documents directory, and every function is asynchronous. */
+export const files = {
+  exists: path => exists(toAbsolutePath(path)),
+  getSize,
+  getUri: async path => toUri(path),
+  readText: path => readFile(toAbsolutePath(path), 'utf8'),
+
+  /** Resolves to a Uint8Array of the whole file, or of its first maxByteCount bytes. */
+  readBytes: async (path, maxByteCount) => {
+    const base64 = maxByteCount
+      ? await read(toAbsolutePath(path), maxByteCount, 0, 'base64')
+      : await readFile(toAbsolutePath(path), 'base64');
+    return Buffer.from(base64, 'base64');
+  },
+
+  writeText: async (path, text) =>
+    writeFile(await prepareTarget(path), text, 'utf8'),
+
+  moveFile: async (sourcePath, targetPath) =>
+    moveFile(toAbsolutePath(sourcePath), await prepareTarget(targetPath)),
+
+  /** Deletes a file or a whole directory. A missing one is not an error. */
+  deleteFile,
+
+  /** Resolves to a FormData value, which the platform reads from disk. */
+  getUploadPart: async (path, name) => ({
+    uri: toUri(path),
+    name,
+    type: 'application/octet-stream',
+  }),
+
+  download,
+};

@@ -1,0 +1,26 @@
+import { UserError } from '../../Utils/errors';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** The server enforces the same limits. */
+export const MEDIA_KINDS = {
+  photo: { label: 'Photo', maxMegabytes: 30 },
+  drawing: { label: 'Sketch', maxMegabytes: 30 },
+  document: { label: 'Document', maxMegabytes: 50 },
+  layer: { label: 'Map layer', maxMegabytes: 50 },
+  imagery: { label: 'Imagery', maxMegabytes: 50 },
+  logo: { label: 'Logo', maxMegabytes: 5 },
+};
+
+const KINDS_BY_RECORD_TYPE = { document: 'document', brandingProfile: 'logo' };
+
+/** owner is a record that has a mediaId. */
+export const getMediaKind = owner =>
+  KINDS_BY_RECORD_TYPE[owner.type] ?? owner.kind;
+
+export const checkFileSize = (kind, { name, sizeBytes }) => {
+  const { maxMegabytes } = MEDIA_KINDS[kind];
+  if (sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw new UserError(`${name} is over the ${maxMegabytes} MB limit.`);
+  }
+};

@@ -1,0 +1,80 @@
+import { cleanUpMedia, MEDIA_TABLE_NAMES } from '../Controller/MediaController';
+import {
+  processUploads,
+  requeueUnlinkedMedia,
+} from '../Controller/UploadController';
+import { formatCount } from '../Utils/format';
+import { showErrorToast } from '../Utils/toast';
+import { handleError } from './handleError';
+import { syncIfOnline } from './syncThunks';
+import { transferProgressed } from './uploadSlice';
+
+const QUEUE_TABLE_NAMES = [...MEDIA_TABLE_NAMES, 'project'];
+
+/** Runs task(session) and never rejects. A sign-out closes the database under it, which is no fault. */
+const runInBackground = task => async (dispatch, getState, services) => {
+  const { session, device } = services;
+  try {
+    await task(session);
+  } catch (error) {
+    if (session && services.session === session) {
+      handleError(device, error);
+    }
+  }
+};
+
+export const cleanUpFiles = () => runInBackground(cleanUpMedia);
+
+export const reconcileUploads = syncStartedAt =>
+  runInBackground(session => requeueUnlinkedMedia(session, syncStartedAt));
+
+/** Uploads files as they are added or fall due, until the returned function is called. */
+export const startUploadQueue = () => (dispatch, getState, services) => {
+  const controller = new AbortController();
+  const { signal } = controller;
+  let retryTimer = null;
+
+  const runQueue = async session => {
+    clearTimeout(retryTimer);
+    const { uploadedCount, failedCount, nextDelayMs } = await processUploads(
+      session,
+      {
+        signal,
+        onProgress: (mediaId, fraction) =>
+          dispatch(transferProgressed({ mediaId, fraction })),
+      },
+    );
+    if (signal.aborted) {
+      return;
+    }
+    if (nextDelayMs !== null) {
+      retryTimer = setTimeout(requestRun, nextDelayMs);
+    }
+    if (failedCount > 0) {
+      showErrorToast(`${formatCount(failedCount, 'file')} failed to upload`);
+    }
+    if (uploadedCount > 0) {
+      // The pull brings each owner's remotePath.
+      dispatch(syncIfOnline());
+    }
+  };
+
+  // A request can merge with one that an earlier, stopped queue made, so the run looks this up.
+  services.runUploadQueue = runQueue;
+  const requestRun = () =>
+    services.uploadRunner.request(() =>
+      dispatch(runInBackground(services.runUploadQueue)),
+    );
+
+  const unsubscribe = services.session.database.subscribe(
+    ({ tables }) =>
+      QUEUE_TABLE_NAMES.some(name => tables.has(name)) && requestRun(),
+  );
+  requestRun();
+
+  return () => {
+    controller.abort();
+    clearTimeout(retryTimer);
+    unsubscribe();
+  };
+};
