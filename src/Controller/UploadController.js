@@ -87,9 +87,13 @@ const listPendingUploads = async database => {
 /**
  * Uploads the files that are due, one at a time, until none is or signal aborts. Returns
  * { uploadedCount, failedCount, nextDelayMs }; the delay is null if no retry is scheduled.
- * onProgress receives (mediaId, fraction), with a null fraction when an attempt ends.
+ * Each attempt calls onStart(upload, uploadedCount), then onProgress(mediaId, fraction), last
+ * with a null fraction.
  */
-export const processUploads = async (session, { signal, onProgress } = {}) => {
+export const processUploads = async (
+  session,
+  { signal, onStart, onProgress } = {},
+) => {
   const { database } = session;
   const result = { uploadedCount: 0, failedCount: 0, nextDelayMs: null };
   while (!signal?.aborted) {
@@ -103,6 +107,7 @@ export const processUploads = async (session, { signal, onProgress } = {}) => {
       break;
     }
     const reportProgress = fraction => onProgress?.(upload.id, fraction);
+    onStart?.(upload, result.uploadedCount);
     reportProgress(0);
     const changes = await attemptUpload(session, upload, reportProgress);
     reportProgress(null);

@@ -3,11 +3,9 @@ import {
   processUploads,
   requeueUnlinkedMedia,
 } from '../Controller/UploadController';
-import { formatCount } from '../Utils/format';
-import { showErrorToast } from '../Utils/toast';
 import { handleError } from './handleError';
 import { syncIfOnline } from './syncThunks';
-import { transferProgressed } from './uploadSlice';
+import { transferProgressed, uploadRunChanged } from './uploadSlice';
 
 const QUEUE_TABLE_NAMES = [...MEDIA_TABLE_NAMES, 'project'];
 
@@ -36,22 +34,20 @@ export const startUploadQueue = () => (dispatch, getState, services) => {
 
   const runQueue = async session => {
     clearTimeout(retryTimer);
-    const { uploadedCount, failedCount, nextDelayMs } = await processUploads(
-      session,
-      {
-        signal,
-        onProgress: (mediaId, fraction) =>
-          dispatch(transferProgressed({ mediaId, fraction })),
-      },
-    );
+    const { uploadedCount, nextDelayMs } = await processUploads(session, {
+      signal,
+      onStart: ({ id, kind }, count) =>
+        dispatch(
+          uploadRunChanged({ current: { id, kind }, uploadedCount: count }),
+        ),
+      onProgress: (mediaId, fraction) =>
+        dispatch(transferProgressed({ mediaId, fraction })),
+    }).finally(() => dispatch(uploadRunChanged(null)));
     if (signal.aborted) {
       return;
     }
     if (nextDelayMs !== null) {
       retryTimer = setTimeout(requestRun, nextDelayMs);
-    }
-    if (failedCount > 0) {
-      showErrorToast(`${formatCount(failedCount, 'file')} failed to upload`);
     }
     if (uploadedCount > 0) {
       // The pull brings each owner's remotePath.
