@@ -1,0 +1,112 @@
+import { formatCount } from '../../../Utils/format';
+import { filterCodes } from '../indicatorTable';
+import { isPending, reviewIndicators } from '../reviewIndicators';
+import { toWarning } from '../site';
+import { deriveIndicators } from './derivedIndicators';
+import { listPromptedIndicators } from './promptedIndicators';
+
+const MIN_SECONDARY_COUNT = 2;
+
+export const hasWetlandHydrology = ({ primary, secondary }) =>
+  primary.length > 0 || secondary.length >= MIN_SECONDARY_COUNT;
+
+const classifyCodes = (table, codes, site) => ({
+  primary: filterCodes(table, codes, site, 'primary'),
+  secondary: filterCodes(table, codes, site, 'secondary'),
+});
+
+/** Returns what the user must still enter or decide before hydrology can be called absent, or null. */
+const findOpenQuestion = ({ table, site, derivations, review }) => {
+  if (!site.regionCode) {
+    return 'The project has no wetland region.';
+  }
+  if (review.unresolvedCodes.length > 0) {
+    return 'Choose the land resource region (LRR), which decides whether a checked indicator counts.';
+  }
+  const openIndicators = [
+    ...derivations.filter(derivation => derivation.question),
+    ...review.suggestions
+      .filter(isPending)
+      .map(({ id, title }) => ({
+        code: id,
+        question: `Confirm or reject ${title}.`,
+      })),
+  ];
+  // The open indicators matter only if they could change the result.
+  const possibleCodes = [
+    ...review.checkedCodes,
+    ...openIndicators.map(({ code }) => code),
+  ];
+  return hasWetlandHydrology(classifyCodes(table, possibleCodes, site))
+    ? openIndicators[0].question
+    : null;
+};
+
+/** Joins the field observations, the rest of the sheet and the checked indicators. */
+export const calculateHydrologyFindings = ({
+  table = [],
+  site = {},
+  checked,
+  rejections,
+  ...observations
+}) => {
+  const derivations = deriveIndicators(observations);
+  const derivedMatches = derivations
+    .filter(derivation => derivation.explanation)
+    .map(({ code, explanation }) => ({
+      codes: [code],
+      explanation,
+      isDerived: true,
+    }));
+  const review = reviewIndicators(
+    { table, site, checked, rejections },
+    [...derivedMatches, ...listPromptedIndicators({ ...observations, site })],
+    Object.fromEntries(
+      derivations.map(({ code, contradiction }) => [code, contradiction]),
+    ),
+  );
+  const counted = classifyCodes(table, review.checkedCodes, site);
+
+  const { waterTableDepthIn, saturationDepthIn } = observations;
+  const warnings = [
+    waterTableDepthIn < saturationDepthIn &&
+      `Saturation starts at ${saturationDepthIn} in, below the water table at ${waterTableDepthIn} in. Check both depths.`,
+    ...derivations
+      .filter(({ code }) => !review.checkedCodes.includes(code))
+      .map(({ warning }) => warning),
+  ];
+  return {
+    ...review,
+    ...counted,
+    openQuestion: hasWetlandHydrology(counted)
+      ? null
+      : findOpenQuestion({ table, site, derivations, review }),
+    issues: [...warnings.filter(Boolean).map(toWarning), ...review.issues],
+  };
+};
+
+const describeCodes = (codes, noun) =>
+  codes.length > 0 &&
+  `${formatCount(codes.length, noun)} (${codes.join(', ')})`;
+
+export const calculateWetlandHydrology = ({
+  findings = calculateHydrologyFindings({}),
+}) => {
+  if (findings.openQuestion) {
+    return { isPresent: null, explanation: findings.openQuestion };
+  }
+  const countText = [
+    describeCodes(findings.primary, 'primary indicator'),
+    describeCodes(findings.secondary, 'secondary indicator'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  return hasWetlandHydrology(findings)
+    ? { isPresent: true, explanation: `${countText}.` }
+    : {
+        isPresent: false,
+        explanation: `${
+          countText || 'No indicator'
+        }. One primary or two secondary are required.`,
+      };
+};
