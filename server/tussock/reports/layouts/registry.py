@@ -5,10 +5,13 @@ from collections.abc import Callable
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import SurveyContent
+from tussock.reports.corps.layout import build_corps_data_sheet
 from tussock.reports.layouts.general import build_general_layout
 from tussock.reports.pdf.style import Brand
 
-LAYOUTS: dict[str, Callable[[SurveyContent, Brand], list[Flowable]]] = {}
+LAYOUTS: dict[str, Callable[[SurveyContent, Brand], list[Flowable]]] = {
+    "corpsDataSheet": build_corps_data_sheet,
+}
 
 
 def build_survey_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:

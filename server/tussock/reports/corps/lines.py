@@ -1,0 +1,103 @@
+"""One line of a paper form: printed labels and filled-in blanks, side by side.
+
+A sheet has some 500 of these short texts, and a Paragraph for each takes several times as long.
+"""
+
+import textwrap
+from typing import NamedTuple
+
+from reportlab.lib.utils import simpleSplit
+from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.platypus import Flowable
+
+from tussock.reports.pdf import style
+from tussock.reports.pdf.text import CONTROL_CHARACTERS
+
+FONT_SIZE = 7
+LEADING = 8.4
+LINE_GAP = 2.8
+BLANK_MARGIN = 3
+RULE_WIDTH = 0.4
+
+
+class Span(NamedTuple):
+    """Wrapped text in a fixed width."""
+
+    lines: list[str]
+    width: float
+    font: str
+    size: float = FONT_SIZE
+    is_centered: bool = False
+    is_blank: bool = False
+
+
+def wrap_text(text: str, font: str, size: float, width: float) -> list[str]:
+    lines: list[str] = []
+    for line in simpleSplit(CONTROL_CHARACTERS.sub("", text), font, size, width):
+        is_long_word = " " not in line and stringWidth(line, font, size) > width
+        lines += textwrap.wrap(line, max(int(width / size), 1)) if is_long_word else [line]
+    return lines
+
+
+def build_label(
+    text: str,
+    width: float | None = None,
+    font: str = style.REGULAR_FONT,
+    size: float = FONT_SIZE,
+    is_centered: bool = False,
+) -> Span:
+    """Return printed text, wrapped to width or else as wide as it is."""
+    if width is None:
+        return Span([text], stringWidth(text, font, size), font, size)
+    return Span(wrap_text(text, font, size, width), width, font, size, is_centered)
+
+
+def build_blank(
+    text: str, width: float, font: str = style.REGULAR_FONT, is_centered: bool = True
+) -> Span:
+    """Return an answer on a ruled line."""
+    lines = wrap_text(text, font, FONT_SIZE, width - 2 * BLANK_MARGIN)
+    return Span(lines, width, font, is_centered=is_centered, is_blank=True)
+
+
+class FormLine(Flowable):  # type: ignore[misc]
+    def __init__(self, *spans: Span) -> None:
+        super().__init__()
+        self.spans = spans
+        self.line_count = max([1, *(len(span.lines) for span in spans)])
+        self.width = sum(span.width for span in spans)
+        self.height = self.line_count * LEADING + LINE_GAP
+
+    def split(self, available_width: float, available_height: float) -> list[Flowable]:
+        fitting_count = int((available_height - LINE_GAP) / LEADING)
+        if not 0 < fitting_count < self.line_count:
+            return []
+        return [
+            FormLine(*(span._replace(lines=span.lines[part]) for span in self.spans))
+            for part in (slice(fitting_count), slice(fitting_count, None))
+        ]
+
+    def draw(self) -> None:
+        text_object = self.canv.beginText()
+        rules = []
+        current_font = None
+        left = 0.0
+        for span in self.spans:
+            margin = BLANK_MARGIN if span.is_blank else 0
+            if span.is_blank:
+                rules.append((left + margin, RULE_WIDTH, left + span.width - margin, RULE_WIDTH))
+            if span.lines and (span.font, span.size) != current_font:
+                current_font = (span.font, span.size)
+                text_object.setFont(*current_font)
+            for number, line in enumerate(span.lines, start=1):
+                indent: float = margin
+                if span.is_centered:
+                    indent = (span.width - stringWidth(line, span.font, span.size)) / 2
+                text_object.setTextOrigin(left + indent, self.height - number * LEADING)
+                # The trailing space separates the spans in copied or searched text.
+                text_object.textLine(f"{line} ")
+            left += span.width
+        self.canv.drawText(text_object)
+        if rules:
+            self.canv.setLineWidth(RULE_WIDTH)
+            self.canv.lines(rules)
