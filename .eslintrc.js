@@ -76,6 +76,7 @@ module.exports = {
     ...LAYERS.map(createLayerOverride),
     { files: ['src/**'], excludedFiles: ['*.test.js'], rules: HERMES_RULES },
     { files: ['test/**', '*.test.js'], env: { jest: true, node: true } },
+    { files: ['*.hermes.js'], globals: { print: 'readonly' } },
     {
       files: ['benchmarks/**', 'dev/**', 'e2e/**', 'scripts/**'],
       env: { browser: true, node: true },
