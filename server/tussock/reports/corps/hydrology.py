@@ -70,5 +70,6 @@ def build_hydrology(sheet: Sheet) -> list[Flowable]:
             sheet.format_value("hydrologyRemarks"),
             *sheet.results.hydrology_findings.remarks,
             sheet.describe_override("wetlandHydrology"),
+            label="Hydrology Remarks:",
         ),
     )

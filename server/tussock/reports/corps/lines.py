@@ -15,7 +15,7 @@ from tussock.reports.pdf.text import CONTROL_CHARACTERS
 
 FONT_SIZE = 7
 LEADING = 8.4
-LINE_GAP = 2.8
+LINE_GAP = 2.5
 BLANK_MARGIN = 3
 RULE_WIDTH = 0.4
 
@@ -85,7 +85,8 @@ class FormLine(Flowable):  # type: ignore[misc]
         for span in self.spans:
             margin = BLANK_MARGIN if span.is_blank else 0
             if span.is_blank:
-                rules.append((left + margin, RULE_WIDTH, left + span.width - margin, RULE_WIDTH))
+                rule_y = (self.line_count - max(len(span.lines), 1)) * LEADING + RULE_WIDTH
+                rules.append((left + margin, rule_y, left + span.width - margin, rule_y))
             if span.lines and (span.font, span.size) != current_font:
                 current_font = (span.font, span.size)
                 text_object.setFont(*current_font)

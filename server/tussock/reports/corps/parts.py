@@ -20,7 +20,7 @@ CHECKBOX_WIDTH = 11
 SECTION_GAP = 7
 SAMPLING_POINT_WIDTH = 170
 FINDING_BOX_WIDTHS = (310, 218)
-MIN_REMARKS_HEIGHT = 3 * LEADING
+MIN_REMARKS_HEIGHT = 2.5 * LEADING
 
 
 def build_bold_label(text: str, width: float | None = None) -> Span:

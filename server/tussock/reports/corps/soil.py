@@ -17,7 +17,7 @@ from tussock.reports.corps.lines import FormLine, build_blank, build_label
 from tussock.reports.corps.sheet import Sheet
 from tussock.reports.pdf import style
 
-MIN_PROFILE_LINE_COUNT = 7
+MIN_PROFILE_LINE_COUNT = 6
 PROFILE_COLUMNS = [
     ("(inches)", 54),
     ("Color (moist)", 62),
@@ -148,5 +148,6 @@ def build_soil(sheet: Sheet) -> list[Flowable]:
             sheet.format_value("soilRemarks"),
             *sheet.results.soil_findings.remarks,
             sheet.describe_override("hydricSoil"),
+            label="Soil Remarks:",
         ),
     )

@@ -121,6 +121,7 @@ def build_vegetation(sheet: Sheet) -> list[Flowable]:
             " ".join([*worksheets.species_remarks, *worksheets.notes, *stratum_notes]),
             sheet.describe_override("hydrophyticVegetation"),
             " ".join([describe_editions(sheet), sheet.format_value("photos")]),
+            label="Vegetation Remarks:",
         ),
     )
 
