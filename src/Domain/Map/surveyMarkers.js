@@ -1,0 +1,47 @@
+import { getCenterOfBounds, isPointInPolygon } from 'geolib';
+import { hasRows } from '../Form/fieldTypes';
+import { HIDDEN_KEY } from '../Form/values';
+import { toBoundaryGeometry } from './boundary';
+import { createFeatureIndex } from './featureIndex';
+
+/** Returns the values of the visible geometry fields among fields and in their rows. */
+export const listBoundaries = (fields, values) =>
+  fields
+    .filter(
+      field => values[field.key] && !values[HIDDEN_KEY]?.includes(field.key),
+    )
+    .flatMap(field => {
+      const value = values[field.key];
+      if (hasRows(field)) {
+        return value.flatMap(row => listBoundaries(field.columns ?? [], row));
+      }
+      return field.type === 'geometry' ? [value] : [];
+    });
+
+/** Returns where a boundary's marker goes: the middle of an area, or else its middle flag. */
+export const findMarkerPosition = ({ shape, flags }) => {
+  const { latitude, longitude } = getCenterOfBounds(flags);
+  const center = { lat: latitude, lon: longitude };
+  if (shape === 'polygon' && isPointInPolygon(center, flags)) {
+    return center;
+  }
+  const { lat, lon } = flags[Math.floor(flags.length / 2)];
+  return { lat, lon };
+};
+
+/** Returns a feature index of the boundaries among markers. Each feature's properties are { marker }. */
+export const createBoundaryIndex = markers => {
+  const index = createFeatureIndex();
+  index.addFeatures(
+    markers
+      .filter(marker => marker.boundary)
+      .map(marker => ({
+        type: 'Feature',
+        properties: { marker },
+        geometry: toBoundaryGeometry(marker.boundary),
+      })),
+  );
+  return index;
+};
+
+export const listMarkerPositions = marker => marker.boundary?.flags ?? [marker];
