@@ -1,12 +1,6 @@
-import { execSync } from 'child_process';
 import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from './dev/chromium';
 import { PREVIEW_URL } from './e2e/environment';
-
-const findChromium = () =>
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser', {
-    encoding: 'utf8',
-  }).trim();
 
 export default defineConfig({
   outputDir: 'out/playwright',
@@ -23,10 +17,7 @@ export default defineConfig({
     actionTimeout: 20000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -8,19 +8,19 @@
     <style>
       @font-face {
         font-family: Inter-Regular;
-        src: url(/assets/src/Themes/fonts/Inter-Regular.ttf);
+        src: url(/assets/src/Themes/assets/fonts/Inter-Regular.ttf);
       }
       @font-face {
         font-family: Inter-SemiBold;
-        src: url(/assets/src/Themes/fonts/Inter-SemiBold.ttf);
+        src: url(/assets/src/Themes/assets/fonts/Inter-SemiBold.ttf);
       }
       @font-face {
         font-family: Inter-Bold;
-        src: url(/assets/src/Themes/fonts/Inter-Bold.ttf);
+        src: url(/assets/src/Themes/assets/fonts/Inter-Bold.ttf);
       }
       @font-face {
         font-family: Inter-SemiBoldItalic;
-        src: url(/assets/src/Themes/fonts/Inter-SemiBoldItalic.ttf);
+        src: url(/assets/src/Themes/assets/fonts/Inter-SemiBoldItalic.ttf);
       }
       @font-face {
         font-family: MaterialDesignIcons;

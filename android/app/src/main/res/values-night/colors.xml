@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#7FD3AE</color>
+</resources>
