@@ -24,7 +24,7 @@ const buildRecordTable = (name, columns) => [
 ];
 
 // Append a migration for each change and never edit a released one. Android 7 has SQLite 3.9.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   [
     ...buildRecordTable('member', 'displayName TEXT'),
     ...buildRecordTable(

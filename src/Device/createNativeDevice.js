@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createCaptureAdapters } from './createCaptureAdapters';
 import { createMapAdapters } from './createMapAdapters';
+import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { keychain } from './keychain';
 import { network } from './network';
@@ -8,6 +9,7 @@ import { openDatabase } from './sqlite';
 
 export const createNativeDevice = () => ({
   defaultServerUrl: null,
+  crashReporter: createCrashReporter(),
   openDatabase,
   keychain,
   network,

@@ -8,11 +8,12 @@ import { startApp } from '../../Redux/sessionThunks';
 import { selectSettings } from '../../Redux/settingsSlice';
 import { connectionChanged } from '../../Redux/syncSlice';
 import { THEMES } from '../../Themes/theme';
+import { ErrorBoundary } from './ErrorBoundary';
 
 /** Starts the app, follows the network state, and applies the theme to children. */
 export const AppShell = ({ children }) => {
   const dispatch = useDispatch();
-  const { network } = useDevice();
+  const { network, crashReporter } = useDevice();
   const systemMode = useColorScheme();
   const themeSetting = useSelector(state => selectSettings(state).theme);
 
@@ -30,7 +31,9 @@ export const AppShell = ({ children }) => {
       theme={THEMES[themeSetting] ?? THEMES[systemMode] ?? THEMES.light}
     >
       <StatusBar barStyle="light-content" />
-      {children}
+      <ErrorBoundary onError={crashReporter.recordError}>
+        {children}
+      </ErrorBoundary>
       <ToastHost />
     </ThemeProvider>
   );
