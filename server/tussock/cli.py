@@ -6,7 +6,7 @@ from sqlmodel import select
 
 from tussock.accounts.cli import app as accounts_commands
 from tussock.accounts.models import Org
-from tussock.commands import load_settings, open_engine, open_transaction
+from tussock.commands import load_settings, open_engine, open_transaction, require_current_schema
 from tussock.config import Settings
 from tussock.database import migrate_database
 from tussock.plants.cli import app as plants_commands
@@ -37,4 +37,6 @@ def migrate_server() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
     load_settings(Settings)
+    with open_engine() as engine:
+        require_current_schema(engine)
     uvicorn.run("tussock.main:create_app", factory=True, host=host, port=port, workers=workers)
