@@ -7,12 +7,12 @@ export const SheetRow = ({ onPress, ...listRowProps }) => {
   return <ListRow {...listRowProps} onPress={() => closeSheet(onPress)} />;
 };
 
-/** items is [{ icon, label, description?, isDestructive?, onPress }]. Falsy items are omitted. */
+/** items is [{ key?, icon, label, description?, isDestructive?, onPress }]. Falsy items are omitted. */
 export const MenuSheet = ({ title, items, onClose }) => (
   <Sheet hasRows title={title} onClose={onClose}>
     {items.filter(Boolean).map(item => (
       <SheetRow
-        key={item.label}
+        key={item.key ?? item.label}
         icon={item.icon}
         title={item.label}
         subtitle={item.description}

@@ -31,6 +31,7 @@ export const Banner = ({
   message,
   actionLabel,
   progress,
+  accessibilityHint,
   onPress,
   style,
 }) => {
@@ -42,7 +43,11 @@ export const Banner = ({
       role={tone === 'error' ? 'alert' : 'status'}
       style={[{ backgroundColor }, style]}
     >
-      <Container style={styles.row} onPress={onPress}>
+      <Container
+        style={styles.row}
+        accessibilityHint={accessibilityHint}
+        onPress={onPress}
+      >
         <Icon name={icon} size={22} color={color} />
         <AppText variant="secondary" color={color} style={styles.message}>
           {Boolean(title) && (
@@ -59,11 +64,13 @@ export const Banner = ({
         )}
       </Container>
       {progress !== undefined && (
-        <ProgressBar
-          label={title ?? message}
-          progress={progress}
-          color={color}
-        />
+        <View style={styles.progress}>
+          <ProgressBar
+            label={title ?? message}
+            progress={progress}
+            color={color}
+          />
+        </View>
       )}
     </View>
   );
@@ -85,5 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   message: { flex: 1 },
+  // The bar overlays the strip, so that its appearance moves nothing.
+  progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   notice: { overflow: 'hidden', borderRadius: RADIUS.input },
 });
