@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createCoalescingRunner } from '../Utils/coalescingRunner';
 import { localApi } from './localApi';
+import { offlineDownloadSlice } from './offlineDownloadSlice';
 import { openSurveySlice } from './openSurveySlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -22,6 +23,7 @@ export const createStore = device => {
   return configureStore({
     reducer: combineSlices(
       localApi,
+      offlineDownloadSlice,
       openSurveySlice,
       sessionSlice,
       settingsSlice,
