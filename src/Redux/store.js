@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createCoalescingRunner } from '../Utils/coalescingRunner';
+import { layerImportSlice } from './layerImportSlice';
 import { localApi } from './localApi';
 import { offlineDownloadSlice } from './offlineDownloadSlice';
 import { openSurveySlice } from './openSurveySlice';
@@ -19,9 +20,12 @@ export const createStore = device => {
     saveRunner: createCoalescingRunner(),
     draftRunner: createCoalescingRunner(),
     uploadRunner: createCoalescingRunner(),
+    // The AbortController of each running layer import, by layer id.
+    layerImports: new Map(),
   };
   return configureStore({
     reducer: combineSlices(
+      layerImportSlice,
       localApi,
       offlineDownloadSlice,
       openSurveySlice,

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { formatCount, formatDate, formatNumber } from '../../Utils/format';
+import { formatBoundary } from '../Map/boundary';
 import { TEMPORAL_FORMATS } from './fieldTypes';
 import { getOptionLabel } from './options';
 import { isEmptyValue, OTHER_VALUE, toSelection } from './values';
@@ -64,6 +65,7 @@ const FORMATTERS = {
   date: formatTemporal,
   time: formatTemporal,
   dateTime: formatTemporal,
+  geometry: (field, boundary) => formatBoundary(boundary),
   photo: (field, photoIds) => formatCount(photoIds.length, 'photo'),
   species: (field, entries) =>
     entries.map(entry => entry.scientificName).join(', '),

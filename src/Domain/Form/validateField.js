@@ -1,4 +1,5 @@
 import { formatCount } from '../../Utils/format';
+import { validateBoundary } from '../Map/boundary';
 import { isConditionMet } from './conditions';
 import { parseNumber } from './parseNumber';
 import { isEmptyValue, OTHER_SUFFIX, OTHER_VALUE, toSelection } from './values';
@@ -62,6 +63,9 @@ const validateValue = (scope, field) => {
           },
         ]
       : [];
+  }
+  if (field.type === 'geometry') {
+    return validateBoundary(field, value);
   }
   const message = VALUE_VALIDATORS[field.type]?.(field, value, scope.values);
   return message ? [{ severity: 'error', message }] : [];
