@@ -8,6 +8,7 @@ from reportlab.lib.colors import HexColor
 from sqlmodel import Session
 
 from tussock.config import Settings
+from tussock.media.storage import get_media_path
 from tussock.reports.builder import write_pdf
 from tussock.reports.content.selection import SelectionError, load_selection
 from tussock.reports.models import BrandingProfile, Report
@@ -22,8 +23,17 @@ def load_brand(session: Session, media_directory: Path, org_id: UUID, profile_id
     profile = session.get(BrandingProfile, profile_id)
     if profile is None or profile.deleted or profile.org_id != org_id:
         raise SelectionError("This branding profile is not on the server. Choose another one.")
-    logo_path = media_directory / profile.remote_path if profile.remote_path else None
+    logo_path = (
+        get_media_path(media_directory, profile.remote_path, "print")
+        if profile.remote_path
+        else None
+    )
     return Brand(profile.name, profile.header_text, HexColor(profile.brand_color), logo_path)
+
+
+def save_report(session: Session, report: Report) -> ReportPublic:
+    save_server_rows(session, report.org_id, [report])
+    return ReportPublic.model_validate(load_record(session, "report", report.id))
 
 
 def generate_report(settings: Settings, author_id: UUID, request: ReportCreate) -> ReportPublic:
@@ -58,5 +68,4 @@ def generate_report(settings: Settings, author_id: UUID, request: ReportCreate) 
         created_at=datetime.now(UTC),
     )
     with open_worker_session(settings, "READ COMMITTED") as session:
-        save_server_rows(session, org_id, [report])
-        return ReportPublic.model_validate(load_record(session, "report", report_id))
+        return save_report(session, report)

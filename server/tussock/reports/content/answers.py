@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from tussock.projects.models import Project
-from tussock.reports.content.form import ROW_TYPES, Form, FormField
+from tussock.reports.content.form import ROW_TYPES, Form, FormField, FormSection
 from tussock.reports.content.values import Position, Species
 
 
@@ -93,16 +93,29 @@ class SurveyContent:
     project: Project
     form: Form
     values: Row
-    has_confidential_locations: bool
+    includes_confidential_locations: bool
+    withholds_locations: bool
 
     @property
     def is_approved(self) -> bool:
         return self.status == "approved"
 
+    def list_sections(self) -> list[tuple[FormSection, list[Answer]]]:
+        """Return each section that has a visible field, with its answers."""
+        answers = self.values.answers
+        sections = [
+            (section, [answers[field.key] for field in fields if field.key in answers])
+            for section, fields in self.form.fields_by_section
+        ]
+        return [
+            (section, section_answers) for section, section_answers in sections if section_answers
+        ]
+
     @cached_property
     def field_date(self) -> date | None:
         """The local date of the fieldwork. created_at is in UTC, so it can be a day off."""
-        for answer in self.values.answers.values():
+        answers = sorted(self.values.answers.values(), key=lambda answer: not answer.field.required)
+        for answer in answers:
             if answer.field.type in ("date", "dateTime"):
                 value: date | None = answer.value
                 return value.date() if isinstance(value, datetime) else value

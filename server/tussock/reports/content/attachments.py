@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from tussock.media.storage import get_media_path
 from tussock.reports.content.answers import NumberedPhoto, PhotoSet
 from tussock.reports.content.values import Position
 from tussock.surveys.models import GeoPoint, Photo
@@ -44,8 +45,9 @@ class Attachments:
             photo = self.photos.get((survey_id, photo_id))
             if photo is None or photo.remote_path is None:
                 continue
-            original_path = self.media_directory / photo.remote_path
-            if not original_path.is_file():
+            original_path = get_media_path(self.media_directory, photo.remote_path)
+            rendition_path = get_media_path(self.media_directory, photo.remote_path, "print")
+            if not (original_path.is_file() and rendition_path.is_file()):
                 continue
             position = None
             if photo.lat is not None and photo.lon is not None and not is_position_withheld:
@@ -59,7 +61,7 @@ class Attachments:
                     is_position_withheld=is_position_withheld,
                     taken_at=parse_capture_time(photo.taken_at),
                     original_path=original_path,
-                    rendition_path=original_path,
+                    rendition_path=rendition_path,
                 )
             )
         return PhotoSet(photos, missing_count=len(photo_ids) - len(photos))

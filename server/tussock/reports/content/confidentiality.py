@@ -11,7 +11,7 @@ WITHHELD_TEXT = "Withheld (confidential)"
 def is_confidential_field(form: Form, field: FormField) -> bool:
     # A sketch on a confidential form is usually a map of the site.
     is_sketch = field.type == "drawing" and not field.is_signature
-    is_location = field.type in ("point", "geometry") or is_sketch
+    is_location = field.is_location or field.type in ("point", "geometry") or is_sketch
     return field.is_confidential or (form.properties.is_confidential and is_location)
 
 

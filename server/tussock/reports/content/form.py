@@ -1,6 +1,7 @@
 """A template's JSON as typed objects."""
 
 from collections.abc import Iterator
+from datetime import date
 from functools import cached_property
 from typing import Any
 from uuid import UUID
@@ -38,11 +39,21 @@ class Option(FormModel):
     parent: str = ""
 
 
+STRATA = [
+    Option(value="tree", label="Tree"),
+    Option(value="sapling", label="Sapling"),
+    Option(value="shrub", label="Shrub"),
+    Option(value="herb", label="Herb"),
+    Option(value="vine", label="Woody vine"),
+]
+
+
 class Quantity(FormModel):
     """What a field and a formula's output have in common."""
 
     key: str
     label: str = ""
+    type: str = ""
     unit: str = ""
     decimals: int | None = None
     options: list[Option] = []
@@ -50,42 +61,57 @@ class Quantity(FormModel):
     def get_option_label(self, value: Any) -> str:
         return next((option.label for option in self.options if option.value == value), str(value))
 
+    def parse_date(self, value: Any) -> date | None:
+        try:
+            return date.fromisoformat(str(value)) if self.type == "date" else None
+        except ValueError:
+            return None
+
 
 class FormField(Quantity):
-    type: str
     section: str = ""
     heading: str = ""
     help: str = ""
+    required: bool = False
     is_confidential: bool = False
+    is_location: bool = False
     is_multiline: bool = False
     is_multiple: bool = False
     allows_other: bool = False
     is_signature: bool = False
+    is_full_page: bool = False
     is_matrix: bool = False
     row_label: str = ""
-    has_cover: bool = False
-    max_rows: int | None = None
+    is_free_text: bool = False
     strata: list[Option] = []
     items: list[Option] = []
     columns: list["FormField"] = []
+    formula: str = ""
     inputs: dict[str, Any] = {}
     outputs: list[Quantity] = []
-    report_number: str = ""
 
     @cached_property
     def row_fields(self) -> list["FormField"]:
         """The fields of one row: those that the type itself stores, then the template's columns."""
         if self.type == "checklist":
-            item_field = FormField(key="id", label="Item", type="choice", options=self.items)
-            return [item_field, *self.columns]
+            prefixes = {str(item.value): f"{item.label}: " for item in self.items}
+            options = [
+                Option(value=item.value, label=prefixes.get(item.parent, "") + item.label)
+                for item in self.items
+            ]
+            return [
+                FormField(key="id", label="Item", type="choice", options=options),
+                *self.columns,
+            ]
         if self.type != "species":
             return self.columns
         return [
             FormField(key="scientificName", label="Scientific name", type="text"),
             FormField(key="commonName", label="Common name", type="text"),
-            FormField(key="stratum", label="Stratum", type="choice", options=self.strata),
+            FormField(key="stratum", label="Stratum", type="choice", options=self.strata or STRATA),
             FormField(key="coverPct", label="Cover", type="number", unit="%"),
             FormField(key="indicatorStatus", label="Indicator status", type="text"),
+            FormField(key="isDominant", label="Dominant", type="yesNo"),
             *self.columns,
         ]
 
@@ -94,7 +120,8 @@ class FormSection(FormModel):
     key: str
     label: str = ""
     help: str = ""
-    report_form_number: str = ""
+    form_number: str = ""
+    form_title: str = ""
 
 
 class FormProperties(FormModel):
@@ -103,7 +130,7 @@ class FormProperties(FormModel):
     summary_field: str = ""
     is_confidential: bool = False
     report_layout: str = ""
-    report_header_fields: list[str] = []
+    page_header_fields: list[str] = []
 
 
 class Form(FormModel):

@@ -12,6 +12,7 @@ from tussock.reports.content.values import Drawing, Geometry, Position
 UNSPACED_UNITS = ("%", "°")
 MAX_DECIMALS = 10
 COORDINATE_DECIMALS = 8
+COMPASS_POINTS = ("N", "NE", "E", "SE", "S", "SW", "W", "NW")
 SOURCE_LABELS = {"device": "phone GNSS", "external": "external receiver", "manual": "typed in"}
 
 
@@ -74,14 +75,17 @@ def format_position(position: Position) -> str:
     )
 
 
+def format_acres(acres: float) -> str:
+    # Three decimals would print a seep of 20 square feet as zero.
+    return format_fixed(acres, 5 if 0 < acres < 0.001 else 3)
+
+
 def format_geometry(geometry: Geometry) -> str:
-    is_line = geometry.shape == "line"
-    length_unit = "ft" if is_line else "ft perimeter"
-    return join_details(
-        f"{'Line' if is_line else 'Boundary'} of {format_count(len(geometry.flags), 'flag')}",
-        format_quantity(geometry.area_acres, "acres") if geometry.area_acres else "",
-        format_quantity(geometry.length_ft, length_unit) if geometry.length_ft else "",
-    )
+    if geometry.shape == "polygon":
+        acres = geometry.area_acres
+        return "Area not measured" if acres is None else f"{format_acres(acres)} acres"
+    length_ft = geometry.length_ft
+    return f"{format_fixed(length_ft, 0)} linear ft" if length_ft else "Length not measured"
 
 
 def format_photo_set(photo_set: PhotoSet) -> str:
@@ -111,7 +115,7 @@ def format_output(output: Quantity, value: Any) -> str:
         return "Yes" if value else "No"
     if isinstance(value, int | float):
         return format_quantity(value, output.unit, output.decimals)
-    return str(value)
+    return format_date(output.parse_date(value)) or str(value)
 
 
 def format_first_output(answer: Answer, result: dict[str, Any]) -> str:
@@ -133,6 +137,11 @@ def format_option(answer: Answer, value: Any) -> str:
     return answer.field.get_option_label(value)
 
 
+def format_species(row: Row) -> str:
+    name, common_name = format_key(row, "scientificName"), format_key(row, "commonName")
+    return f"{name} ({common_name})" if common_name else name
+
+
 FORMATTERS: dict[str, Callable[[Answer], str]] = {
     "text": lambda answer: answer.value,
     "munsell": lambda answer: answer.value,
@@ -146,7 +155,7 @@ FORMATTERS: dict[str, Callable[[Answer], str]] = {
     "geometry": lambda answer: format_geometry(answer.value),
     "photo": lambda answer: format_photo_set(answer.value),
     "drawing": lambda answer: format_drawing(answer.value),
-    "species": lambda answer: "; ".join(format_key(row, "scientificName") for row in answer.rows),
+    "species": lambda answer: "; ".join(map(format_species, answer.rows)),
     "checklist": lambda answer: "; ".join(format_key(row, "id") for row in answer.rows),
     "table": lambda answer: f"{answer.field.label}: {len(answer.rows)}",
     "surveyLink": lambda answer: answer.value.name,
@@ -160,6 +169,27 @@ def format_answer(answer: Answer) -> str:
     return FORMATTERS[answer.field.type](answer)
 
 
+def list_lines(answer: Answer) -> list[tuple[str, str]]:
+    """Return answer as (label, text) pairs: one, or one for each determined output."""
+    text = "\n".join(filter(None, [format_answer(answer), format_override(answer)]))
+    outputs = answer.field.outputs
+    if answer.field.type != "computed" or answer.value is None or len(outputs) < 2:
+        return [(answer.field.label, text)]
+    other_lines = [
+        (output.label, format_output(output, answer.value.get(output.key)))
+        for output in outputs[1:]
+    ]
+    return [(outputs[0].label, text), *(line for line in other_lines if line[1])]
+
+
+def format_in_full(answer: Answer) -> str:
+    """Return answer as one text, with every output of a computed field on a labeled line."""
+    lines = list_lines(answer)
+    return "\n".join(
+        text if label == answer.field.label else f"{label}: {text}" for label, text in lines if text
+    )
+
+
 def format_key(row: Row, key: str) -> str:
     """Format row's answer to the field key, or return "" if the field is absent or hidden."""
     return format_answer(row.answers[key]) if key in row.answers else ""
@@ -168,6 +198,12 @@ def format_key(row: Row, key: str) -> str:
 def format_summary(survey: SurveyContent) -> str:
     # The survey's summary column is not used, because it may repeat a withheld value.
     return format_key(survey.values, survey.form.properties.summary_field)
+
+
+def format_direction(bearing_deg: int | None) -> str:
+    if bearing_deg is None:
+        return ""
+    return f"Facing {COMPASS_POINTS[int((bearing_deg + 22.5) // 45) % 8]} ({bearing_deg}°)"
 
 
 def format_status(survey: SurveyContent) -> str:

@@ -10,8 +10,9 @@ from pydantic import ValidationError
 from tussock.reports.content.answers import Answer, Row
 from tussock.reports.content.attachments import Attachments
 from tussock.reports.content.confidentiality import WITHHELD_TEXT
-from tussock.reports.content.form import ROW_TYPES, FormField
+from tussock.reports.content.form import OTHER_VALUE, ROW_TYPES, FormField
 from tussock.reports.content.values import VALUE_ADAPTERS, Override, PhotographedDrawing, Species
+from tussock.reports.content.vegetation import annotate_entries
 
 HIDDEN_KEY = "$hidden"
 
@@ -72,12 +73,14 @@ class SurveyReader:
     def resolve_value(
         self, field: FormField, value: Any, values: dict[str, Any], row_label: str
     ) -> Answer:
+        if field.type == "species" and "worksheets" in field.inputs:
+            value = annotate_entries(value, values.get(str(field.inputs["worksheets"])) or {})
         if field.type in ROW_TYPES:
             return Answer(field, self.read_rows(field, value, row_label))
         if field.type == "choice":
-            other_text = str(values.get(f"{field.key}Other") or "")
             selection = value if isinstance(value, list) else [value]
-            return Answer(field, selection, other_text=other_text)
+            other_text = values.get(f"{field.key}Other") if OTHER_VALUE in selection else None
+            return Answer(field, selection, other_text=str(other_text or ""))
         if field.type == "point":
             position = self.attachments.find_position(self.survey_id, value)
             return Answer(field, position, "" if position else "Point not yet synced")

@@ -14,6 +14,7 @@ from tussock.reports.content.answers import Row, SurveyContent
 from tussock.reports.content.attachments import Attachments
 from tussock.reports.content.confidentiality import find_confidential_fields
 from tussock.reports.content.form import Form
+from tussock.reports.content.layers import Layer, load_layers
 from tussock.reports.content.reader import SurveyReader
 from tussock.reports.schemas import SelectionRequest
 from tussock.surveys.models import Survey
@@ -27,9 +28,16 @@ class SelectionError(Exception):
 @dataclass(frozen=True)
 class Selection:
     project: Project
+    layers: list[Layer]
     surveys: list[SurveyContent]
-    includes_confidential_locations: bool
-    withholds_locations: bool
+
+    @property
+    def includes_confidential_locations(self) -> bool:
+        return any(survey.includes_confidential_locations for survey in self.surveys)
+
+    @property
+    def withholds_locations(self) -> bool:
+        return any(survey.withholds_locations for survey in self.surveys)
 
 
 def build_natural_sort_key(name: str) -> list[str | int]:
@@ -94,7 +102,8 @@ def load_selection(session: Session, media_directory: Path, request: SelectionRe
             project=project,
             form=form,
             values=Row(str(survey.id), reader.read_answers(form.ordered_fields, survey.values)),
-            has_confidential_locations=is_confidential,
+            includes_confidential_locations=is_confidential and not withholds_locations,
+            withholds_locations=withholds_locations,
         )
 
     surveys.sort(
@@ -106,10 +115,7 @@ def load_selection(session: Session, media_directory: Path, request: SelectionRe
         )
     )
     contents = [read_survey(survey) for survey in surveys]
-    is_confidential = any(content.has_confidential_locations for content in contents)
-    return Selection(
-        project=project,
-        surveys=contents,
-        includes_confidential_locations=is_confidential and request.includes_confidential_locations,
-        withholds_locations=is_confidential and not request.includes_confidential_locations,
-    )
+    # A layer, such as the result of a records search, can outline the withheld sites.
+    omits_layers = any(content.withholds_locations for content in contents)
+    layers = [] if omits_layers else load_layers(session, media_directory, project.id)
+    return Selection(project, layers, contents)

@@ -4,7 +4,15 @@ from datetime import date, datetime, time
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, PositiveFloat, StrictBool, StrictFloat, TypeAdapter
+from pydantic import (
+    AfterValidator,
+    ConfigDict,
+    Field,
+    PositiveFloat,
+    StrictBool,
+    StrictFloat,
+    TypeAdapter,
+)
 
 from tussock.schemas import ApiModel
 from tussock.surveys.schemas import Latitude, Longitude
@@ -68,9 +76,11 @@ VALUE_ADAPTERS: dict[str, TypeAdapter[Any]] = {
     "number": TypeAdapter(StrictFloat),
     "choice": TypeAdapter(str | int | float | list[str | int | float]),
     "yesNo": TypeAdapter(StrictBool),
-    "date": TypeAdapter(date),
-    "time": TypeAdapter(time),
-    "dateTime": TypeAdapter(datetime),
+    "date": TypeAdapter(Annotated[str, AfterValidator(date.fromisoformat)]),
+    "time": TypeAdapter(
+        Annotated[str, Field(pattern=r"^[\d:]+$"), AfterValidator(time.fromisoformat)]
+    ),
+    "dateTime": TypeAdapter(Annotated[str, AfterValidator(datetime.fromisoformat)]),
     "point": TypeAdapter(UUID),
     "photo": TypeAdapter(list[UUID]),
     "species": STORED_ROWS,

@@ -37,7 +37,10 @@ def truncate_text(text: str, text_style: ParagraphStyle, max_width: float) -> st
 
 
 def build_title(text: str, brand: Brand) -> Flowable:
-    return build_text(text, style.create_style(style.BOLD_FONT, 16, brand.text_color, spaceAfter=6))
+    return build_text(
+        text,
+        style.create_style(style.BOLD_FONT, 16, brand.text_color, spaceBefore=20, spaceAfter=6),
+    )
 
 
 def build_section_heading(text: str, brand: Brand) -> list[Flowable]:

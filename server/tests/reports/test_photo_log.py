@@ -1,0 +1,112 @@
+import pytest
+from PIL import ExifTags, Image
+
+from tests.factories import build_photo, create_id
+from tests.reports.support import build_field, create_pdf, encode_image, save_photo
+
+PHOTO_FIELD = build_field("photos", "photo")
+# The transposition that gives the stored pixels of an upright picture, by EXIF orientation.
+STORED_TRANSPOSITIONS = {
+    1: None,
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_90,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_270,
+}
+
+
+@pytest.fixture
+def add_photo_survey(team, add_survey):
+    def save_with_photos(photo_count, **overrides):
+        photo_ids = [create_id() for _ in range(photo_count)]
+        survey = add_survey([PHOTO_FIELD], {"photos": photo_ids})
+        for photo_id in photo_ids:
+            save_photo(team, survey, photo_id, **overrides)
+        return survey
+
+    return save_with_photos
+
+
+def test_prints_the_number_caption_direction_position_and_local_time(team, add_photo_survey):
+    survey = add_photo_survey(
+        1,
+        caption="Kāneʻohe ≤5% <muck> & roots",
+        bearingDeg=338,
+        lat=38.412706,
+        lon=-121.384519,
+        takenAt="2026-06-30T18:30:00-07:00",
+    )
+
+    page = create_pdf(team.manager, survey).page_texts[-1]
+
+    assert "Photo 1 · SV-JM-01 Kāneʻohe ≤5% <muck> & roots" in page
+    assert "Facing N (338°) · 38.412706, -121.384519 · Jun 30, 2026, 6:30 PM" in page
+
+
+def test_prints_four_uploaded_photos_and_a_note_for_the_pending_one(team, add_survey):
+    pending_id, *uploaded_ids = photo_ids = [create_id() for _ in range(5)]
+    survey = add_survey([PHOTO_FIELD], {"photos": photo_ids})
+    team.technician.save(build_photo(survey, id=pending_id))
+    for photo_id in uploaded_ids:
+        save_photo(team, survey, photo_id)
+
+    pdf = create_pdf(team.manager, survey)
+
+    assert len(pdf.list_images(-1)) == 4
+    assert "Not yet uploaded, and so not included: 1 photo of SV-JM-01." in pdf.page_texts[-1]
+
+
+def test_omits_a_photo_that_the_values_no_longer_list(team, add_photo_survey):
+    survey = add_photo_survey(1)
+    save_photo(team, survey, create_id())
+
+    assert len(create_pdf(team.manager, survey).list_images(-1)) == 1
+
+
+@pytest.mark.parametrize(("per_page", "expected"), [(2, [2, 2, 2, 1]), (4, [4, 3]), (6, [6, 1])])
+def test_fills_each_page_with_the_chosen_number_of_photos(
+    team, add_photo_survey, per_page, expected
+):
+    survey = add_photo_survey(7, caption="Looking upstream at the eroded bank. " * 3)
+
+    pdf = create_pdf(team.manager, survey, photosPerPage=per_page)
+
+    assert [len(page.images) for page in pdf.reader.pages[4:]] == expected
+
+
+def test_keeps_a_caption_longer_than_a_page(team, add_photo_survey):
+    survey = add_photo_survey(3, caption="rush\n" * 200)
+
+    assert create_pdf(team.manager, survey).text.count("rush") == 600
+
+
+def test_takes_the_caption_and_bearing_from_the_row_that_holds_the_photo(team, add_survey):
+    columns = [PHOTO_FIELD, build_field("caption", "text"), build_field("bearingDeg", "number")]
+    row = {"photos": [create_id()], "caption": "Outfall", "bearingDeg": 90}
+    survey = add_survey(
+        [build_field("views", "table", rowLabel="View", columns=columns)], {"views": [row]}
+    )
+    save_photo(team, survey, row["photos"][0])
+
+    page = create_pdf(team.manager, survey).page_texts[-1]
+
+    assert "Photo 1 · SV-JM-01 · View 1 Outfall Facing E (90°)" in page
+
+
+@pytest.mark.parametrize("orientation", STORED_TRANSPOSITIONS)
+def test_photo_is_upright_and_unstretched(team, add_photo_survey, orientation):
+    image = Image.new("RGB", (80, 40))
+    image.paste("white", (0, 0, 40, 20))
+    if orientation != 1:
+        image = image.transpose(STORED_TRANSPOSITIONS[orientation])
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+
+    pdf = create_pdf(team.manager, add_photo_survey(1, content=encode_image(image, exif=exif)))
+
+    [(width, height)] = pdf.list_drawn_sizes(-1)
+    assert width / height == pytest.approx(2)
+    assert pdf.list_images(-1)[0].convert("L").getpixel((5, 5)) > 240

@@ -1,0 +1,73 @@
+"""An agency-style form of numbered boxes, driven by the template."""
+
+import re
+from dataclasses import replace
+from itertools import groupby
+
+from reportlab.platypus import Flowable, PageBreak
+
+from tussock.reports.content.answers import Answer, SurveyContent
+from tussock.reports.content.form import Form, FormSection
+from tussock.reports.layouts.blocks import build_photo_pairs
+from tussock.reports.layouts.grid import build_box_grid, build_checklist_grid
+from tussock.reports.layouts.renderer import AnswerRenderer
+from tussock.reports.layouts.title import build_survey_title
+from tussock.reports.pdf.document import FooterText
+from tussock.reports.pdf.style import Brand
+from tussock.reports.pdf.text import build_section_heading
+
+ITEM_NUMBER = re.compile(r"[A-Z]?\d+[a-z]?\. ")
+
+
+class AgencyRenderer(AnswerRenderer):
+    def build_fields(self, answers: list[Answer]) -> list[Flowable]:
+        return [*build_box_grid(answers), *build_photo_pairs(answers)]
+
+    def is_block(self, answer: Answer) -> bool:
+        field = answer.field
+        is_checklist = field.type == "checklist" and not (field.is_matrix or answer.substitute_text)
+        return is_checklist or super().is_block(answer)
+
+    def build_block(self, answer: Answer) -> list[Flowable]:
+        if answer.field.type != "checklist" or answer.field.is_matrix:
+            return super().build_block(answer)
+        details = super().build_block(answer) if answer.rows and answer.field.columns else []
+        return [*build_checklist_grid(answer), *details]
+
+
+def number_answers(form: Form, answers: list[Answer]) -> list[Answer]:
+    """Prefix each label with its position in form, unless the form has its own item numbers."""
+    labels = [field.label for field in form.fields] + [section.label for section in form.sections]
+    if any(map(ITEM_NUMBER.match, labels)):
+        return answers
+    numbered_fields = {
+        field.key: field.model_copy(update={"label": f"{number}. {field.label}"})
+        for number, field in enumerate(form.ordered_fields, start=1)
+    }
+    return [replace(answer, field=numbered_fields[answer.field.key]) for answer in answers]
+
+
+def build_agency_section(
+    section: FormSection, answers: list[Answer], brand: Brand
+) -> list[Flowable]:
+    heading = build_section_heading(section.label, brand) if section.label else []
+    return [*heading, *AgencyRenderer().build_answers(answers)]
+
+
+def build_agency_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
+    """Start a page for each formNumber. One after the first is omitted if it is wholly blank."""
+    flowables: list[Flowable] = []
+    for form_number, group in groupby(survey.list_sections(), lambda pair: pair[0].form_number):
+        sections = list(group)
+        if flowables and all(answer.is_blank for _, answers in sections for answer in answers):
+            continue
+        if flowables:
+            flowables.append(PageBreak())
+        if form_number:
+            flowables.append(FooterText(f"Based on {form_number}"))
+        flowables += build_survey_title(
+            survey, sections[0][0].form_title or survey.form.name, brand
+        )
+        for section, answers in sections:
+            flowables += build_agency_section(section, number_answers(survey.form, answers), brand)
+    return flowables

@@ -1,0 +1,116 @@
+"""The answers that need more than a line of text: rows, flags, photos, sketches and signatures."""
+
+from reportlab.platypus import Flowable, KeepTogether, Spacer
+
+from tussock.reports.content.answers import Answer, PhotoSet, Row
+from tussock.reports.content.form import FormField
+from tussock.reports.content.formatting import (
+    SOURCE_LABELS,
+    format_accuracy,
+    format_answer,
+    format_degrees,
+    format_in_full,
+    join_details,
+)
+from tussock.reports.content.values import Drawing, Geometry
+from tussock.reports.pdf import style
+from tussock.reports.pdf.figures import (
+    MAX_FIGURE_HEIGHT,
+    build_full_width_photo,
+    build_photo,
+    build_strokes,
+)
+from tussock.reports.pdf.tables import FIRST_CELL, Cell, build_data_table, build_table
+from tussock.reports.pdf.text import build_subheading, build_text
+
+SIGNATURE_WIDTH, SIGNATURE_HEIGHT = 280, 50
+SKETCH_HEIGHT = 180
+PHOTO_HEIGHT = 190
+PADDED_WIDTH = style.CONTENT_WIDTH - 2 * style.CELL_PADDING
+
+
+def list_answered_columns(answer: Answer) -> list[FormField]:
+    keys = {key for row in answer.rows for key, cell in row.answers.items() if not cell.is_blank}
+    return [field for field in answer.field.row_fields if field.key in keys]
+
+
+def build_cell(row: Row, field: FormField) -> Cell:
+    text = format_in_full(row.answers[field.key]) if field.key in row.answers else ""
+    if field.key == "scientificName" or field.type == "species":
+        return Cell(text, style.CELL_ITALIC)
+    return Cell(text, style.CELL_NUMBER if field.type == "number" else style.CELL)
+
+
+def build_row_table(answer: Answer) -> list[Flowable]:
+    columns = list_answered_columns(answer)
+    headers = [field.label for field in columns]
+    rows = [[build_cell(row, field) for field in columns] for row in answer.rows]
+    if answer.field.type == "table":
+        # The photo log and the site map refer to a row by its number.
+        headers = ["No.", *headers]
+        rows = [[Cell(str(number)), *cells] for number, cells in enumerate(rows, start=1)]
+    return [*build_subheading(answer.field.label), build_data_table(headers, rows)]
+
+
+def build_flag_table(answer: Answer) -> list[Flowable]:
+    geometry: Geometry = answer.value
+    rows = [
+        [
+            Cell(str(number)),
+            Cell(format_degrees(flag.lat)),
+            Cell(format_degrees(flag.lon)),
+            Cell(flag.datum),
+            Cell(format_accuracy(flag)),
+            Cell(SOURCE_LABELS.get(flag.source, "")),
+        ]
+        for number, flag in enumerate(geometry.flags, start=1)
+    ]
+    return [
+        *build_subheading(f"{answer.field.label}: {format_answer(answer)}"),
+        build_data_table(["Flag", "Latitude", "Longitude", "Datum", "Accuracy", "Source"], rows),
+    ]
+
+
+def build_photo_pairs(answers: list[Answer]) -> list[Flowable]:
+    """Return the photos of answers two abreast, each with its number in the photo log."""
+    width = style.CONTENT_WIDTH / 2
+    cells = [
+        [
+            build_photo(photo, width - 2 * style.CELL_PADDING, PHOTO_HEIGHT),
+            build_text(join_details(f"Photo {photo.number}", answer.field.label), style.NOTE),
+        ]
+        for answer in answers
+        if isinstance(answer.value, PhotoSet)
+        for photo in answer.value.photos
+    ]
+    pairs = [cells[start : start + 2] for start in range(0, len(cells), 2)]
+    return [KeepTogether(build_table([pair], [width] * len(pair))) for pair in pairs]
+
+
+def build_signature(drawing: Drawing | None, caption: str) -> Flowable:
+    strokes = Spacer(0, SIGNATURE_HEIGHT)
+    if drawing:
+        strokes = build_strokes(drawing, SIGNATURE_WIDTH - 2 * style.CELL_PADDING, SIGNATURE_HEIGHT)
+    return build_table(
+        [[strokes], [build_text(caption or "Signature, printed name and date", style.CELL)]],
+        [SIGNATURE_WIDTH],
+        [("LINEBELOW", FIRST_CELL, FIRST_CELL, 0.6, style.TEXT_COLOR)],
+    )
+
+
+def build_figure(answer: Answer) -> list[Flowable]:
+    """Return a sketch, a photographed map or a signature, on the same page as its label."""
+    if isinstance(answer.value, PhotoSet):
+        figures = [build_full_width_photo(photo) for photo in answer.value.photos]
+        figures.append(build_text(format_answer(answer), style.NOTE))
+    elif answer.field.is_signature:
+        figures = [build_signature(answer.value, format_answer(answer))]
+    else:
+        commands = [
+            ("BOX", FIRST_CELL, FIRST_CELL, 0.5, style.RULE_COLOR),
+            ("ALIGN", FIRST_CELL, FIRST_CELL, "CENTER"),
+        ]
+        max_height = MAX_FIGURE_HEIGHT if answer.field.is_full_page else SKETCH_HEIGHT
+        strokes = build_strokes(answer.value, PADDED_WIDTH, max_height)
+        figures = [build_table([[strokes]], [style.CONTENT_WIDTH], commands)]
+    return [KeepTogether([build_text(answer.field.label, style.SUBHEADING), *figures])]

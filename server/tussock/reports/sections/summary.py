@@ -1,0 +1,33 @@
+"""The table of surveys and their results."""
+
+from reportlab.platypus import Flowable
+
+from tussock.reports.content.formatting import format_date, format_status, format_summary
+from tussock.reports.content.notes import list_selection_notes
+from tussock.reports.content.selection import Selection
+from tussock.reports.pdf import style
+from tussock.reports.pdf.style import Brand
+from tussock.reports.pdf.tables import Cell, build_data_table
+from tussock.reports.pdf.text import build_text
+from tussock.reports.sections.headings import start_section
+
+HEADERS = ["Survey", "Form", "Date", "Recorded by", "Result", "Status"]
+
+
+def build_summary(selection: Selection, brand: Brand) -> list[Flowable]:
+    rows = [
+        [
+            Cell(survey.name, style.CELL_BOLD),
+            Cell(survey.form.name),
+            Cell(format_date(survey.field_date)),
+            Cell(survey.author_name),
+            Cell(format_summary(survey)),
+            Cell(format_status(survey), style.CELL if survey.is_approved else style.CELL_ALERT),
+        ]
+        for survey in selection.surveys
+    ]
+    return [
+        *start_section("Summary", brand),
+        build_data_table(HEADERS, rows),
+        *(build_text(note, style.NOTE) for note in list_selection_notes(selection)),
+    ]

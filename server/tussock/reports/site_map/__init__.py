@@ -1,0 +1,1 @@
+"""The report's map of survey locations and project layers."""
