@@ -68,11 +68,12 @@ export class Phone {
     );
   }
 
-  async signIn({ email, password }) {
+  /** Signs in and waits for the first sync. */
+  async signIn({ email, password }, waitOptions) {
     await this.enterText('E-mail', email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.pressButton('Sign in');
-    await expect(this.getByText('Synced just now')).toBeVisible();
+    await expect(this.getByText('Synced just now')).toBeVisible(waitOptions);
   }
 
   /** Kills the app and starts it again. */

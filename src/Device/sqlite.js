@@ -1,23 +1,28 @@
 import SQLite from 'react-native-sqlite-storage';
 
-SQLite.enablePromise(true);
-
-// The library rejects with plain objects and strings.
-const throwAsError = failure => {
-  throw new Error(failure?.message ?? String(failure));
-};
+// The library's own promise mode resolves before the database is open, and so hides a failure.
+// Its callbacks fail with plain objects and strings.
+const toPromise = callLibrary =>
+  new Promise((resolve, reject) =>
+    callLibrary(resolve, failure =>
+      reject(new Error(failure?.message ?? String(failure))),
+    ),
+  );
 
 /** Opens a connection with the library's options. The app sends BEGIN and COMMIT itself. */
 export const openConnection = async options => {
-  const database = await SQLite.openDatabase(options).catch(throwAsError);
+  const database = await toPromise((onSuccess, onError) =>
+    SQLite.openDatabase(options, onSuccess, onError),
+  );
   return {
     execute: async (sql, parameters = []) => {
-      const [result] = await database
-        .executeSql(sql, parameters)
-        .catch(throwAsError);
+      const result = await toPromise((onSuccess, onError) =>
+        database.executeSql(sql, parameters, onSuccess, onError),
+      );
       return result.rows.raw();
     },
-    close: () => database.close().catch(throwAsError),
+    close: () =>
+      toPromise((onSuccess, onError) => database.close(onSuccess, onError)),
   };
 };
 

@@ -73,7 +73,7 @@ const RowEditor = ({ tablePath, rowId, rowIndex, navigation }) => {
           isDestructive
           title={`Delete ${getRowNoun(field)} ${rowIndex + 1}?`}
           message="Everything entered for it goes with it, photos and points included."
-          confirmLabel={deleteLabel}
+          confirmLabel="Delete"
           onConfirm={() => deleteRow(rowId)}
           onClose={() => setIsConfirmingDelete(false)}
         />
