@@ -1,4 +1,5 @@
 import { memberTable } from '../Database/memberTable';
+import { photoTable } from '../Database/photoTable';
 import { pointTable } from '../Database/pointTable';
 import {
   selectFamilySurveys,
@@ -53,6 +54,9 @@ export const loadSurveyForm = async (session, surveyId) => {
       project,
       points: indexById(
         await pointTable.selectRecords(database, 'surveyId = ?', [surveyId]),
+      ),
+      photos: indexById(
+        await photoTable.selectRecords(database, 'surveyId = ?', [surveyId]),
       ),
       otherSurveyValues: await loadOtherSurveyValues(
         database,

@@ -18,7 +18,14 @@ import {
   surveyRequested,
 } from './openSurveySlice';
 
-const FORM_TABLES = ['survey', 'project', 'point', 'template', 'keyValue'];
+const FORM_TABLES = [
+  'survey',
+  'project',
+  'point',
+  'photo',
+  'template',
+  'keyValue',
+];
 
 const saveEdits =
   () =>

@@ -1,4 +1,3 @@
-import { indexById } from '../../Utils/collections';
 import { evaluateForm } from './evaluateForm';
 import { setValueAt } from './paths';
 import { clearSignatures } from './signatures';
@@ -12,16 +11,17 @@ export const prepareForm = form => ({
   }),
 });
 
+const CONTEXT_KEYS = { point: 'points', photo: 'photos' };
+
+const mergeAttachment = (context, changes) => {
+  const key = CONTEXT_KEYS[changes.type];
+  const record = { ...context[key]?.[changes.id], ...changes };
+  return { ...context, [key]: { ...context[key], [record.id]: record } };
+};
+
 /** Returns form with value at path, evaluated again. */
 export const editForm = (form, { path, value, attachments }) => {
-  const points = attachments.filter(attachment => attachment.type === 'point');
-  const context =
-    points.length > 0
-      ? {
-          ...form.context,
-          points: { ...form.context.points, ...indexById(points) },
-        }
-      : form.context;
+  const context = attachments.reduce(mergeAttachment, form.context);
   const values = clearSignatures(
     form.template.fields,
     setValueAt(form.values, path, value),
