@@ -12,7 +12,7 @@ export const STALL_TIMEOUT_MS = 60000;
  * body. A large file on a slow link may take any time, so only a stalled transfer times out.
  */
 export const postFile = async (
-  { client, device },
+  { client, device, abortController },
   { urlPath, path, name = 'file', fields = {}, onProgress },
 ) => {
   const body = new FormData();
@@ -20,8 +20,9 @@ export const postFile = async (
   body.append('file', await device.files.getUploadPart(path, name));
 
   const controller = new AbortController();
-  const startTimer = () =>
-    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  const abortRequest = () => controller.abort();
+  abortController.signal.addEventListener('abort', abortRequest);
+  const startTimer = () => setTimeout(abortRequest, STALL_TIMEOUT_MS);
   let timer = startTimer();
   try {
     const response = await client.post(urlPath, body, {
@@ -41,6 +42,7 @@ export const postFile = async (
   } catch (error) {
     throw controller.signal.aborted ? new ApiError(UNREACHABLE_MESSAGE) : error;
   } finally {
+    abortController.signal.removeEventListener('abort', abortRequest);
     clearTimeout(timer);
     // axios throttles progress events, so one can arrive after the request has ended.
     timer = null;

@@ -38,23 +38,11 @@ const createJpeg = async (images, file, options) => {
   return path;
 };
 
-/** Returns { path, mime } of the image as a JPEG or PNG whose extension matches its bytes. */
-const normalizeImage = async (device, file, { type, orientation }) => {
-  if (CONVERTIBLE_TYPES.includes(type)) {
-    const options = { ...CONVERSION_OPTIONS, orientation };
-    const path = await createJpeg(device.images, file, options);
-    return { path, mime: JPEG.mime };
-  }
-  const path = createTemporaryPath(type.extension);
-  await device.files.moveFile(file.path, path);
-  return { path, mime: type.mime };
-};
-
 /**
  * Does what addMedia does for a picked or captured image, and makes its thumbnail. A JPEG or PNG
  * is kept byte for byte; another format becomes JPEG. The result also has mime and exif.
  */
-export const addImage = async (session, { kind, file }) => {
+export const addImage = async (session, { kind, file, label }) => {
   const { device, user } = session;
   checkFileSize(kind, file);
   const type = await readFileType(device.files, file);
@@ -71,11 +59,20 @@ export const addImage = async (session, { kind, file }) => {
     ...THUMBNAIL_OPTIONS,
     orientation,
   });
-  const { path, mime } = await normalizeImage(device, file, {
-    type,
-    orientation,
+  const needsConversion = CONVERTIBLE_TYPES.includes(type);
+  const path = needsConversion
+    ? await createJpeg(device.images, file, {
+        ...CONVERSION_OPTIONS,
+        orientation,
+      })
+    : file.path;
+  const { extension, mime } = needsConversion ? JPEG : type;
+  const media = await addMedia(session, {
+    kind,
+    label,
+    extension,
+    file: { ...file, path },
   });
-  const media = await addMedia(session, { kind, file: { ...file, path } });
   await device.files.moveFile(
     thumbnailPath,
     buildThumbnailPath(user, media.mediaId),

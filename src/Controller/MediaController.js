@@ -6,6 +6,7 @@ import {
   OWNER_TYPES,
   selectMediaByIds,
   selectOwnersWithoutFile,
+  selectUsedMediaIds,
 } from '../Database/mediaTable';
 import {
   checkFileSize,
@@ -16,6 +17,7 @@ import {
   buildMediaPath,
   buildThumbnailPath,
   getExtension,
+  getThumbnailDirectory,
   TEMPORARY_DIRECTORY,
 } from '../Domain/Media/paths';
 import { UserError } from '../Utils/errors';
@@ -29,37 +31,42 @@ export const ORPHAN_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 /**
  * Moves file, { path, name }, into the media store and returns { mediaId, path, sizeBytes }.
  * It uploads once a saved record has that mediaId. A file never changes; new content is a new one.
+ * label names it in the list of uploads.
  */
 export const addMedia = async (
   { database, device: { files }, user },
-  { kind, file: { path: sourcePath, name } },
+  { kind, file, label = file.name, extension = getExtension(file.path) },
 ) => {
-  const sizeBytes = await files.getSize(sourcePath);
-  checkFileSize(kind, { name, sizeBytes });
+  const sizeBytes = await files.getSize(file.path);
+  checkFileSize(kind, { name: file.name, sizeBytes });
   const id = createId();
-  const path = buildMediaPath(user, id, getExtension(sourcePath));
-  // The row comes first, so that cleanUpMedia knows of every file in the store.
-  await database.transact(transaction =>
-    insertMedia(transaction, {
-      id,
-      kind,
-      name,
-      path,
-      sizeBytes,
-      uploadState: 'pending',
-    }),
-  );
-  await files.moveFile(sourcePath, path);
+  const path = buildMediaPath(user, id, extension);
+  const media = { id, kind, name: label, path, sizeBytes };
+  await files.moveFile(file.path, path);
+  try {
+    await database.transact(transaction =>
+      insertMedia(transaction, { ...media, uploadState: 'pending' }),
+    );
+  } catch (error) {
+    await files.deleteFile(path);
+    throw error;
+  }
   return { mediaId: id, path, sizeBytes };
 };
 
+export const findMedia = async ({ database }, mediaId) =>
+  (await selectMediaByIds(database, [mediaId]))[0];
+
 /** Returns the path of the file on this phone, or null. It never uses the network. */
-export const findMediaPath = async ({ database, device }, mediaId) => {
-  const [media] = await selectMediaByIds(database, [mediaId]);
-  return media && (await device.files.exists(media.path)) ? media.path : null;
+export const findMediaPath = async (session, mediaId) => {
+  const path = (await findMedia(session, mediaId))?.path;
+  return path && (await session.device.files.exists(path)) ? path : null;
 };
 
-const buildUrlPath = ({ remotePath }) => {
+const buildUrlPath = ({ remotePath, pdfPath }) => {
+  if (pdfPath) {
+    return `/${pdfPath}`;
+  }
   if (!remotePath) {
     throw new UserError(
       'This file has not been uploaded from the phone that added it.',
@@ -118,12 +125,33 @@ export const downloadForOffline = async (session, owner, onProgress) => {
   await getMediaPath(session, owner, onProgress);
 };
 
+/** A downloaded thumbnail has no row of its own, so the directory is compared with the records. */
+const deleteUnusedThumbnails = async ({
+  database,
+  device: { files },
+  user,
+}) => {
+  const paths = await files.listDirectory(getThumbnailDirectory(user));
+  const usedPaths = new Set(
+    (await selectUsedMediaIds(database)).map(id =>
+      buildThumbnailPath(user, id),
+    ),
+  );
+  for (const path of paths) {
+    if (!usedPaths.has(path)) {
+      await files.deleteFile(path);
+    }
+  }
+};
+
 /**
  * Deletes temporary files and the files that no record needs. It must run only at the start of a
  * session, when no Undo is on offer. A file that the server never received is the only copy, so
  * it stays for ORPHAN_RETENTION_MS in case a conflict copy that lists it has yet to arrive.
  */
-export const cleanUpMedia = async ({ database, device: { files }, user }) => {
+export const cleanUpMedia = async session => {
+  const { database } = session;
+  const { files } = session.device;
   await files.deleteFile(TEMPORARY_DIRECTORY);
   const now = Date.now();
   const orphans = await database.transact(transaction =>
@@ -132,8 +160,8 @@ export const cleanUpMedia = async ({ database, device: { files }, user }) => {
   for (const { id, path, uploadState, orphanedAt } of orphans) {
     if (uploadState === 'done' || now - orphanedAt > ORPHAN_RETENTION_MS) {
       await files.deleteFile(path);
-      await files.deleteFile(buildThumbnailPath(user, id));
       await database.transact(transaction => deleteMedia(transaction, id));
     }
   }
+  await deleteUnusedThumbnails(session);
 };

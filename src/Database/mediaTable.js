@@ -15,13 +15,14 @@ export const OWNER_TYPES = [...PROJECT_OWNER_TABLES, brandingProfileTable].map(
   table => table.type,
 );
 
-/** Returns a subquery of the projectId of each owner or conflict copy that matches condition. */
+/** Returns a subquery of the projectId of each owner, report or conflict copy that matches condition. */
 const buildOwnerQuery = condition =>
   [
     ...OWNER_TYPES.map(
       type =>
         `SELECT projectId FROM ${type} WHERE mediaId = media.id AND ${condition}`,
     ),
+    `SELECT projectId FROM report WHERE id = media.id AND ${condition}`,
     `SELECT projectId FROM surveyConflict WHERE ${condition} AND instr(data, media.id) > 0`,
   ].join(' UNION ALL ');
 
@@ -91,6 +92,15 @@ export const markOrphanedMedia = async (transaction, now) => {
   return transaction.execute(
     'SELECT * FROM media WHERE orphanedAt IS NOT NULL',
   );
+};
+
+/** Returns the id of each file that is on this phone or has an owner. */
+export const selectUsedMediaIds = async executor => {
+  const queries = OWNER_TYPES.map(
+    type => `SELECT mediaId FROM ${type} WHERE deleted = 0`,
+  );
+  const sql = ['SELECT id FROM media', ...queries].join(' UNION ');
+  return (await executor.execute(sql)).map(row => row.id);
 };
 
 /** Returns the project's records whose file is on the server and not on this phone. */

@@ -1,8 +1,11 @@
+import { CameraView } from './CameraView';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { imagePicker } from './imagePicker';
 import { images } from './images';
+import { location } from './location';
 import { PdfView } from './PdfView';
+import { permissions } from './permissions';
 import { sharing } from './sharing';
 
 export const createCaptureAdapters = () => ({
@@ -11,5 +14,8 @@ export const createCaptureAdapters = () => ({
   documentPicker,
   imagePicker,
   sharing,
+  location,
+  permissions,
+  CameraView,
   PdfView,
 });

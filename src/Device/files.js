@@ -5,6 +5,7 @@ import {
   mkdir,
   moveFile,
   read,
+  readdir,
   readFile,
   stat,
   unlink,
@@ -92,6 +93,14 @@ export const files = {
 
   moveFile: async (sourcePath, targetPath) =>
     moveFile(toAbsolutePath(sourcePath), await prepareTarget(targetPath)),
+
+  /** Resolves to the paths in directory, which may be missing. */
+  listDirectory: async directory =>
+    (await exists(toAbsolutePath(directory)))
+      ? (await readdir(toAbsolutePath(directory))).map(
+          name => `${directory}/${name}`,
+        )
+      : [],
 
   /** Deletes a file or a whole directory. A missing one is not an error. */
   deleteFile,

@@ -1,7 +1,6 @@
-import { createElement } from 'react';
+import { createElement, useEffect, useImperativeHandle } from 'react';
+import { JPEG_BYTES } from '../mediaFiles';
 import { createVirtualFiles, importBytes } from './createVirtualFiles';
-
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff, 0xe0];
 
 const createMemoryFiles = ({ httpAdapter, faults }) => {
   const contents = new Map();
@@ -23,9 +22,56 @@ const createMemoryFiles = ({ httpAdapter, faults }) => {
   };
 };
 
+const createLocation = () => {
+  const subscribers = new Set();
+  return {
+    subscribers,
+    subscribe: subscriber => {
+      subscribers.add(subscriber);
+      return () => subscribers.delete(subscriber);
+    },
+    emitReading: overrides =>
+      subscribers.forEach(({ onReading }) =>
+        onReading({
+          lat: 38.412706,
+          lon: -121.384519,
+          accuracyM: 2.4,
+          altitudeM: null,
+          timestamp: Date.now(),
+          isFromReceiver: false,
+          ...overrides,
+        }),
+      ),
+  };
+};
+
+const createPermissions = () => {
+  const deniedNames = new Set();
+  return {
+    deniedNames,
+    request: async () => {},
+    isGranted: async name => !deniedNames.has(name),
+    openSettings: async () => {},
+  };
+};
+
+const createCameraView = files => {
+  const CameraView = ({ ref, onReady, ...props }) => {
+    useImperativeHandle(ref, () => ({
+      takePhoto: () => importBytes(files, 'Photo.jpg', JPEG_BYTES),
+    }));
+    useEffect(() => {
+      onReady();
+    }, [onReady]);
+    return createElement('CameraView', { testID: 'camera', ...props });
+  };
+  return CameraView;
+};
+
 /**
  * A test sets documentPicker.nextFile or imagePicker.nextFiles to { name, content }, where content
- * is text or bytes, and reads sharing.sharedFiles.
+ * is text or bytes, and reads sharing.sharedFiles. It adds 'camera' or 'location' to
+ * permissions.deniedNames, and calls location.emitReading.
  */
 export const createCaptureFakes = coreDevice => {
   const files = createMemoryFiles(coreDevice);
@@ -61,7 +107,7 @@ export const createCaptureFakes = coreDevice => {
     files,
     images: {
       saveAsJpeg: (sourcePath, targetPath) =>
-        files.writeBytes(targetPath, JPEG_SIGNATURE),
+        files.writeBytes(targetPath, JPEG_BYTES),
     },
     documentPicker,
     imagePicker,
@@ -71,6 +117,9 @@ export const createCaptureFakes = coreDevice => {
         sharedFiles.push({ ...file, bytes: await files.readBytes(file.path) });
       },
     },
+    location: createLocation(),
+    permissions: createPermissions(),
+    CameraView: createCameraView(files),
     PdfView: props => createElement('PdfView', { testID: 'pdf', ...props }),
   };
 };

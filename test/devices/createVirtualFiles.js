@@ -45,6 +45,8 @@ export const createVirtualFiles = ({ store, httpAdapter, createUri }) => {
     return bytes.subarray(0, maxByteCount);
   };
   const writeBytes = async (path, body) => store.set(path, toBytes(body));
+  const listDirectory = async directory =>
+    [...(await store.keys())].filter(key => key.startsWith(`${directory}/`));
 
   return {
     exists: async path => [...(await store.keys())].includes(path),
@@ -58,11 +60,10 @@ export const createVirtualFiles = ({ store, httpAdapter, createUri }) => {
       await store.set(targetPath, await readBytes(sourcePath));
       await store.delete(sourcePath);
     },
+    listDirectory,
     deleteFile: async path => {
-      for (const key of [...(await store.keys())]) {
-        if (key === path || key.startsWith(`${path}/`)) {
-          await store.delete(key);
-        }
+      for (const key of [path, ...(await listDirectory(path))]) {
+        await store.delete(key);
       }
     },
     getUploadPart: async (path, name) =>

@@ -1,7 +1,5 @@
-export const encodeJpeg = async (canvas, quality) => {
-  const options = { type: 'image/jpeg', quality: quality / 100 };
-  return (await canvas.convertToBlob(options)).arrayBuffer();
-};
+export const encodeJpeg = async (canvas, quality) =>
+  (await fetch(canvas.toDataURL('image/jpeg', quality / 100))).arrayBuffer();
 
 export const createImages = files => ({
   saveAsJpeg: async (sourcePath, targetPath, { maxSide, quality }) => {
@@ -10,10 +8,10 @@ export const createImages = files => ({
       new Blob([await files.readBytes(sourcePath)]),
     );
     const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
-    const canvas = new OffscreenCanvas(
-      Math.ceil(image.width * scale),
-      Math.ceil(image.height * scale),
-    );
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: Math.ceil(image.width * scale),
+      height: Math.ceil(image.height * scale),
+    });
     canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
     await files.writeBytes(targetPath, await encodeJpeg(canvas, quality));
   },

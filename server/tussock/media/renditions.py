@@ -15,13 +15,13 @@ MAX_SIDES: dict[Rendition, int] = {"print": 1000, "thumbnail": 400}
 Image.MAX_IMAGE_PIXELS = MAX_MEGAPIXELS * 1_000_000
 
 
-def decode_image(path: Path) -> Image.Image:
+def decode_image(path: Path, max_side: int = MAX_SIDES["print"]) -> Image.Image:
     with Image.open(path, formats=["JPEG", "PNG"]) as image:
         # Pillow itself only warns until twice its limit.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
         # A box of the image's own aspect ratio lets the JPEG decoder skip the most pixels.
-        scale = MAX_SIDES["print"] / max(image.size)
+        scale = max_side / max(image.size)
         image.draft("RGB", (int(image.width * scale) or 1, int(image.height * scale) or 1))
         upright = ImageOps.exif_transpose(image)
     if upright.mode == "I;16":

@@ -1,1 +1,5 @@
-export const CAPTURE_FIELD_ITEMS = {};
+import { PointItem } from './Item/PointItem';
+
+export const CAPTURE_FIELD_ITEMS = {
+  point: { Item: PointItem },
+};

@@ -1,1 +1,5 @@
-export const CAPTURE_SCREENS = {};
+import { GnssSettingsScreen } from './GnssSettingsScreen';
+
+export const CAPTURE_SCREENS = {
+  GnssSettings: () => GnssSettingsScreen,
+};

@@ -12,7 +12,11 @@ export const MEDIA_KINDS = {
   logo: { label: 'Logo', maxMegabytes: 5 },
 };
 
-const KINDS_BY_RECORD_TYPE = { document: 'document', brandingProfile: 'logo' };
+const KINDS_BY_RECORD_TYPE = {
+  document: 'document',
+  brandingProfile: 'logo',
+  report: 'report',
+};
 
 /** owner is a record that has a mediaId. */
 export const getMediaKind = owner =>

@@ -15,15 +15,18 @@ export const createTemporaryPath = extension =>
 export const buildMediaPath = (user, mediaId, extension) =>
   `media/${user.id}/${mediaId}.${extension}`;
 
-export const buildThumbnailPath = (user, mediaId) =>
-  buildMediaPath(user, mediaId, 'thumbnail.jpg');
+export const getThumbnailDirectory = user => `media/${user.id}/thumbnails`;
 
-const MAX_FILE_STEM_LENGTH = 60;
+export const buildThumbnailPath = (user, mediaId) =>
+  `${getThumbnailDirectory(user)}/${mediaId}.jpg`;
+
+const MAX_FILE_STEM_LENGTH = 80;
 
 /** Returns fileName without the characters that a file system or a file URL would misread. */
 export const sanitizeFileName = fileName => {
   const stem = fileName
     .replace(/\.\w{1,10}$/, '')
     .replace(/[^\p{L}\p{N} ._()-]+/gu, '_');
-  return `${stem.slice(0, MAX_FILE_STEM_LENGTH)}.${getExtension(fileName)}`;
+  const shortStem = [...stem].slice(0, MAX_FILE_STEM_LENGTH).join('');
+  return `${shortStem}.${getExtension(fileName)}`;
 };

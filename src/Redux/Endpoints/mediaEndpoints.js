@@ -1,5 +1,6 @@
 import {
   downloadForOffline,
+  findMedia,
   getMediaUri,
   getThumbnailUri,
   MEDIA_TABLE_NAMES,
@@ -20,10 +21,7 @@ const callWithProgress = controller => async (owner, api) => {
 };
 
 // An edit of the owner's other keys, such as a caption, does not load its file again.
-const serializeQueryArgs = ({ queryArgs: { mediaId, remotePath } }) => ({
-  mediaId,
-  remotePath: remotePath ?? null,
-});
+const serializeQueryArgs = ({ queryArgs: { mediaId } }) => ({ mediaId });
 
 export const { endpoints: mediaEndpoints } = localApi.injectEndpoints({
   endpoints: build => ({
@@ -34,6 +32,10 @@ export const { endpoints: mediaEndpoints } = localApi.injectEndpoints({
     getThumbnailUri: build.query({
       queryFn: callController(getThumbnailUri),
       serializeQueryArgs,
+    }),
+    findMedia: build.query({
+      queryFn: callController(findMedia),
+      providesTags: ['media'],
     }),
     downloadMedia: build.mutation({
       queryFn: callWithProgress(downloadForOffline),

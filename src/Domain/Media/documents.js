@@ -1,0 +1,19 @@
+import { canManage } from '../Account/roles';
+import { JPEG, PDF, PNG } from './fileTypes';
+
+export const MAX_DOCUMENT_NAME_LENGTH = 200;
+const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|hei[cf]|avif|webp|gif)$/i;
+
+export const isPdf = document => document.mime === PDF.mime;
+
+export const canDeleteDocument = (user, document) =>
+  canManage(user) || document.authorId === user.id;
+
+/** Returns a name that the server accepts, with the extension of the stored type. */
+export const toDocumentName = (fileName, mime) => {
+  const { extension } = [PDF, JPEG, PNG].find(type => type.mime === mime);
+  const stem = [...fileName.trim().replace(EXTENSION_PATTERN, '')]
+    .slice(0, MAX_DOCUMENT_NAME_LENGTH - extension.length - 1)
+    .join('');
+  return `${stem || 'Untitled'}.${extension}`;
+};
