@@ -8,7 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from sqlmodel import Session
 
-from tussock.accounts.dependencies import BearerCredentials, CurrentUser, get_current_user
+from tussock.accounts.dependencies import CurrentUser, RefreshTokenId, get_current_user
 from tussock.accounts.models import User
 from tussock.dependencies import SessionDependency, SettingsDependency
 from tussock.media.multipart import receive_upload
@@ -25,12 +25,10 @@ UPLOAD_REQUEST_BODY = {
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 
-def get_uploader(
-    request: Request, credentials: BearerCredentials, settings: SettingsDependency
-) -> User:
+def get_uploader(request: Request, refresh_token_id: RefreshTokenId) -> User:
     """Authenticate in a session of its own, so that a slow upload holds no database connection."""
     with Session(request.app.state.engine) as session:
-        return get_current_user(credentials, session, settings)
+        return get_current_user(refresh_token_id, session)
 
 
 def reserve_upload_path(settings: SettingsDependency) -> Iterator[Path]:
