@@ -3,6 +3,7 @@
 import typer
 import uvicorn
 from sqlmodel import select
+from uvicorn.config import LOGGING_CONFIG
 
 from tussock.accounts.cli import app as accounts_commands
 from tussock.accounts.models import Org
@@ -39,4 +40,14 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
     load_settings(Settings)
     with open_engine() as engine:
         require_current_schema(engine)
-    uvicorn.run("tussock.main:create_app", factory=True, host=host, port=port, workers=workers)
+    loggers = LOGGING_CONFIG["loggers"] | {"tussock": {"handlers": ["default"], "level": "INFO"}}
+    uvicorn.run(
+        "tussock.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=LOGGING_CONFIG | {"loggers": loggers},
+        # RequestLogMiddleware replaces this log, which includes query strings.
+        access_log=False,
+    )

@@ -10,6 +10,8 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, make_url
 from sqlmodel import create_engine
 
+POOL_SIZE = 10
+
 
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
@@ -20,11 +22,13 @@ def create_database_engine(database_url: str) -> Engine:
         # Bound parameters hold survey values and password hashes, which must stay out of logs.
         hide_parameters=True,
         pool_pre_ping=True,
+        pool_size=POOL_SIZE,
     )
 
 
 def serialize_json(value: Any) -> bytes:
-    return pydantic_core.to_json(value)
+    """Return value as JSON. A bytes value is JSON already."""
+    return value if isinstance(value, bytes) else pydantic_core.to_json(value)
 
 
 def build_migration_config() -> Config:

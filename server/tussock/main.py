@@ -1,15 +1,24 @@
 """Builds the FastAPI application."""
 
+from asyncio import Semaphore
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.exc import OperationalError
 
 from tussock.accounts.router import router as accounts_router
 from tussock.config import Settings
-from tussock.database import create_database_engine
+from tussock.database import POOL_SIZE, create_database_engine
 from tussock.exports.router import router as exports_router
+from tussock.health import handle_database_outage
+from tussock.health import router as health_router
 from tussock.media.router import router as media_router
+from tussock.middleware import MEGABYTE, BodyLimitMiddleware, RequestLogMiddleware
 from tussock.plants.router import router as plants_router
+from tussock.plants.workbook import MAX_WORKBOOK_BYTES
 from tussock.reports.router import router as reports_router
+from tussock.sync.body import MAX_PUSH_BYTES
 from tussock.sync.router import router as sync_router
 
 ROUTERS = [
@@ -19,7 +28,21 @@ ROUTERS = [
     plants_router,
     reports_router,
     exports_router,
+    health_router,
 ]
+MAX_BODY_BYTES_BY_PATH = {
+    "/sync/push": MAX_PUSH_BYTES,
+    # The multipart body is larger than its file, whose exact limit the route enforces.
+    "/plant-lists": MAX_WORKBOOK_BYTES + MEGABYTE,
+    "/media": None,
+}
+COMPRESSED_CONTENT_TYPES = (
+    "application/octet-stream",
+    "application/pdf",
+    "application/zip",
+    "image/*",
+)
+GZIP_LEVEL = 4
 
 
 def create_api() -> FastAPI:
@@ -36,10 +59,17 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_semaphore = Semaphore(POOL_SIZE)
+    app.add_exception_handler(OperationalError, handle_database_outage)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_CONTENT_TYPES
+    )
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    app.add_middleware(RequestLogMiddleware)
     return app

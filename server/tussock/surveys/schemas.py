@@ -1,25 +1,18 @@
+from functools import cached_property
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
 import pydantic_core
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from tussock.schemas import LongText, Name, ShortText, Timestamp
 from tussock.sync.schemas import ProjectRecordPush
-
-MAX_VALUES_BYTES = 1024 * 1024
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 LocalTimestamp = Annotated[
     str, Field(pattern=r"^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)?$")
 ]
-
-
-def check_values_size(values: dict[str, Any]) -> dict[str, Any]:
-    if len(pydantic_core.to_json(values)) > MAX_VALUES_BYTES:
-        raise pydantic_core.PydanticCustomError("too_large", "A survey can hold at most 1 MB")
-    return values
 
 
 class SurveyPush(ProjectRecordPush):
@@ -29,9 +22,34 @@ class SurveyPush(ProjectRecordPush):
     name: Name
     status: Literal["draft", "submitted", "approved", "returned"]
     summary: ShortText = ""
-    values: Annotated[dict[str, Any], AfterValidator(check_values_size)]
+    values: dict[str, Any] = Field(exclude=True)
     review_comment: LongText = ""
     created_at: Timestamp
+    # The server writes history. It reads a pushed one only with a receipt that covers it.
+    history: list[dict[ShortText, LongText]] = Field(default=[], exclude=True)
+
+    @cached_property
+    def values_json(self) -> bytes:
+        """values, serialized once for the size limit, the receipt and the database."""
+        return pydantic_core.to_json(self.values)
+
+    @cached_property
+    def content_json(self) -> bytes:
+        return b"[%b,%b]" % (self.model_dump_json().encode(), self.values_json)
+
+    def get_columns(self) -> dict[str, Any]:
+        return self.get_content() | {"values": self.values_json}
+
+
+class SurveyConflictPush(ProjectRecordPush):
+    type: Literal["surveyConflict"]
+    survey_id: UUID
+    name: Name
+    values: dict[str, Any]
+    points: list[dict[str, Any]]
+    photos: list[dict[str, Any]]
+    edited_at: Timestamp
+    resolution: Literal["dismissed", "savedAsDraft"] | None = None
 
 
 class AttachmentPush(ProjectRecordPush):

@@ -1,39 +1,76 @@
 """Validates pushed records one at a time, so that a malformed one blocks no other."""
 
 import re
+from collections import defaultdict
 from typing import Any
 
 import pydantic_core
 from pydantic import ValidationError
 
+from tussock.surveys.schemas import SurveyPush
 from tussock.sync.context import RecordRejectedError
 from tussock.sync.record_types import PUSH_RULES
-from tussock.sync.schemas import RecordPush
+from tussock.sync.schemas import PushResult, RecordPush
 
+MAX_VALUES_BYTES = 1024 * 1024
+# Android cannot read a SQLite row above 2 MB, so a larger record would break every phone's pull.
+MAX_RECORD_BYTES = 1792 * 1024
+# The nesting limit of pydantic_core.from_json, which reads stored records.
+MAX_JSON_DEPTH = 200
 # Matches the escape sequence for NUL, but not an escaped backslash followed by "u0000".
 NUL_ESCAPE_PATTERN = re.compile(rb"(?<!\\)(\\\\)*\\u0000")
+
+
+def parse_records(
+    raw_records: list[Any],
+) -> tuple[dict[str, dict[int, RecordPush]], dict[int, PushResult]]:
+    """Return the valid records by type and request index, and the rejections by index."""
+    records_by_type: dict[str, dict[int, RecordPush]] = defaultdict(dict)
+    rejections = {}
+    seen_keys = set()
+    for index, raw_record in enumerate(raw_records):
+        try:
+            record = parse_record(raw_record)
+            if (record.type, record.id) in seen_keys:
+                raise RecordRejectedError("It was sent twice in one request.")
+            seen_keys.add((record.type, record.id))
+            records_by_type[record.type][index] = record
+        except RecordRejectedError as error:
+            rejections[index] = PushResult(status="rejected", reason=str(error))
+    return records_by_type, rejections
 
 
 def parse_record(raw_record: Any) -> RecordPush:
     record_type = raw_record.get("type") if isinstance(raw_record, dict) else None
     if not isinstance(record_type, str) or record_type not in PUSH_RULES:
         raise RecordRejectedError("The server does not know this kind of record.")
-    check_storable(raw_record)
     try:
-        return PUSH_RULES[record_type].schema.model_validate(raw_record)
+        record = PUSH_RULES[record_type].schema.model_validate(raw_record)
     except ValidationError as error:
-        first_error = error.errors()[0]
-        location = ".".join(str(part) for part in first_error["loc"])
-        raise RecordRejectedError(f"{first_error['msg']} ({location}).") from error
+        raise RecordRejectedError(describe_validation_error(error)) from error
+    check_storable(record)
+    return record
 
 
-def check_storable(raw_record: dict[str, Any]) -> None:
-    """Reject NUL, lone surrogates, NaN and Infinity, which PostgreSQL refuses."""
+def describe_validation_error(error: ValidationError) -> str:
+    first_error = error.errors()[0]
+    location = ".".join(str(part) for part in first_error["loc"])
+    return f"{first_error['msg']} ({location})." if location else f"{first_error['msg']}."
+
+
+def check_storable(record: RecordPush) -> None:
+    """Reject what could not be stored or read back: NUL, lone surrogates, NaN, excess size."""
     try:
-        encoded = pydantic_core.to_json(raw_record)
-        if b"NaN" in encoded or b"Infinity" in encoded:
+        encoded = record.content_json
+        bracket_count = encoded.count(b"[") + encoded.count(b"{")
+        # Parsing every record again would be slow, and only these can fail it.
+        if bracket_count > MAX_JSON_DEPTH or b"NaN" in encoded or b"Infinity" in encoded:
             pydantic_core.from_json(encoded, allow_inf_nan=False)
     except ValueError as error:
-        raise RecordRejectedError("It holds a broken character or an invalid number.") from error
+        raise RecordRejectedError("It holds a broken character or an invalid value.") from error
     if rb"\u0000" in encoded and NUL_ESCAPE_PATTERN.search(encoded):
         raise RecordRejectedError("It holds a null character. Retype any pasted text.")
+    if isinstance(record, SurveyPush) and len(record.values_json) > MAX_VALUES_BYTES:
+        raise RecordRejectedError("A survey can hold at most 1 MB of answers.")
+    if len(encoded) > MAX_RECORD_BYTES:
+        raise RecordRejectedError("A record can hold at most 1.75 MB.")

@@ -3,9 +3,19 @@
 from datetime import UTC, datetime
 from functools import cache
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    union_all,
+)
 from sqlmodel import Session, col
 
 from tussock.accounts.models import User
@@ -13,10 +23,13 @@ from tussock.plants.models import Favorite
 from tussock.projects.models import Project
 from tussock.projects.service import list_accessible_project_ids
 from tussock.schemas import format_timestamp
+from tussock.sync.clock import read_checkpoint
 from tussock.sync.models import ProjectRow, SyncedRow
 from tussock.sync.record_types import TABLES
-from tussock.sync.schemas import PullResponse
+from tussock.sync.schemas import PullQuery, PullResponse
 from tussock.sync.serialization import build_record_json
+
+MAX_PAGE_BYTES = 5 * 1024 * 1024
 
 
 def build_visibility_filter(table: type[SyncedRow]) -> ColumnElement[bool]:
@@ -36,36 +49,50 @@ def build_page_statement(is_backfill: bool) -> Select[Any]:
     """Merge the tables in stamp order. A backfill reads only the tables of a project."""
     table_statements = [
         select(col(table.synced_at), build_record_json(record_type).label("record"))
-        .where(build_visibility_filter(table), col(table.synced_at) > bindparam("since"))
+        .where(
+            build_visibility_filter(table),
+            col(table.synced_at) > bindparam("since"),
+            (col(table.sync_id) == bindparam("sync_id")).is_not(True),
+        )
         .order_by(col(table.synced_at))
         .limit(bindparam("row_limit"))
         for record_type, table in TABLES.items()
         if not is_backfill or issubclass(table, Project | ProjectRow)
     ]
     rows = union_all(*table_statements).subquery()
-    return select(rows).order_by(rows.c.synced_at).limit(bindparam("row_limit"))
+    row_bytes = func.octet_length(rows.c.record)
+    preceding_bytes = (
+        func.sum(row_bytes).over(order_by=rows.c.synced_at, rows=(None, 0)) - row_bytes
+    )
+    # A row past MAX_PAGE_BYTES comes back without its record, and shows that there is more.
+    record = case((preceding_bytes < MAX_PAGE_BYTES, rows.c.record)).label("record")
+    return select(rows.c.synced_at, record).order_by(rows.c.synced_at).limit(bindparam("row_limit"))
 
 
-def pull_page(
-    session: Session, user: User, since: datetime, limit: int, project_id: UUID | None
-) -> str:
-    """Return a PullResponse as JSON text. With project_id, it holds only that project."""
+def pull_page(session: Session, user: User, query: PullQuery) -> str:
+    """Return a PullResponse as JSON text. With query.project_id, it holds only that project."""
     project_ids = list_accessible_project_ids(session, user)
+    checkpoint = read_checkpoint(session, user.org_id)
     parameters = {
         "org_id": user.org_id,
         "user_id": user.id,
-        "project_ids": list({project_id} & set(project_ids)) if project_id else project_ids,
-        "since": since,
-        "row_limit": limit + 1,
+        "project_ids": [item for item in project_ids if query.project_id in (None, item)],
+        "since": query.since,
+        "sync_id": query.sync_id,
+        "row_limit": query.limit + 1,
     }
-    statement = build_page_statement(is_backfill=project_id is not None)
-    rows = session.connection().execute(statement, parameters).all()
-    page = rows[:limit]
+    statement = build_page_statement(is_backfill=query.project_id is not None)
+    is_current = query.since >= checkpoint
+    rows = [] if is_current else session.connection().execute(statement, parameters).all()
+    page = [row for row in rows[: query.limit] if row.record]
+    has_more = len(page) < len(rows)
     envelope = PullResponse(
         records=[],
-        next_since=format_timestamp(page[-1].synced_at if page else since),
-        has_more=len(rows) > limit,
+        # The snapshot holds every row up to checkpoint, so the last page can skip omitted ones.
+        next_since=format_timestamp(page[-1].synced_at if has_more else checkpoint),
+        has_more=has_more,
         project_ids=project_ids,
+        checkpoint=format_timestamp(checkpoint),
         server_time=format_timestamp(datetime.now(UTC)),
     ).model_dump_json(by_alias=True)
     records = ",".join(row.record for row in page)

@@ -6,7 +6,7 @@ from typing import Any
 
 from tussock.accounts.models import User
 from tussock.plants.guards import check_favorite
-from tussock.plants.models import Favorite
+from tussock.plants.models import Favorite, PlantList
 from tussock.plants.schemas import FavoritePush
 from tussock.projects.guards import can_replace_project, check_project, check_project_file
 from tussock.projects.models import Document, MapLayer, Project
@@ -17,12 +17,14 @@ from tussock.reports.schemas import BrandingProfilePush
 from tussock.surveys.guards import (
     assign_survey_fields,
     can_replace_attachment,
+    can_replace_conflict,
     can_replace_survey,
     check_attachment,
+    check_conflict,
     check_survey,
 )
 from tussock.surveys.models import GeoPoint, Photo, Survey, SurveyConflict
-from tussock.surveys.schemas import GeoPointPush, PhotoPush, SurveyPush
+from tussock.surveys.schemas import GeoPointPush, PhotoPush, SurveyConflictPush, SurveyPush
 from tussock.sync.context import PushContext
 from tussock.sync.models import SyncedRow
 from tussock.sync.schemas import RecordPush
@@ -34,6 +36,7 @@ TABLES: dict[str, type[SyncedRow]] = {
     "member": User,
     "brandingProfile": BrandingProfile,
     "favorite": Favorite,
+    "plantList": PlantList,
     "template": Template,
     "project": Project,
     "document": Document,
@@ -72,4 +75,5 @@ PUSH_RULES = {
     "survey": PushRules(SurveyPush, check_survey, can_replace_survey, assign_survey_fields),
     "point": PushRules(GeoPointPush, check_attachment, can_replace_attachment),
     "photo": PushRules(PhotoPush, check_attachment, can_replace_attachment),
+    "surveyConflict": PushRules(SurveyConflictPush, check_conflict, can_replace_conflict),
 }

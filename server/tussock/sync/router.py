@@ -1,60 +1,59 @@
-from typing import Annotated
-from uuid import UUID
+from typing import Annotated, Any, Literal
 
-from fastapi import APIRouter, HTTPException, Query, Response, status
-from pydantic import SkipValidation
+from fastapi import APIRouter, Depends, Header, Query, Request, Response
 
-from tussock.accounts.dependencies import CurrentUser
+from tussock.accounts.dependencies import CurrentUser, get_refresh_token_id
 from tussock.dependencies import SessionDependency
-from tussock.plants.schemas import FavoritePush
-from tussock.projects.schemas import DocumentPush, MapLayerPush, ProjectPush
-from tussock.reports.schemas import BrandingProfilePush
-from tussock.schemas import ApiModel, Timestamp
-from tussock.surveys.schemas import GeoPointPush, PhotoPush, SurveyPush
-from tussock.sync.models import EPOCH
+from tussock.sync.body import parse_push_body
 from tussock.sync.pull import pull_page
 from tussock.sync.push import push_records
-from tussock.sync.schemas import PullResponse, PushResponse
-from tussock.templates.schemas import TemplatePush
-
-MAX_RECORD_COUNT = 500
-
-router = APIRouter(prefix="/sync", tags=["sync"])
-
-AnyRecordPush = (
-    BrandingProfilePush
-    | DocumentPush
-    | FavoritePush
-    | GeoPointPush
-    | MapLayerPush
-    | PhotoPush
-    | ProjectPush
-    | SurveyPush
-    | TemplatePush
+from tussock.sync.record_types import PUSH_RULES
+from tussock.sync.recovery import detect_restore
+from tussock.sync.schemas import (
+    PullQuery,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+    RestoreResponse,
+    SyncQuery,
 )
 
-
-class PushRequest(ApiModel):
-    device_id: UUID
-    # push_records validates each record separately.
-    records: list[SkipValidation[AnyRecordPush]]
+# The access token is verified before a body is read or a database connection is taken.
+router = APIRouter(prefix="/sync", tags=["sync"], dependencies=[Depends(get_refresh_token_id)])
 
 
-@router.post("/push", response_model_exclude_unset=True)
-def push_changes(body: PushRequest, session: SessionDependency, user: CurrentUser) -> PushResponse:
-    if len(body.records) > MAX_RECORD_COUNT:
-        message = f"A push can hold at most {MAX_RECORD_COUNT} records."
-        raise HTTPException(status.HTTP_413_CONTENT_TOO_LARGE, message)
-    return PushResponse(results=push_records(session, user, body.device_id, body.records))
+async def read_body(request: Request) -> bytes:
+    return await request.body()
 
 
-@router.get("/pull", response_model=PullResponse)
-def pull_changes(
+def describe_push_body() -> dict[str, Any]:
+    """Return the OpenAPI request body, which FastAPI cannot infer from read_body."""
+    schema = PushRequest.model_json_schema()
+    record_schemas = [rules.schema.model_json_schema() for rules in PUSH_RULES.values()]
+    schema["properties"]["records"]["items"] = {"oneOf": record_schemas}
+    return {"required": True, "content": {"application/json": {"schema": schema}}}
+
+
+@router.post(
+    "/push", response_model_exclude_unset=True, openapi_extra={"requestBody": describe_push_body()}
+)
+def push_changes(
+    query: Annotated[SyncQuery, Query()],
+    # body precedes session so that a slow upload holds no database connection.
+    body: Annotated[bytes, Depends(read_body)],
     session: SessionDependency,
     user: CurrentUser,
-    since: Timestamp = EPOCH,
-    limit: Annotated[int, Query(ge=1, le=MAX_RECORD_COUNT)] = MAX_RECORD_COUNT,
-    project_id: Annotated[UUID | None, Query(alias="projectId")] = None,
-) -> Response:
-    page_json = pull_page(session, user, since, limit, project_id)
-    return Response(page_json, media_type="application/json")
+    content_encoding: Annotated[Literal["identity", "gzip"], Header()] = "identity",
+) -> PushResponse | RestoreResponse:
+    request = parse_push_body(body, is_gzipped=content_encoding == "gzip")
+    restore_response = detect_restore(session, user.org_id, query.checkpoint)
+    return restore_response or push_records(session, user, request, query.sync_id)
+
+
+@router.get("/pull", response_model=PullResponse | RestoreResponse)
+def pull_changes(
+    query: Annotated[PullQuery, Query()], session: SessionDependency, user: CurrentUser
+) -> Response | RestoreResponse:
+    if restore_response := detect_restore(session, user.org_id, query.checkpoint):
+        return restore_response
+    return Response(pull_page(session, user, query), media_type="application/json")

@@ -39,9 +39,16 @@ def build_record_json(record_type: str) -> ColumnElement[str]:
     return cast(func.json_build_object(*arguments), Text)
 
 
-def load_record(session: Session, record_type: str, record_id: UUID) -> dict[str, Any]:
-    """Return one record as a pull would deliver it."""
+def load_records(
+    session: Session, record_type: str, record_ids: list[UUID]
+) -> dict[UUID, dict[str, Any]]:
+    """Return records by id, as a pull would deliver them."""
     table = TABLES[record_type]
-    statement = select(build_record_json(record_type)).where(col(table.id) == record_id)
-    record: dict[str, Any] = pydantic_core.from_json(session.exec(statement).one())
-    return record
+    statement = select(table.id, build_record_json(record_type)).where(
+        col(table.id).in_(record_ids)
+    )
+    return {record_id: pydantic_core.from_json(text) for record_id, text in session.exec(statement)}
+
+
+def load_record(session: Session, record_type: str, record_id: UUID) -> dict[str, Any]:
+    return load_records(session, record_type, [record_id])[record_id]
