@@ -1,8 +1,9 @@
 import { getPullPage } from '../API/SyncAPI';
-import { readValue, writeValue } from '../Database/keyValueTable';
 import {
+  advanceBackfill,
   markProjectAccessLost,
   putProjectAccess,
+  selectHeldProjectIds,
   selectProjectAccess,
 } from '../Database/projectAccessTable';
 import {
@@ -10,11 +11,18 @@ import {
   selectLocalIds,
   SYNCED_TABLES,
 } from '../Database/syncedTables';
+import {
+  readCheckpoint,
+  readPullCursor,
+  writeCheckpoint,
+  writePullCursor,
+} from '../Database/syncState';
 import { toSyncedRecord } from '../Domain/Sync/push';
+import { createRequestSizer } from '../Domain/Sync/requestSize';
 import { EPOCH } from '../Domain/Sync/timestamps';
 import { groupBy } from '../Utils/collections';
 
-const CURSOR_KEY = 'pullCursor';
+const MAX_PAGE_RECORD_COUNT = 1000;
 
 /** Stores pulled records, except over a row with an unsynced edit. */
 const savePulledRecords = async (transaction, records) => {
@@ -37,17 +45,19 @@ const savePulledRecords = async (transaction, records) => {
 
 /** Schedules a backfill of each new project, and removes each one that the user has lost. */
 const updateProjectAccess = async (transaction, projectIds, since) => {
-  const knownIds = new Set(
-    (await selectProjectAccess(transaction)).map(access => access.projectId),
+  const knownIds = (await selectProjectAccess(transaction)).map(
+    access => access.projectId,
   );
-  const grantedIds = projectIds.filter(projectId => !knownIds.has(projectId));
+  const grantedIds = projectIds.filter(
+    projectId => !knownIds.includes(projectId),
+  );
   // A pull that starts at the epoch delivers the whole project by itself.
   await putProjectAccess(
     transaction,
     grantedIds,
     since === EPOCH ? null : EPOCH,
   );
-  for (const projectId of knownIds) {
+  for (const projectId of await selectHeldProjectIds(transaction)) {
     if (!projectIds.includes(projectId)) {
       await purgeSyncedProjectRows(transaction, projectId);
       await markProjectAccessLost(transaction, projectId);
@@ -55,56 +65,90 @@ const updateProjectAccess = async (transaction, projectIds, since) => {
   }
 };
 
-const backfillProject = async (
+/**
+ * Pulls every page of query, requesting each while the previous one is stored, and returns the
+ * last. saveCursor(transaction, page) commits with the page's records, so a crash can repeat a
+ * page but never skip one.
+ */
+const pullPages = async (
   { client, database },
-  { projectId, backfillSince },
-  onPulled,
+  { query, saveCursor, onPulled },
 ) => {
-  let since = backfillSince;
-  while (since) {
-    const page = await getPullPage(client, { since, projectId });
-    // Access ended mid-backfill. The cursor stays, in case it returns before the next pull.
-    if (!page.projectIds.includes(projectId)) {
-      return;
-    }
-    const nextSince = page.hasMore ? page.nextSince : null;
+  const sizer = createRequestSizer(MAX_PAGE_RECORD_COUNT);
+  const requestPage = async (since, checkpoint) => {
+    const params = { ...query, since, checkpoint, limit: sizer.getSize() };
+    return {
+      since,
+      ...(await sizer.measureRequest(getPullPage(client, params))),
+    };
+  };
+  const savePage = async page => {
     await database.transact(async transaction => {
+      await saveCursor(transaction, page);
       await savePulledRecords(transaction, page.records);
-      await putProjectAccess(transaction, [projectId], nextSince);
+      await writeCheckpoint(transaction, page.checkpoint);
     });
     onPulled(page.records.length);
-    since = nextSince;
+  };
+
+  let page = await requestPage(query.since, await readCheckpoint(database));
+  while (page.hasMore) {
+    [page] = await Promise.all([
+      requestPage(page.nextSince, page.checkpoint),
+      savePage(page),
+    ]);
+  }
+  await savePage(page);
+  return page;
+};
+
+const saveMainCursor = async (
+  transaction,
+  { since, nextSince, projectIds },
+) => {
+  await updateProjectAccess(transaction, projectIds, since);
+  // A cursor that was reset while the page was in flight stays reset.
+  if (nextSince !== since && (await readPullCursor(transaction)) === since) {
+    await writePullCursor(transaction, nextSince);
   }
 };
 
-const pullNextPage = async ({ client, database }) => {
-  const since = (await readValue(database, CURSOR_KEY)) ?? EPOCH;
-  const page = await getPullPage(client, { since });
-  // A page and its cursor commit together, so a crash can repeat a page but never skip one.
-  await database.transact(async transaction => {
-    await updateProjectAccess(transaction, page.projectIds, since);
-    await savePulledRecords(transaction, page.records);
-    if (page.nextSince !== since) {
-      await writeValue(transaction, CURSOR_KEY, page.nextSince);
+const backfillProject = (session, { projectId, backfillSince }, onPulled) => {
+  const saveCursor = async (
+    transaction,
+    { since, nextSince, hasMore, projectIds },
+  ) => {
+    // If access ended mid-backfill the cursor stays, in case it returns before the next pull.
+    if (projectIds.includes(projectId)) {
+      await advanceBackfill(transaction, projectId, {
+        since,
+        nextSince: hasMore ? nextSince : null,
+      });
     }
+  };
+  return pullPages(session, {
+    query: { since: backfillSince, projectId },
+    saveCursor,
+    onPulled,
   });
-  return page;
 };
 
 /**
  * Pulls until the phone is current, and returns how far its clock is ahead of the server's.
- * onPulled receives the record count of each page.
+ * onPulled receives the record count of each page. The server omits what was pushed with syncId.
  */
-export const pullServerRecords = async (session, onPulled) => {
-  let page;
-  do {
-    page = await pullNextPage(session);
-    onPulled(page.records.length);
-  } while (page.hasMore);
-  const clockOffsetMs = Date.now() - Date.parse(page.serverTime);
+export const pullServerRecords = async (session, onPulled, syncId) => {
+  const { serverTime } = await pullPages(session, {
+    query: { since: await readPullCursor(session.database), syncId },
+    saveCursor: saveMainCursor,
+    onPulled,
+  });
+  const clockOffsetMs = Date.now() - Date.parse(serverTime);
 
   for (const access of await selectProjectAccess(session.database)) {
-    await backfillProject(session, access, onPulled);
+    if (access.backfillSince) {
+      await backfillProject(session, access, onPulled);
+    }
   }
   return { clockOffsetMs };
 };

@@ -1,119 +1,137 @@
 import { postPush } from '../API/SyncAPI';
-import { readValue, writeValue } from '../Database/keyValueTable';
-import { buildPlaceholders } from '../Database/sql';
-import { surveyTable } from '../Database/surveyTable';
 import {
-  ATTACHMENT_TABLES,
+  countLocalRecords,
   SYNCED_TABLES,
   TABLES_BY_TYPE,
 } from '../Database/syncedTables';
-import {
-  applyPushResult,
-  splitIntoBatches,
-  toPushRecord,
-} from '../Domain/Sync/push';
-import { groupBy, indexById } from '../Utils/collections';
-import { createId } from '../Utils/ids';
+import { readCheckpoint, writeCheckpoint } from '../Database/syncState';
+import { markRejected, selectUpdatedAts } from '../Database/unsyncedRows';
+import { toSyncedRecord } from '../Domain/Sync/push';
+import { createRequestSizer } from '../Domain/Sync/requestSize';
+import { groupBy } from '../Utils/collections';
+import { createBatchReader } from './PushBatchController';
 
-const PAGE_SIZE = 500;
+// Far below the server's limit, so that a request finishes within its timeout on a slow link.
+const MAX_BATCH_BYTES = 2.5 * 1024 * 1024;
 
-export const getDeviceId = ({ database }) =>
-  database.transact(async transaction => {
-    const storedId = await readValue(transaction, 'deviceId');
-    if (storedId) {
-      return storedId;
-    }
-    const deviceId = createId();
-    await writeValue(transaction, 'deviceId', deviceId);
-    return deviceId;
-  });
-
-/** Returns each survey followed by its unsynced points and photos, which must share its push. */
-const groupWithAttachments = async (executor, surveys) => {
-  const surveyIds = surveys.map(survey => survey.id);
-  const clause = `syncState = 'local' AND surveyId IN (${buildPlaceholders(
-    surveyIds,
-  )})`;
-  const attachments = [];
-  for (const table of ATTACHMENT_TABLES) {
-    attachments.push(
-      ...(await table.selectRecords(executor, clause, surveyIds)),
-    );
-  }
-  const attachmentsBySurvey = groupBy(
-    attachments,
-    attachment => attachment.surveyId,
+/** Makes the version sent the base of an edit that the user made while it was in flight. */
+const rebaseEdit = async (transaction, table, { sent, serverFields }) => {
+  const records = await table.selectByIds(transaction, [sent.id]);
+  await table.putRecords(
+    transaction,
+    records.map(record => ({
+      ...record,
+      ...serverFields,
+      baseUpdatedAt: sent.updatedAt,
+    })),
   );
-  return surveys.map(survey => [
-    survey,
-    ...(attachmentsBySurvey.get(survey.id) ?? []),
-  ]);
 };
 
-/** Returns the next page of table's unsynced records, in groups that one push must hold whole. */
-const selectLocalGroups = async (executor, table, afterId) => {
-  const surveyFilter = ATTACHMENT_TABLES.includes(table)
-    ? "AND surveyId NOT IN (SELECT id FROM survey WHERE syncState = 'local')"
-    : '';
-  const records = await table.selectRecords(
-    executor,
-    `syncState = 'local' AND id > ? ${surveyFilter} ORDER BY id LIMIT ${PAGE_SIZE}`,
-    [afterId],
+/** Stores results, each with the row sent. Returns whether every row is now synced as it was sent. */
+const saveTableResults = async (transaction, table, results) => {
+  const updatedAts = await selectUpdatedAts(
+    transaction,
+    table,
+    results.map(({ sent }) => sent.id),
   );
-  return table === surveyTable
-    ? groupWithAttachments(executor, records)
-    : records.map(record => [record]);
-};
-
-const savePushResults = async (transaction, sentRecords, results) => {
-  const outcomes = sentRecords.map((sent, index) => ({
-    sent,
-    result: results[index],
-  }));
-  for (const [type, typeOutcomes] of groupBy(
-    outcomes,
-    outcome => outcome.sent.type,
-  )) {
-    const table = TABLES_BY_TYPE[type];
-    const currentRecords = indexById(
-      await table.selectByIds(
-        transaction,
-        typeOutcomes.map(({ sent }) => sent.id),
-      ),
-    );
-    const records = typeOutcomes
-      .filter(({ sent }) => sent.id in currentRecords)
-      .map(({ sent, result }) =>
-        applyPushResult(currentRecords[sent.id], sent, result),
-      );
-    await table.putRecords(transaction, records);
-  }
-};
-
-/** Pushes every unsynced record once. onPushed receives the record count of each request. */
-export const pushLocalRecords = async (session, onPushed) => {
-  const { client, database } = session;
-  const deviceId = await getDeviceId(session);
-  const readGroups = (table, afterId) =>
-    database.transact(transaction =>
-      selectLocalGroups(transaction, table, afterId),
-    );
-
-  for (const table of SYNCED_TABLES) {
-    let groups = await readGroups(table, '');
-    while (groups.length > 0) {
-      for (const batch of splitIntoBatches(groups)) {
-        const { results } = await postPush(client, {
-          deviceId,
-          records: batch.map(toPushRecord),
-        });
-        await database.transact(transaction =>
-          savePushResults(transaction, batch, results),
-        );
-        onPushed(batch.length);
+  const syncedVersions = [];
+  const rejections = [];
+  const serverRecords = [];
+  for (const result of results) {
+    const { sent, status, serverFields } = result;
+    if (updatedAts.get(sent.id) !== sent.updatedAt) {
+      if (status === 'applied') {
+        await rebaseEdit(transaction, table, result);
       }
-      const [lastRecord] = groups.at(-1);
-      groups = await readGroups(table, lastRecord.id);
+    } else if (status === 'applied') {
+      syncedVersions.push({
+        id: sent.id,
+        updatedAt: sent.updatedAt,
+        serverFields,
+      });
+    } else if (status === 'rejected') {
+      rejections.push({ id: sent.id, syncError: result.reason });
+    } else {
+      serverRecords.push(toSyncedRecord(result.record));
     }
   }
+  await table.markSynced(transaction, syncedVersions);
+  await markRejected(transaction, table, rejections);
+  await table.putRecords(transaction, serverRecords);
+  return syncedVersions.length === results.length;
+};
+
+const saveResponse = async ({ database }, run, { rows, response }) => {
+  const results = rows.map((sent, index) => ({
+    sent,
+    ...response.results[index],
+  }));
+  await database.transact(async transaction => {
+    for (const [type, typeResults] of groupBy(
+      results,
+      ({ sent }) => sent.type,
+    )) {
+      const isApplied = await saveTableResults(
+        transaction,
+        TABLES_BY_TYPE[type],
+        typeResults,
+      );
+      run.isFullyApplied &&= isApplied;
+    }
+    await writeCheckpoint(transaction, response.checkpoint);
+  });
+  run.onPushed(rows.length);
+};
+
+const sendBatch = async ({ client }, run, { rows, body }) => {
+  const { syncId, checkpoint, sizer } = run;
+  const response = await sizer.measureRequest(
+    postPush(client, body, { syncId, checkpoint }),
+  );
+  run.checkpoint = response.checkpoint;
+  return { rows, response };
+};
+
+/** While one request is in flight, the previous response is saved and the next batch is read. */
+const pushTable = async (session, run, table) => {
+  const readBatch = createBatchReader(session, table);
+  const saveAndReadBatch = async exchange => {
+    if (exchange) {
+      await saveResponse(session, run, exchange);
+    }
+    return readBatch(run.sizer.getSize());
+  };
+
+  let exchange = null;
+  let batch = await saveAndReadBatch(exchange);
+  while (batch || exchange) {
+    [exchange, batch] = await Promise.all([
+      batch && sendBatch(session, run, batch),
+      saveAndReadBatch(exchange),
+    ]);
+  }
+};
+
+/**
+ * Pushes every unsynced record once, and returns { isFullyApplied }: whether the phone and the
+ * server now hold each one as it was sent. onPushed receives the record count of each request.
+ */
+export const pushLocalRecords = async (session, onPushed, syncId) => {
+  const { database } = session;
+  const run = {
+    syncId,
+    onPushed,
+    checkpoint: await readCheckpoint(database),
+    sizer: createRequestSizer(MAX_BATCH_BYTES),
+    isFullyApplied: true,
+  };
+  const unsyncedTypes = (await countLocalRecords(database)).map(
+    row => row.type,
+  );
+  for (const table of SYNCED_TABLES.filter(({ type }) =>
+    unsyncedTypes.includes(type),
+  )) {
+    await pushTable(session, run, table);
+  }
+  return { isFullyApplied: run.isFullyApplied };
 };

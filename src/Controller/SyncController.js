@@ -1,5 +1,12 @@
+import { ServerRestoredError } from '../API/SyncAPI';
+import { memberTable } from '../Database/memberTable';
+import { reportTable } from '../Database/reportTable';
 import { countLocalRecords, SYNCED_TABLES } from '../Database/syncedTables';
+import { writeCheckpoint, writePullCursor } from '../Database/syncState';
+import { markUnsyncedAfter } from '../Database/unsyncedRows';
+import { EPOCH } from '../Domain/Sync/timestamps';
 import { sumBy } from '../Utils/collections';
+import { createId } from '../Utils/ids';
 import { pullServerRecords } from './PullController';
 import { pushLocalRecords } from './PushController';
 
@@ -16,19 +23,53 @@ export const countUnsyncedRecords = async ({ database }, projectId) => {
   };
 };
 
+/** Queues what a restored server lacks for the next push, and has the next pull start over. */
+const prepareRecovery = ({ database }, restoredTo) =>
+  database.transact(async transaction => {
+    for (const table of SYNCED_TABLES) {
+      await markUnsyncedAfter(transaction, table, restoredTo);
+    }
+    // Phones cannot push these, so the pull decides which of them still exist.
+    for (const table of [memberTable, reportTable]) {
+      await table.purgeRecords(transaction, 'updatedAt > ?', [restoredTo]);
+    }
+    await writePullCursor(transaction, EPOCH);
+    await writeCheckpoint(transaction, restoredTo);
+  });
+
+const pushAndPull = async (session, onProgress) => {
+  const syncId = createId();
+  let pushedCount = 0;
+  let pulledCount = 0;
+  const onPushed = count => {
+    pushedCount += count;
+    onProgress({ pushedCount, pulledCount });
+  };
+  const onPulled = count => {
+    pulledCount += count;
+    onProgress({ pushedCount, pulledCount });
+  };
+  const { isFullyApplied } = await pushLocalRecords(session, onPushed, syncId);
+  // A duplicate of a request can apply a record that the original did not. It must be pulled.
+  return pullServerRecords(
+    session,
+    onPulled,
+    isFullyApplied ? syncId : undefined,
+  );
+};
+
 /**
  * Pushes and then pulls, and returns { clockOffsetMs }. The caller runs one sync at a time.
  * onProgress receives { pushedCount, pulledCount } after each request.
  */
 export const syncRecords = async (session, onProgress = () => {}) => {
-  let pushedCount = 0;
-  let pulledCount = 0;
-  await pushLocalRecords(session, count => {
-    pushedCount += count;
-    onProgress({ pushedCount, pulledCount });
-  });
-  return pullServerRecords(session, count => {
-    pulledCount += count;
-    onProgress({ pushedCount, pulledCount });
-  });
+  try {
+    return await pushAndPull(session, onProgress);
+  } catch (error) {
+    if (!(error instanceof ServerRestoredError)) {
+      throw error;
+    }
+    await prepareRecovery(session, error.restoredTo);
+    return pushAndPull(session, onProgress);
+  }
 };

@@ -10,6 +10,15 @@ export const selectProjectAccess = executor =>
     'SELECT projectId, backfillSince FROM projectAccess WHERE isLost = 0',
   );
 
+/** Returns the ids of the projects that this phone has had access to and has not removed. */
+export const selectHeldProjectIds = async executor => {
+  const rows = await executor.execute(
+    `SELECT projectId FROM projectAccess WHERE isLost = 0
+     UNION SELECT id FROM project WHERE baseUpdatedAt IS NOT NULL`,
+  );
+  return rows.map(row => row.projectId);
+};
+
 export const putProjectAccess = (transaction, projectIds, backfillSince) =>
   replaceRows(
     transaction,
@@ -25,13 +34,20 @@ export const restartBackfill = (transaction, projectId) =>
     [EPOCH, projectId],
   );
 
-export const markProjectAccessLost = async (transaction, projectId) => {
-  await transaction.execute(
-    'UPDATE projectAccess SET isLost = 1 WHERE projectId = ?',
-    [projectId],
+/** Moves a backfill's cursor from since to nextSince, unless it has been restarted meanwhile. */
+export const advanceBackfill = (transaction, projectId, { since, nextSince }) =>
+  transaction.execute(
+    'UPDATE projectAccess SET backfillSince = ? WHERE projectId = ? AND backfillSince = ?',
+    [nextSince, projectId, since],
   );
-  transaction.markChanged('projectAccess');
-};
+
+export const markProjectAccessLost = (transaction, projectId) =>
+  replaceRows(
+    transaction,
+    'projectAccess',
+    ['projectId', 'isLost'],
+    [[projectId, 1]],
+  );
 
 export const selectLostProjectIds = async executor => {
   const rows = await executor.execute(

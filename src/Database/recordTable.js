@@ -1,5 +1,6 @@
+import { getEditBase } from '../Domain/Sync/editBase';
 import { calculateUpdatedAt } from '../Domain/Sync/timestamps';
-import { executeForIds, replaceRows } from './sql';
+import { executeForIds, replaceRows, updateRows } from './sql';
 
 const SYNC_COLUMNS = [
   'updatedAt',
@@ -7,11 +8,13 @@ const SYNC_COLUMNS = [
   'deleted',
   'syncState',
   'syncError',
+  'receipt',
   'data',
 ];
 
-const parseRow = ({ data, ...syncColumns }) => ({
+const parseRow = ({ data, serverFields, ...syncColumns }) => ({
   ...JSON.parse(data),
+  ...JSON.parse(serverFields ?? '{}'),
   ...syncColumns,
 });
 
@@ -20,7 +23,8 @@ const parseRow = ({ data, ...syncColumns }) => ({
  *
  * columns names the record's keys that the table repeats as columns; getColumnValues supplies
  * any that are not plain keys. A record that is read has the phone's own baseUpdatedAt,
- * syncState ('local' or 'synced') and syncError beside its synced keys.
+ * syncState ('local' or 'synced') and syncError beside its synced keys, and the server's receipt
+ * for the version baseUpdatedAt.
  */
 export const createRecordTable = ({
   type,
@@ -29,7 +33,13 @@ export const createRecordTable = ({
 }) => {
   const indexedColumns = ['id', 'projectId', ...columns];
 
-  const toRow = ({ baseUpdatedAt, syncState, syncError, ...record }) => {
+  const toRow = ({
+    baseUpdatedAt,
+    syncState,
+    syncError,
+    receipt,
+    ...record
+  }) => {
     const columnValues = getColumnValues(record);
     return [
       ...indexedColumns.map(column => columnValues[column] ?? null),
@@ -38,6 +48,7 @@ export const createRecordTable = ({
       record.deleted ? 1 : 0,
       syncState,
       syncError ?? null,
+      receipt ?? null,
       JSON.stringify(record),
     ];
   };
@@ -51,7 +62,30 @@ export const createRecordTable = ({
       records.map(toRow),
     );
 
-  const selectSql = `SELECT baseUpdatedAt, syncState, syncError, data FROM ${type}`;
+  /**
+   * Marks rows as synced. Each of versions is { id, updatedAt, serverFields }. serverFields gets a
+   * column of its own so that a push never parses or serializes data.
+   */
+  const markSynced = (transaction, versions) =>
+    updateRows(
+      transaction,
+      type,
+      versions.map(
+        ({ id, updatedAt, serverFields: { receipt, ...fields } }) => ({
+          id,
+          baseUpdatedAt: updatedAt,
+          syncState: 'synced',
+          syncError: null,
+          receipt,
+          serverFields: JSON.stringify(fields),
+          ...Object.fromEntries(
+            Object.entries(fields).filter(([key]) => columns.includes(key)),
+          ),
+        }),
+      ),
+    );
+
+  const selectSql = `SELECT baseUpdatedAt, syncState, syncError, receipt, serverFields, data FROM ${type}`;
 
   /** Returns the records that match clause, the SQL after WHERE. Tombstones match too. */
   const selectRecords = async (executor, clause, parameters) =>
@@ -76,35 +110,19 @@ export const createRecordTable = ({
     return record ?? null;
   };
 
-  const readVersions = async (transaction, record) => {
-    const [stored] = await transaction.execute(
-      `SELECT updatedAt, baseUpdatedAt, syncState FROM ${type} WHERE id = ?`,
-      [record.id],
-    );
-    if (!stored) {
-      return { baseUpdatedAt: null };
-    }
-    // If a pull replaced the row after record was read, the edit's base is the version that was
-    // read. The server then keeps the pulled version as a conflict instead of losing it.
-    const baseUpdatedAt =
-      stored.syncState === 'local'
-        ? stored.baseUpdatedAt
-        : record.updatedAt ?? stored.updatedAt;
-    return { baseUpdatedAt, storedUpdatedAt: stored.updatedAt };
-  };
-
   /** Saves a user's edit of record, marked local, and returns the saved record. */
   const saveEdit = async (transaction, record) => {
-    const { baseUpdatedAt, storedUpdatedAt } = await readVersions(
-      transaction,
-      record,
+    const [stored] = await transaction.execute(
+      `SELECT updatedAt, baseUpdatedAt, syncState, receipt, serverFields IS NULL AS isPulled
+       FROM ${type} WHERE id = ?`,
+      [record.id],
     );
     const savedRecord = {
       deleted: false,
       ...record,
       type,
-      updatedAt: calculateUpdatedAt(storedUpdatedAt),
-      baseUpdatedAt,
+      updatedAt: calculateUpdatedAt(stored?.updatedAt),
+      ...getEditBase(stored, record),
       syncState: 'local',
       syncError: null,
     };
@@ -125,6 +143,7 @@ export const createRecordTable = ({
   return {
     type,
     putRecords,
+    markSynced,
     selectRecords,
     selectByIds,
     findRecord,

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '../Utils/collections';
 
 // SQLite before 3.32 binds at most 999 parameters.
 const MAX_PARAMETER_COUNT = 999;
+const UPDATE_ROW_COUNT = 50;
 
 export const buildPlaceholders = values => values.map(() => '?').join(', ');
 
@@ -25,6 +26,34 @@ export const replaceRows = async (transaction, table, columnNames, rows) => {
       `INSERT OR REPLACE INTO ${table} (${columnNames.join(', ')})
        VALUES ${chunk.map(() => rowSql).join(', ')}`,
       chunk.flat(),
+    );
+    transaction.markChanged(table);
+  }
+};
+
+/**
+ * Updates rows, each { id } with the new values of the same columns. One statement updates many
+ * rows, because each statement is a call into native code.
+ */
+export const updateRows = async (transaction, table, rows) => {
+  const columnNames = Object.keys(rows[0] ?? {}).filter(name => name !== 'id');
+  const rowLength = 1 + columnNames.length;
+  for (const chunk of splitIntoChunks(rows, UPDATE_ROW_COUNT)) {
+    const idNumbers = chunk.map((row, index) => 1 + index * rowLength);
+    const assignments = columnNames.map((name, index) => {
+      const cases = idNumbers.map(
+        number => `WHEN ?${number} THEN ?${number + 1 + index}`,
+      );
+      return `${name} = CASE id ${cases.join(' ')} END`;
+    });
+    await transaction.execute(
+      `UPDATE ${table} SET ${assignments.join(
+        ', ',
+      )} WHERE id IN (?${idNumbers.join(', ?')})`,
+      chunk.flatMap(row => [
+        row.id,
+        ...columnNames.map(name => row[name] ?? null),
+      ]),
     );
     transaction.markChanged(table);
   }

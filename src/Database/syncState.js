@@ -20,3 +20,13 @@ export const readPullCursor = async executor =>
 
 export const writePullCursor = (transaction, cursor) =>
   writeValue(transaction, 'pullCursor', cursor);
+
+/** Returns the server's checkpoint in the last response that this phone stored, or null. */
+export const readCheckpoint = executor => readValue(executor, 'checkpoint');
+
+export const writeCheckpoint = async (transaction, checkpoint) => {
+  // An unchanged value is not written, so that a sync without changes refreshes no screen.
+  if (checkpoint !== (await readCheckpoint(transaction))) {
+    await writeValue(transaction, 'checkpoint', checkpoint);
+  }
+};

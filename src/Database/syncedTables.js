@@ -4,6 +4,7 @@ import { favoriteTable } from './favoriteTable';
 import { mapLayerTable } from './mapLayerTable';
 import { memberTable } from './memberTable';
 import { photoTable } from './photoTable';
+import { plantListTable } from './plantListTable';
 import { pointTable } from './pointTable';
 import { projectTable } from './projectTable';
 import { reportTable } from './reportTable';
@@ -19,6 +20,7 @@ export const SYNCED_TABLES = [
   memberTable,
   brandingProfileTable,
   favoriteTable,
+  plantListTable,
   templateTable,
   projectTable,
   documentTable,

@@ -1,94 +1,116 @@
-import isEqual from 'fast-deep-equal';
 import { EPOCH } from '../../src/Domain/Sync/timestamps';
+import { applyPush } from './syncPush';
 
-const PAGE_SIZE = 500;
+const DEFAULT_PAGE_SIZE = 500;
 
-/** One organization's records, with the push and pull rules of docs/sync.md. */
+const formatStamp = stamp => new Date(stamp).toISOString();
+
+const hasSameFile = (first, second) =>
+  Boolean(first.mediaId) &&
+  first.mediaId === second.mediaId &&
+  (first.projectId ?? null) === (second.projectId ?? null);
+
+const pullPage = (
+  store,
+  user,
+  { since = EPOCH, projectId, syncId, limit = DEFAULT_PAGE_SIZE },
+) => {
+  const projectIds = store.listProjectIds(user);
+  const isVisible = record => {
+    const recordProjectId =
+      record.type === 'project' ? record.id : record.projectId;
+    if (!recordProjectId) {
+      return (
+        !projectId && (record.type !== 'favorite' || record.userId === user.id)
+      );
+    }
+    return (
+      projectIds.includes(recordProjectId) &&
+      (!projectId || projectId === recordProjectId)
+    );
+  };
+  const changedRows = store.rows.filter(
+    row =>
+      row.syncedAt > Date.parse(since) &&
+      isVisible(row.record) &&
+      (!syncId || row.syncId !== syncId),
+  );
+  const page = changedRows.slice(0, limit);
+  const hasMore = changedRows.length > limit;
+  const checkpoint = store.getCheckpoint();
+  return {
+    records: page.map(row => row.record),
+    nextSince: hasMore ? formatStamp(page.at(-1).syncedAt) : checkpoint,
+    hasMore,
+    projectIds,
+    checkpoint,
+    serverTime: new Date().toISOString(),
+  };
+};
+
+/**
+ * One organization's records, with the push and pull rules of docs/sync.md. It has no backups, and
+ * so no receipts. rows, in stamp order, is its whole state except for uploaded files.
+ */
 export const createSyncStore = (rows = []) => {
-  let lastSyncedAt = Math.max(0, ...rows.map(row => row.syncedAt));
-  const findRow = ({ type, id }) =>
-    rows.find(({ record }) => record.type === type && record.id === id);
+  const files = [];
+  const getLastStamp = () => rows.at(-1)?.syncedAt ?? 0;
+  const findRow = (type, id) =>
+    rows.find(({ record }) => record.id === id && record.type === type);
   const listRecords = type =>
     rows.map(row => row.record).filter(record => record.type === type);
 
-  const putRecord = (record, deviceId = null) => {
-    const row = findRow(record);
+  /** Stores and stamps changes.record. The row keeps its other keys, except syncId. */
+  const putRow = changes => {
+    const syncedAt = Math.max(getLastStamp() + 1, Date.now());
+    const row = findRow(changes.record.type, changes.record.id);
     if (row) {
       rows.splice(rows.indexOf(row), 1);
     }
-    lastSyncedAt = Math.max(lastSyncedAt + 1, Date.now());
-    rows.push({ record, deviceId, syncedAt: lastSyncedAt });
+    rows.push({ ...row, syncId: null, ...changes, syncedAt });
   };
 
-  const listProjectIds = user =>
-    listRecords('project')
-      .filter(
-        project =>
-          !project.deleted &&
-          (user.role === 'admin' || project.memberIds.includes(user.id)),
-      )
-      .map(project => project.id);
-
-  const pushRecord = (deviceId, incoming) => {
-    const stored = findRow(incoming)?.record;
-    if (
-      !stored ||
-      (stored.status !== 'approved' && incoming.updatedAt > stored.updatedAt)
-    ) {
-      putRecord(incoming, deviceId);
-      return { status: 'applied', serverFields: {} };
-    }
-    return {
-      status: isEqual(stored.values, incoming.values)
-        ? 'unchanged'
-        : 'conflict',
-      record: stored,
-    };
-  };
-
-  const pushRecords = (user, { deviceId, records }) => ({
-    results: records.map(record => pushRecord(deviceId, record)),
-  });
-
-  const pullRecords = (
-    user,
-    { since = EPOCH, projectId, limit = PAGE_SIZE },
-  ) => {
-    const projectIds = listProjectIds(user);
-    const isVisible = record => {
-      const recordProjectId =
-        record.type === 'project' ? record.id : record.projectId;
-      if (!recordProjectId) {
-        return (
-          !projectId &&
-          (record.type !== 'favorite' || record.userId === user.id)
-        );
-      }
-      return (
-        projectIds.includes(recordProjectId) &&
-        (!projectId || projectId === recordProjectId)
-      );
-    };
-    const changedRows = rows.filter(
-      row => row.syncedAt > Date.parse(since) && isVisible(row.record),
-    );
-    const page = changedRows.slice(0, limit);
-    return {
-      records: page.map(row => row.record),
-      nextSince:
-        page.length > 0 ? new Date(page.at(-1).syncedAt).toISOString() : since,
-      hasMore: changedRows.length > limit,
-      projectIds,
-      serverTime: new Date().toISOString(),
-    };
-  };
-
-  return {
+  const store = {
     rows,
+    findRow,
+    putRow,
     listRecords,
-    putRecord,
-    listProjectIds,
-    pushRecords,
-    pullRecords,
+    findRecord: (type, id) => findRow(type, id)?.record,
+    getCheckpoint: () => formatStamp(getLastStamp()),
+
+    /** Stores record as it is, without any rule. */
+    putRecord: (record, deviceId = null) => putRow({ record, deviceId }),
+
+    listProjectIds: user =>
+      listRecords('project')
+        .filter(
+          project =>
+            !project.deleted &&
+            (user.role === 'admin' || project.memberIds.includes(user.id)),
+        )
+        .map(project => project.id),
+
+    findRemotePath: record =>
+      [...files, ...listRecords(record.type)].find(
+        owner => owner.remotePath && hasSameFile(owner, record),
+      )?.remotePath ?? null,
+
+    /** Registers file, { mediaId, projectId, remotePath }, and links the records that own it. */
+    linkMedia: file => {
+      files.push(file);
+      for (const { record } of rows.filter(row =>
+        hasSameFile(file, row.record),
+      )) {
+        putRow({ record: { ...record, remotePath: file.remotePath } });
+      }
+    },
+
+    pushRecords: (user, { deviceId, records }, { syncId } = {}) => ({
+      results: applyPush({ store, user, deviceId, syncId }, records),
+      checkpoint: store.getCheckpoint(),
+    }),
+
+    pullRecords: (user, params) => pullPage(store, user, params),
   };
+  return store;
 };

@@ -1,14 +1,22 @@
 import { splitIntoChunks } from '../../Utils/collections';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
-// Far below the server's limit, so that a request finishes within its timeout on a slow link.
-const MAX_BATCH_CHARACTER_COUNT = 2 * 1024 * 1024;
 
-export const toPushRecord = record => ({
-  ...record,
-  syncState: undefined,
-  syncError: undefined,
-});
+/** Returns a stored row's record as JSON for a push, without parsing its data. */
+export const serializeRow = ({
+  data,
+  serverFields,
+  baseUpdatedAt,
+  receipt,
+}) => {
+  const syncJson = JSON.stringify({
+    ...JSON.parse(serverFields ?? '{}'),
+    baseUpdatedAt,
+    receipt,
+  });
+  // This joins two JSON objects. Where both have a key, the server reads the later one.
+  return `${data.slice(0, -1)},${syncJson.slice(1)}`;
+};
 
 /** Returns a record from the server as the phone stores it. */
 export const toSyncedRecord = record => ({
@@ -18,53 +26,38 @@ export const toSyncedRecord = record => ({
   syncError: null,
 });
 
-const compareEditOrder = ([first], [second]) =>
-  Date.parse(first.updatedAt) - Date.parse(second.updatedAt);
+/** Sorts oldest edit first, because the server numbers template versions as they arrive. */
+export const sortByEditOrder = keys =>
+  [...keys].sort((first, second) =>
+    first.updatedAt < second.updatedAt ? -1 : 1,
+  );
 
-/**
- * Packs groups of records into requests, oldest edit first, because the server numbers template
- * versions as they arrive. Only a group above the record limit is split.
- */
+/** Returns how many leading keys fit in one request of maxByteCount: always at least one. */
+export const countFittingKeys = (keys, maxByteCount) => {
+  let keyCount = 0;
+  let byteCount = 0;
+  for (const key of keys.slice(0, MAX_BATCH_RECORD_COUNT)) {
+    byteCount += key.byteCount;
+    if (keyCount > 0 && byteCount > maxByteCount) {
+      break;
+    }
+    keyCount += 1;
+  }
+  return keyCount;
+};
+
+/** Packs groups of rows into requests. Only a group above the record limit is split. */
 export const splitIntoBatches = groups => {
   const batches = [];
-  let characterCount = 0;
-  const chunks = [...groups]
-    .sort(compareEditOrder)
-    .flatMap(group => splitIntoChunks(group, MAX_BATCH_RECORD_COUNT));
-  for (const chunk of chunks) {
-    const chunkCharacterCount = JSON.stringify(chunk).length;
+  for (const chunk of groups.flatMap(group =>
+    splitIntoChunks(group, MAX_BATCH_RECORD_COUNT),
+  )) {
     const batch = batches.at(-1);
-    const hasRoom =
-      batch &&
-      batch.length + chunk.length <= MAX_BATCH_RECORD_COUNT &&
-      characterCount + chunkCharacterCount <= MAX_BATCH_CHARACTER_COUNT;
-    if (hasRoom) {
+    if (batch && batch.length + chunk.length <= MAX_BATCH_RECORD_COUNT) {
       batch.push(...chunk);
-      characterCount += chunkCharacterCount;
     } else {
       batches.push(chunk);
-      characterCount = chunkCharacterCount;
     }
   }
   return batches;
-};
-
-/**
- * Returns what the phone stores once the server has answered sent with result. current is the
- * stored record, which is newer than sent if the user edited it while the push was in flight.
- */
-export const applyPushResult = (current, sent, result) => {
-  const wasEditedInFlight = current.updatedAt !== sent.updatedAt;
-  if (result.status === 'applied') {
-    const record = { ...current, ...result.serverFields };
-    return wasEditedInFlight
-      ? { ...record, baseUpdatedAt: sent.updatedAt }
-      : toSyncedRecord(record);
-  }
-  if (wasEditedInFlight) {
-    return current;
-  }
-  return result.status === 'rejected'
-    ? { ...current, syncError: result.reason }
-    : toSyncedRecord(result.record);
 };

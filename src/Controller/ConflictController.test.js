@@ -1,0 +1,222 @@
+import { createTestOrg } from '../../test/createTestOrg';
+import { buildProject, buildTemplate } from '../../test/factories';
+import {
+  createDraft,
+  listPhoneRecords,
+  savePointAndPhoto,
+  saveValues,
+  setMembers,
+  syncInOrder,
+} from '../../test/syncSupport';
+import { brandingProfileTable } from '../Database/brandingProfileTable';
+import { templateTable } from '../Database/templateTable';
+import {
+  discardRejectedChange,
+  moveUnsyncedWork,
+  resolveConflict,
+} from './ConflictController';
+import { createProject, listProjects } from './ProjectController';
+import { countUnsyncedRecords, syncRecords } from './SyncController';
+
+let org;
+let phone;
+let survey;
+
+const saveEdit = (table, record) =>
+  phone.database.transact(transaction => table.saveEdit(transaction, record));
+
+beforeEach(async () => {
+  org = createTestOrg();
+  phone = await org.createSession(org.technician);
+  survey = await createDraft(org, phone);
+  await syncRecords(phone);
+});
+
+describe('resolveConflict', () => {
+  let conflictId;
+
+  beforeEach(async () => {
+    org.addRecords({ ...survey, status: 'approved' });
+    await saveValues(phone, survey, { site: 'East' });
+    await syncRecords(phone);
+    [{ id: conflictId }] = await listPhoneRecords(phone, 'surveyConflict');
+  });
+
+  test('closes the conflict before any sync', async () => {
+    const managerPhone = await org.createSession(org.manager);
+
+    await resolveConflict(managerPhone, {
+      conflictId,
+      resolution: 'dismissed',
+    });
+
+    expect(await listPhoneRecords(managerPhone, 'surveyConflict')).toEqual([]);
+  });
+
+  test('gives the author a new draft with the conflicting values', async () => {
+    const managerPhone = await org.createSession(org.manager);
+
+    await resolveConflict(managerPhone, {
+      conflictId,
+      resolution: 'savedAsDraft',
+    });
+    await syncInOrder(managerPhone, phone);
+
+    expect(await listPhoneRecords(phone, 'survey')).toContainEqual(
+      expect.objectContaining({ status: 'draft', values: { site: 'East' } }),
+    );
+  });
+
+  test('refuses a technician', async () => {
+    await expect(
+      resolveConflict(phone, { conflictId, resolution: 'dismissed' }),
+    ).rejects.toThrow('Only a manager can resolve a conflict.');
+  });
+});
+
+describe('moveUnsyncedWork', () => {
+  let projectIds;
+
+  const revokeAndMove = async () => {
+    setMembers(org, []);
+    await syncRecords(phone);
+    await moveUnsyncedWork(phone, projectIds);
+    await syncRecords(phone);
+  };
+  const listMoved = type =>
+    org.server.store
+      .listRecords(type)
+      .filter(record => record.projectId === projectIds.targetProjectId);
+
+  beforeEach(() => {
+    const target = buildProject({ memberIds: [org.technician.id] });
+    org.addRecords(target);
+    projectIds = {
+      sourceProjectId: org.project.id,
+      targetProjectId: target.id,
+    };
+  });
+
+  test('syncs an edited survey to the target project with the point and photo it already had', async () => {
+    const { point, photo } = await savePointAndPhoto(phone, survey);
+    await syncRecords(phone);
+    await saveValues(phone, survey, {
+      site: 'East',
+      location: point.id,
+      photos: [photo.id],
+    });
+
+    await revokeAndMove();
+
+    const [{ id, values }] = listMoved('survey');
+    expect(values.site).toBe('East');
+    expect(listMoved('point')).toMatchObject([
+      { id: values.location, surveyId: id, lat: point.lat },
+    ]);
+    expect(listMoved('photo')).toMatchObject([
+      { id: values.photos[0], surveyId: id, mediaId: photo.mediaId },
+    ]);
+  });
+
+  test('keeps a link between two moved surveys', async () => {
+    const linked = await createDraft(org, phone);
+    await saveValues(phone, survey, { pair: { surveyId: linked.id } });
+
+    await revokeAndMove();
+
+    const findMoved = ({ name }) =>
+      listMoved('survey').find(moved => moved.name === name);
+    expect(findMoved(survey).values.pair.surveyId).toBe(findMoved(linked).id);
+  });
+
+  test('removes the source project from the phone', async () => {
+    await saveValues(phone, survey, { site: 'East' });
+
+    await revokeAndMove();
+
+    expect(await listProjects(phone)).toMatchObject([
+      { id: projectIds.targetProjectId },
+    ]);
+    expect((await countUnsyncedRecords(phone)).unsyncedCount).toBe(0);
+  });
+
+  test('refuses a source project that the user can access', async () => {
+    await expect(moveUnsyncedWork(phone, projectIds)).rejects.toThrow(
+      'You have access to this project',
+    );
+  });
+});
+
+describe('discardRejectedChange', () => {
+  test('brings back the server’s survey and photo', async () => {
+    const { photo } = await savePointAndPhoto(phone, survey);
+    await syncRecords(phone);
+    await saveValues(phone, survey, { site: 'a\0' });
+    await syncRecords(phone);
+
+    await discardRejectedChange(phone, survey);
+    await syncRecords(phone);
+
+    expect(await listPhoneRecords(phone, 'survey')).toMatchObject([
+      { values: { photos: [photo.id] }, syncState: 'synced' },
+    ]);
+    expect(await listPhoneRecords(phone, 'photo')).toMatchObject([
+      { id: photo.id },
+    ]);
+  });
+
+  test('brings back the server’s version of a record that has no project', async () => {
+    const profile = {
+      type: 'brandingProfile',
+      id: 'profile',
+      name: 'Alder',
+      updatedAt: survey.updatedAt,
+    };
+    org.addRecords(profile);
+    await syncRecords(phone);
+    await saveEdit(brandingProfileTable, { ...profile, name: 'Rush' });
+    await syncRecords(phone);
+
+    await discardRejectedChange(phone, profile);
+    await syncRecords(phone);
+
+    expect(
+      await brandingProfileTable.findRecord(phone.database, profile.id),
+    ).toMatchObject({ name: 'Alder' });
+  });
+
+  test('leaves the surveys of a discarded new project ready to move', async () => {
+    const project = await createProject(phone, {
+      ...org.project,
+      name: 'Zamora',
+    });
+    await createDraft({ ...org, project }, phone);
+    await syncRecords(phone);
+
+    await discardRejectedChange(phone, project);
+    await syncRecords(phone);
+
+    expect((await listProjects(phone))[1]).toMatchObject({
+      isAccessLost: true,
+      unsyncedCount: 1,
+    });
+  });
+
+  test('refuses to discard a template that a survey uses', async () => {
+    const template = await saveEdit(templateTable, buildTemplate());
+    await createDraft({ ...org, template }, phone);
+    await syncRecords(phone);
+
+    await expect(discardRejectedChange(phone, template)).rejects.toThrow(
+      'uses this form',
+    );
+  });
+
+  test('refuses a change that is only waiting to sync', async () => {
+    await saveValues(phone, survey, { site: 'East' });
+
+    await expect(discardRejectedChange(phone, survey)).rejects.toThrow(
+      'did not accept',
+    );
+  });
+});
