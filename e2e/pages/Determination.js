@@ -1,0 +1,51 @@
+import { pickColor } from './MunsellPicker';
+
+/** The open wetland determination. */
+export class Determination {
+  constructor(phone) {
+    this.phone = phone;
+  }
+
+  async pressControl(locator) {
+    await this.phone.scrollTo(locator);
+    await locator.click();
+  }
+
+  /** Chooses answer for the yes-or-no or button field named question. */
+  answerQuestion(question, answer) {
+    return this.pressControl(
+      this.phone.getByRole('radiogroup', question).getByRole('radio', { name: answer, exact: true }),
+    );
+  }
+
+  toggleIndicator(name) {
+    return this.pressControl(this.phone.getByRole('checkbox', name));
+  }
+
+  /** Adds a layer under the last one, and leaves its screen open. */
+  async startLayer({ bottomIn, texture, color, concentration }) {
+    const { phone } = this;
+    await phone.pressButton('Add layer');
+    await phone.enterText('Bottom depth', String(bottomIn));
+    await phone.chooseOption('Texture', texture);
+    await pickColor(phone, 'Matrix color', color);
+    if (concentration) {
+      await phone.enterText('Matrix percent', String(100 - concentration.pct));
+      await phone.pressButton('Add redox feature');
+      await pickColor(phone, 'Redox color', concentration.color);
+      await phone.enterText('Redox percent', String(concentration.pct));
+      await phone.chooseOption('Type', 'Concentration');
+      await this.answerQuestion('Location', 'Matrix');
+      await phone.pressButton('Done');
+    }
+  }
+
+  async addLayer(layer) {
+    await this.startLayer(layer);
+    await this.phone.pressButton('Done');
+  }
+
+  getConclusion() {
+    return this.phone.getByText(/^Determination: /);
+  }
+}
