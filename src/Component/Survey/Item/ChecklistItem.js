@@ -24,24 +24,31 @@ const ItemColumns = memo(({ field, path, itemValue, renderColumn }) => {
   );
 });
 
-/** Fixed items with shared columns. An item shows its columns once checked, or always in a matrix. */
-export const ChecklistItem = ({
+/**
+ * Fixed items with shared columns. An item shows its columns once it has a row, or always in a
+ * matrix. The items of derivedValues show as checked without a row.
+ */
+export const ChecklistCard = ({
   field,
   path,
   value,
+  derivedValues = [],
   isReadOnly,
   hasError,
   renderColumn,
-  onChange,
+  onToggle,
 }) => {
   const styles = useStyles();
   const rows = value ?? [];
   const hasRow = item => rows.some(row => row.id === item.value);
-  const items = isReadOnly
-    ? field.items.filter(hasRow)
-    : listShownItems(field, rows);
+  const checkedItems = field.items.filter(
+    item => hasRow(item) || derivedValues.includes(item.value),
+  );
+  const items = isReadOnly ? checkedItems : listShownItems(field, rows);
   const detail =
-    rows.length > 0 ? `${rows.length} of ${field.items.length}` : 'None';
+    checkedItems.length > 0
+      ? `${checkedItems.length} of ${field.items.length}`
+      : 'None';
 
   const renderItem = item => (
     <View
@@ -56,10 +63,8 @@ export const ChecklistItem = ({
         <CheckRow
           label={item.label}
           description={item.help}
-          isChecked={hasRow(item)}
-          onChange={isChecked =>
-            onChange(setItemChecked(field, rows, item, isChecked))
-          }
+          isChecked={checkedItems.includes(item)}
+          onChange={isChecked => onToggle(item, isChecked)}
         />
       )}
       {(field.isMatrix || hasRow(item)) && (
@@ -99,6 +104,17 @@ export const ChecklistItem = ({
     </FieldCard>
   );
 };
+
+export const ChecklistItem = ({ field, value, onChange, ...cardProps }) => (
+  <ChecklistCard
+    {...cardProps}
+    field={field}
+    value={value}
+    onToggle={(item, isChecked) =>
+      onChange(setItemChecked(field, value ?? [], item, isChecked))
+    }
+  />
+);
 
 const useStyles = createStyles(colors => ({
   group: { paddingHorizontal: 16, paddingVertical: 6 },
