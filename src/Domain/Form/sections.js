@@ -22,8 +22,15 @@ export const listSections = (template, hiddenKeys = []) => {
     .filter(section => section.fields.length > 0);
 };
 
+const isUndetermined = (field, values) =>
+  field.allowsOverride &&
+  isEmptyValue(values[field.key]?.[field.outputs[0].key]);
+
 /** Returns whether a section without errors has been filled in. Defaults alone do not count. */
 export const isSectionComplete = (section, values) => {
+  if (section.fields.some(field => isUndetermined(field, values))) {
+    return false;
+  }
   const inputFields = section.fields.filter(field => field.type !== 'computed');
   const answeredFields = inputFields.filter(
     field => !isEmptyValue(values[field.key]),
