@@ -41,11 +41,10 @@ def parse_status(row: SpeciesRow, region_code: str) -> str:
 
 def parse_species(row: SpeciesRow) -> Species:
     species_id = to_species_id(row.scientific_name)
-    if not species_id or max(len(row.scientific_name), len(row.common_name)) > MAX_NAME_LENGTH:
-        raise PlantListError(
-            f"Row {row.number} needs a scientific name, and no name may be longer than"
-            f" {MAX_NAME_LENGTH} characters."
-        )
+    if not species_id:
+        raise PlantListError(f"Row {row.number} has a rating but no scientific name in Latin.")
+    if max(len(row.scientific_name), len(row.common_name)) > MAX_NAME_LENGTH:
+        raise PlantListError(f"Row {row.number} has a name of over {MAX_NAME_LENGTH} characters.")
     return Species(
         id=species_id,
         scientific_name=row.scientific_name,

@@ -1,1 +1,9 @@
-export const SPECIES_SCREENS = {};
+import { PlantListScreen } from './PlantListScreen';
+import { SpeciesEntryScreen } from './SpeciesEntryScreen';
+import { SpeciesPickerScreen } from './SpeciesPickerScreen';
+
+export const SPECIES_SCREENS = {
+  SpeciesPicker: () => SpeciesPickerScreen,
+  SpeciesEntry: () => SpeciesEntryScreen,
+  PlantList: () => PlantListScreen,
+};

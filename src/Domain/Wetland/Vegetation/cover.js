@@ -15,3 +15,12 @@ export const sumCover = rows => sumBy(rows, row => row.cover);
 
 export const calculateTotalCoverPct = entries =>
   toPercent(sumBy(entries, entry => toThousandths(entry.coverPct)));
+
+/** Returns the next cover in direction, 1 or -1: by ones up to 10%, then by fives up to 100%. */
+export const stepCover = (coverPct, direction) => {
+  const current = toPercent(toThousandths(coverPct));
+  const step = current + direction > 10 ? 5 : 1;
+  const round = direction > 0 ? Math.floor : Math.ceil;
+  const next = (round(current / step) + direction) * step;
+  return Math.min(100, Math.max(0, next));
+};

@@ -1,3 +1,4 @@
+import { hasAdaptation } from '../../Species/ratings';
 import { sumCover, toThousandths } from './cover';
 
 const MIN_STRATUM_COVER = toThousandths(5);
@@ -17,7 +18,7 @@ const mergeEntries = entries => {
       status,
       scientificName: entry.scientificName,
       cover: toThousandths(entry.coverPct) + (earlierRow?.cover ?? 0),
-      isAdapted: Boolean(entry.adaptationRemark || earlierRow?.isAdapted),
+      isAdapted: earlierRow?.isAdapted || hasAdaptation(entry),
     });
   }
   return [...rowsByKey.values()].sort(compareRows);

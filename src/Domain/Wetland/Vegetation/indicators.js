@@ -84,8 +84,7 @@ export const calculatePrevalenceIndex = rows => {
 
 /** Reruns the dominance test and the index with adapted FACU species as FAC. Either suffices. */
 export const areAdaptationsMet = rows => {
-  const isReassigned = row =>
-    row.isAdapted && row.status === 'FACU' && row.cover > 0;
+  const isReassigned = row => row.isAdapted && row.cover > 0;
   if (!rows.some(isReassigned)) {
     return null;
   }

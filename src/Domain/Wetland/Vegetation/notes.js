@@ -1,3 +1,4 @@
+import { hasAdaptation } from '../../Species/ratings';
 import { findRegion } from '../regions';
 
 const listUnique = texts => [...new Set(texts.filter(Boolean))].sort();
@@ -57,8 +58,7 @@ export const listSpeciesRemarks = entries =>
     ...entries.map(describeRatingSource),
     ...entries.map(
       entry =>
-        entry.adaptationRemark &&
-        entry.indicatorStatus === 'FACU' &&
+        hasAdaptation(entry) &&
         `${entry.scientificName} has morphological adaptations: ${entry.adaptationRemark}`,
     ),
   ]);
@@ -88,9 +88,10 @@ export const listRatingIssues = (entries, rows, regionNumber) => {
         findRegion(regionNumber).name
       }.`,
     },
-    unknownNames && {
-      severity: 'warning',
-      message: `A dominant without a rating counts as not hydrophytic: ${unknownNames}. Identify it if you can.`,
-    },
+    !unratedNames &&
+      unknownNames && {
+        severity: 'warning',
+        message: `A dominant without a rating counts as not hydrophytic: ${unknownNames}. Identify it if you can.`,
+      },
   ].filter(Boolean);
 };

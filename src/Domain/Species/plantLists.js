@@ -1,0 +1,25 @@
+import { formatCount, joinDetails } from '../../Utils/format';
+import { findRegion, WETLAND_REGIONS } from '../Wetland/regions';
+import bundledPlantList from './data/bundledPlantList.json';
+
+export const getBundledPlantList = () => bundledPlantList;
+
+/** Returns the imported list that serves region, if any. Without a region the largest serves. */
+export const selectPlantList = (plantLists, region) =>
+  plantLists
+    .filter(plantList => !region || plantList.regions.includes(region))
+    .sort((first, second) => second.speciesCount - first.speciesCount)[0];
+
+export const getPlantListName = ({ isStarter, edition }) =>
+  isStarter ? 'Starter list' : `${edition} edition`;
+
+export const describePlantList = plantList =>
+  joinDetails(
+    getPlantListName(plantList),
+    formatCount(plantList.speciesCount, 'species', 'species'),
+  );
+
+export const describeRegions = regions =>
+  regions.length === WETLAND_REGIONS.length
+    ? 'All ten regions'
+    : regions.map(region => findRegion(region).name).join('; ');
