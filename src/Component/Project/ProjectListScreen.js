@@ -6,12 +6,13 @@ import { CardGap, List } from '../../Control/List';
 import { QueryView } from '../../Control/QueryView';
 import { Screen } from '../../Control/Screen';
 import { SearchBox } from '../../Control/SearchBox';
-import { canManage } from '../../Domain/Account/roles';
+import { canManage, isAdmin } from '../../Domain/Account/roles';
 import { usePullToRefresh } from '../../Hooks/usePullToRefresh';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { useUser } from '../../Hooks/useUser';
 import { projectEndpoints } from '../../Redux/Endpoints/projectEndpoints';
 import { matchesQuery } from '../../Utils/text';
+import { PlantListPrompt } from '../Species/Page/PlantListPrompt';
 import { SyncBanner } from '../Sync/Page/SyncBanner';
 import { useLastSyncText } from '../Sync/useLastSyncText';
 import { ProjectCard } from './Item/ProjectCard';
@@ -26,6 +27,9 @@ export const ProjectListScreen = ({ navigation }) => {
   const openEditor = canManage(user)
     ? () => navigation.navigate('ProjectEditor', {})
     : undefined;
+  const hasWetlandProject = projectsQuery.data?.some(
+    project => project.wetlandRegion,
+  );
 
   const renderProject = ({ item: project }) => (
     <ProjectCard
@@ -77,6 +81,7 @@ export const ProjectListScreen = ({ navigation }) => {
         />
       </Header>
       <SyncBanner />
+      {isAdmin(user) && hasWetlandProject && <PlantListPrompt />}
       <QueryView query={projectsQuery}>{renderProjects}</QueryView>
     </Screen>
   );

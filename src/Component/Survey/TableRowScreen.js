@@ -1,8 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Control/Button';
-import { Footer } from '../../Control/Footer';
+import { useMemo, useState } from 'react';
 import { Header } from '../../Control/Header';
 import { Screen } from '../../Control/Screen';
 import { findFieldAt, getValueAt } from '../../Domain/Form/paths';
@@ -10,7 +6,9 @@ import { getRowLabel, getRowNoun } from '../../Domain/Form/summarizeRow';
 import { useFormSelector, useHiddenKeys } from '../../Hooks/useOpenForm';
 import { joinDetails } from '../../Utils/format';
 import { ConfirmSheet } from '../../Control/ConfirmSheet';
+import { ClosingScreen } from '../Shared/ClosingScreen';
 import { FieldList } from './Page/FieldList';
+import { RowFooter } from './Page/RowFooter';
 import { SaveErrorBanner } from './Page/SaveErrorBanner';
 import { useTableRows } from './useTableRows';
 
@@ -50,23 +48,12 @@ const RowEditor = ({ tablePath, rowId, rowIndex, navigation }) => {
         parentPath={rowPath}
       />
       {isEditable && (
-        <Footer>
-          <View style={styles.buttons}>
-            {canAddRow && (
-              <Button
-                label="Add another"
-                variant="tonal"
-                style={styles.button}
-                onPress={() => navigation.setParams({ rowId: addRow().id })}
-              />
-            )}
-            <Button
-              label="Done"
-              style={styles.button}
-              onPress={() => navigation.goBack()}
-            />
-          </View>
-        </Footer>
+        <RowFooter
+          onAddAnother={
+            canAddRow && (() => navigation.setParams({ rowId: addRow().id }))
+          }
+          onDone={navigation.goBack}
+        />
       )}
       {isConfirmingDelete && (
         <ConfirmSheet
@@ -89,16 +76,9 @@ export const TableRowScreen = ({ navigation, route }) => {
     useFormSelector(form =>
       getValueAt(form.values, tablePath)?.findIndex(row => row.id === rowId),
     ) ?? -1;
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (isFocused && rowIndex < 0) {
-      navigation.goBack();
-    }
-  }, [isFocused, navigation, rowIndex]);
 
   return rowIndex < 0 ? (
-    <Screen />
+    <ClosingScreen />
   ) : (
     <RowEditor
       tablePath={tablePath}
@@ -108,8 +88,3 @@ export const TableRowScreen = ({ navigation, route }) => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 12 },
-  button: { flex: 1, paddingHorizontal: 8 },
-});
