@@ -14,7 +14,9 @@ export class Determination {
   /** Chooses answer for the yes-or-no or button field named question. */
   answerQuestion(question, answer) {
     return this.pressControl(
-      this.phone.getByRole('radiogroup', question).getByRole('radio', { name: answer, exact: true }),
+      this.phone
+        .getByRole('radiogroup', question)
+        .getByRole('radio', { name: answer, exact: true }),
     );
   }
 
@@ -46,6 +48,6 @@ export class Determination {
   }
 
   getConclusion() {
-    return this.phone.getByText(/^Determination: /);
+    return this.phone.getByText(/^Conclusion: /);
   }
 }

@@ -15,7 +15,9 @@ export const useIndicatorDecisions = ({ checklistKey, findingsKey }) => {
     dispatch(
       changeField(checklistPath, [
         ...rows.filter(row => !codes.includes(row.id)),
-        ...(isChecked ? codes.map(id => ({ id })) : []),
+        ...(isChecked
+          ? codes.map(id => rows.find(row => row.id === id) ?? { id })
+          : []),
       ]),
     );
   const setRejection = ({ id }, remark) =>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { listIndicatorChoices } from '../../../Domain/Wetland/indicatorTable';
 import { useFieldInputs } from '../../../Hooks/useOpenForm';
 import { joinDetails } from '../../../Utils/format';
-import { ChecklistItem } from '../../Survey/Item/ChecklistItem';
+import { ChecklistCard } from '../../Survey/Item/ChecklistItem';
 import { RejectionSheet } from '../Page/RejectionSheet';
 import { useIndicatorDecisions } from '../useIndicatorDecisions';
 
@@ -48,15 +48,11 @@ export const IndicatorChecklistItem = itemProps => {
       })),
   );
 
-  const handleChange = rows => {
-    const isChecked = code => rows.some(row => row.id === code);
-    const { code } = choices.find(
-      choice => isChecked(choice.code) !== checkedCodes.includes(choice.code),
-    );
+  const handleToggle = ({ value: code }, isChecked) => {
     const suggestion = findSuggestion(code);
     if (!suggestion?.isDerived) {
-      setChecked([code], isChecked(code));
-    } else if (isChecked(code)) {
+      setChecked([code], isChecked);
+    } else if (isChecked) {
       restoreSuggestion(suggestion);
     } else {
       setSuggestionToReject(suggestion);
@@ -65,11 +61,11 @@ export const IndicatorChecklistItem = itemProps => {
 
   return (
     <>
-      <ChecklistItem
+      <ChecklistCard
         {...itemProps}
         field={{ ...field, items }}
-        value={checkedCodes.map(id => ({ id }))}
-        onChange={handleChange}
+        derivedValues={checkedCodes}
+        onToggle={handleToggle}
       />
       {suggestionToReject && (
         <RejectionSheet

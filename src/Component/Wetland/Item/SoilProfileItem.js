@@ -29,16 +29,17 @@ const formatCell = (table, row, key) => {
   return column ? formatValue(column, row[key]) : '';
 };
 
-/** Returns, for example, "10% 7.5YR 5/8, prominent concentration". */
+/** Returns, for example, "10% 7.5YR 5/8, prominent". Any type but a concentration is named. */
 const describeFeature = (table, feature) => {
   const joinCells = (...keys) =>
     keys
+      .filter(Boolean)
       .map(key => formatCell(table, feature, key))
       .join(' ')
       .trim();
   return [
     joinCells('pct', 'color'),
-    joinCells('contrast', 'type').toLowerCase(),
+    joinCells('contrast', feature.type !== 'C' && 'type').toLowerCase(),
   ]
     .filter(Boolean)
     .join(', ');

@@ -95,7 +95,9 @@ export const SuggestionsItem = ({ field, value, isReadOnly }) => {
         ))}
         {suggestions.length === 0 && (
           <AppText variant="secondary" color="secondaryText" style={styles.row}>
-            {isReadOnly ? 'None' : `None so far. ${field.help}`}
+            {isReadOnly
+              ? 'None'
+              : `None so far. ${value?.openQuestion ?? field.help}`}
           </AppText>
         )}
       </RowCard>

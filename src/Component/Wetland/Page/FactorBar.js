@@ -40,7 +40,7 @@ const Conclusion = () => (
     color="secondaryText"
     style={styles.conclusion}
   >
-    Determination:{' '}
+    Conclusion:{' '}
     <AppText variant="label">{useFormSelector(selectConclusion)}</AppText>
   </AppText>
 );

@@ -1,4 +1,3 @@
-import { formatCount } from '../../../Utils/format';
 import { filterCodes } from '../indicatorTable';
 import { isPending, reviewIndicators } from '../reviewIndicators';
 import { toWarning } from '../site';
@@ -25,12 +24,10 @@ const findOpenQuestion = ({ table, site, derivations, review }) => {
   }
   const openIndicators = [
     ...derivations.filter(derivation => derivation.question),
-    ...review.suggestions
-      .filter(isPending)
-      .map(({ id, title }) => ({
-        code: id,
-        question: `Confirm or reject ${title}.`,
-      })),
+    ...review.suggestions.filter(isPending).map(({ id, title }) => ({
+      code: id,
+      question: `Confirm or reject ${title}.`,
+    })),
   ];
   // The open indicators matter only if they could change the result.
   const possibleCodes = [
@@ -85,28 +82,21 @@ export const calculateHydrologyFindings = ({
   };
 };
 
-const describeCodes = (codes, noun) =>
-  codes.length > 0 &&
-  `${formatCount(codes.length, noun)} (${codes.join(', ')})`;
+const joinCodes = codes => codes.join(', ') || 'none';
 
 export const calculateWetlandHydrology = ({
   findings = calculateHydrologyFindings({}),
 }) => {
-  if (findings.openQuestion) {
-    return { isPresent: null, explanation: findings.openQuestion };
+  const { primary, secondary, openQuestion } = findings;
+  if (openQuestion) {
+    return { isPresent: null, explanation: openQuestion };
   }
-  const countText = [
-    describeCodes(findings.primary, 'primary indicator'),
-    describeCodes(findings.secondary, 'secondary indicator'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
-  return hasWetlandHydrology(findings)
-    ? { isPresent: true, explanation: `${countText}.` }
-    : {
-        isPresent: false,
-        explanation: `${
-          countText || 'No indicator'
-        }. One primary or two secondary are required.`,
-      };
+  return {
+    isPresent: hasWetlandHydrology(findings),
+    explanation: `Primary indicators: ${joinCodes(
+      primary,
+    )}. Secondary: ${joinCodes(
+      secondary,
+    )}. One primary or two secondary are required.`,
+  };
 };
