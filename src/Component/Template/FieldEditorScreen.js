@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { Card } from '../../Control/Card';
+import { FieldFrame } from '../../Control/FieldFrame';
+import { PickerBox } from '../../Control/PickerBox';
+import { Screen } from '../../Control/Screen';
+import { SectionLabel } from '../../Control/SectionLabel';
+import { TextField } from '../../Control/TextField';
+import {
+  findDraftField,
+  setFieldLabel,
+  updateField,
+} from '../../Domain/Template/editFields';
+import {
+  getDraftName,
+  getFieldLabel,
+  getFieldType,
+} from '../../Domain/Template/labels';
+import { groupMessages } from '../../Domain/Template/validateTemplate';
+import { ErrorNotice } from './Item/ErrorNotice';
+import { FlagRow } from './Item/FlagRow';
+import { OptionalTextField } from './Item/OptionalTextField';
+import { canHaveDefault, DefaultField } from './Page/DefaultField';
+import { EditorFrame } from './Page/EditorFrame';
+import { FieldSheets } from './Page/FieldSheets';
+import { DataSettings, PlacementSettings } from './Page/GeneralSettings';
+import {
+  CheckSettings,
+  RequirementSettings,
+  VisibilitySettings,
+} from './Page/RuleSettings';
+import { TypeSettings } from './Page/TypeSettings';
+import { useDraft } from './useDraft';
+
+// A field that was just added is incomplete by nature, so it shows only errors in what was typed.
+const TYPED_PROPERTIES = ['key', 'range', 'default'];
+
+/** The settings of the open draft's field or column route.params.draftId. */
+export const FieldEditorScreen = ({ route }) => {
+  const { draftId, isNew } = route.params;
+  const { draft, issues, applyEdit } = useDraft();
+  const [sheet, setSheet] = useState(null);
+  const entry = findDraftField(draft, draftId);
+  if (!entry) {
+    return <Screen />;
+  }
+  const { field, scope } = entry;
+  const type = getFieldType(field);
+  const errors = groupMessages(
+    issues.filter(
+      issue =>
+        issue.field === field &&
+        (!isNew || TYPED_PROPERTIES.includes(issue.property)),
+    ),
+  );
+  const changeField = changes => applyEdit(updateField, draftId, changes);
+  const settingsProps = { field, scope, errors, onChange: changeField };
+
+  return (
+    <EditorFrame
+      title={getFieldLabel(field)}
+      subtitle={
+        scope.owner
+          ? `Column of ${getFieldLabel(scope.owner)}`
+          : getDraftName(draft)
+      }
+      action={{
+        icon: 'dots-vertical',
+        label: 'Field menu',
+        onPress: () => setSheet({ name: 'menu' }),
+      }}
+      sheets={
+        <FieldSheets
+          field={field}
+          scope={scope}
+          sheet={sheet}
+          onChange={setSheet}
+        />
+      }
+    >
+      {field.type !== 'computed' && <ErrorNotice message={errors.inputs} />}
+      <Card>
+        <TextField
+          isRequired
+          label="Label"
+          value={field.label}
+          error={errors.label}
+          autoFocus={isNew}
+          onChangeText={label => applyEdit(setFieldLabel, draftId, label)}
+        />
+        <FieldFrame label="Type">
+          <PickerBox
+            label="Type"
+            icon={type.icon}
+            text={type.label}
+            onPress={() => setSheet({ name: 'type' })}
+          />
+        </FieldFrame>
+        {field.type !== 'computed' && (
+          <FlagRow
+            field={field}
+            flagKey="required"
+            label="Required"
+            onChange={changeField}
+          />
+        )}
+      </Card>
+      <TypeSettings {...settingsProps} />
+      <SectionLabel>Guidance</SectionLabel>
+      <Card>
+        <OptionalTextField
+          field={field}
+          textKey="help"
+          label="Hint"
+          help="Shown under the label."
+          onChange={changeField}
+        />
+        {canHaveDefault(field, scope) && <DefaultField {...settingsProps} />}
+      </Card>
+      <VisibilitySettings
+        element={field}
+        scope={scope}
+        errors={errors}
+        onChange={changeField}
+      />
+      {field.requiredWhen && <RequirementSettings {...settingsProps} />}
+      <CheckSettings {...settingsProps} />
+      <PlacementSettings {...settingsProps} />
+      <DataSettings
+        {...settingsProps}
+        onEditKey={() => setSheet({ name: 'key' })}
+      />
+    </EditorFrame>
+  );
+};
