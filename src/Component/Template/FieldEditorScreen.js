@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../Control/Card';
 import { FieldFrame } from '../../Control/FieldFrame';
+import { Notice } from '../../Control/Notice';
 import { PickerBox } from '../../Control/PickerBox';
 import { Screen } from '../../Control/Screen';
 import { SectionLabel } from '../../Control/SectionLabel';
@@ -15,6 +16,10 @@ import {
   getFieldLabel,
   getFieldType,
 } from '../../Domain/Template/labels';
+import {
+  isKeyUsedByLayout,
+  listLockedFields,
+} from '../../Domain/Template/lockedFields';
 import { groupMessages } from '../../Domain/Template/validateTemplate';
 import { ErrorNotice } from './Item/ErrorNotice';
 import { FlagRow } from './Item/FlagRow';
@@ -45,6 +50,8 @@ export const FieldEditorScreen = ({ route }) => {
   }
   const { field, scope } = entry;
   const type = getFieldType(field);
+  const isLocked = listLockedFields(draft).includes(field);
+  const canEditKey = !isLocked && !isKeyUsedByLayout(draft, field);
   const errors = groupMessages(
     issues.filter(
       issue =>
@@ -63,11 +70,13 @@ export const FieldEditorScreen = ({ route }) => {
           ? `Column of ${getFieldLabel(scope.owner)}`
           : getDraftName(draft)
       }
-      action={{
-        icon: 'dots-vertical',
-        label: 'Field menu',
-        onPress: () => setSheet({ name: 'menu' }),
-      }}
+      action={
+        !isLocked && {
+          icon: 'dots-vertical',
+          label: 'Field menu',
+          onPress: () => setSheet({ name: 'menu' }),
+        }
+      }
       sheets={
         <FieldSheets
           field={field}
@@ -87,14 +96,16 @@ export const FieldEditorScreen = ({ route }) => {
           autoFocus={isNew}
           onChangeText={label => applyEdit(setFieldLabel, draftId, label)}
         />
-        <FieldFrame label="Type">
-          <PickerBox
-            label="Type"
-            icon={type.icon}
-            text={type.label}
-            onPress={() => setSheet({ name: 'type' })}
-          />
-        </FieldFrame>
+        {!isLocked && (
+          <FieldFrame label="Type">
+            <PickerBox
+              label="Type"
+              icon={type.icon}
+              text={type.label}
+              onPress={() => setSheet({ name: 'type' })}
+            />
+          </FieldFrame>
+        )}
         {field.type !== 'computed' && (
           <FlagRow
             field={field}
@@ -104,7 +115,15 @@ export const FieldEditorScreen = ({ route }) => {
           />
         )}
       </Card>
-      <TypeSettings {...settingsProps} />
+      {isLocked ? (
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          message="This form’s calculations rely on this field, so it cannot be deleted and its type and options are fixed."
+        />
+      ) : (
+        <TypeSettings {...settingsProps} />
+      )}
       <SectionLabel>Guidance</SectionLabel>
       <Card>
         <OptionalTextField
@@ -127,7 +146,7 @@ export const FieldEditorScreen = ({ route }) => {
       <PlacementSettings {...settingsProps} />
       <DataSettings
         {...settingsProps}
-        onEditKey={() => setSheet({ name: 'key' })}
+        onEditKey={canEditKey ? () => setSheet({ name: 'key' }) : undefined}
       />
     </EditorFrame>
   );

@@ -11,6 +11,7 @@ import {
 } from '../../Domain/Template/editSections';
 import { getRootScope } from '../../Domain/Template/fieldScopes';
 import { getSectionLabel } from '../../Domain/Template/labels';
+import { listLockedFields } from '../../Domain/Template/lockedFields';
 import { groupMessages } from '../../Domain/Template/validateTemplate';
 import { formatCount } from '../../Utils/format';
 import { PositionField } from './Item/PositionField';
@@ -31,6 +32,9 @@ export const SectionEditorScreen = ({ navigation, route }) => {
     issues.filter(issue => issue.section === section),
   );
   const fieldCount = listSectionFields(draft, sectionKey).length;
+  const canDelete =
+    draft.sections.length > 1 &&
+    !listLockedFields(draft).some(field => field.section === sectionKey);
   const changeSection = changes =>
     applyEdit(updateSection, sectionKey, changes);
 
@@ -44,7 +48,7 @@ export const SectionEditorScreen = ({ navigation, route }) => {
       title={getSectionLabel(section)}
       subtitle={`Section · ${formatCount(fieldCount, 'field')}`}
       action={
-        draft.sections.length > 1 && {
+        canDelete && {
           icon: 'trash-can-outline',
           label: 'Delete section',
           onPress: () => setIsConfirmingDelete(true),

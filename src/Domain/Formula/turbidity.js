@@ -18,7 +18,7 @@ const NO_WEEK = {
 };
 
 /** Returns the same key for "DP-01", "dp 1" and "DP1". */
-const getDischargePointKey = ({ dischargePoint = '' }) =>
+const getDischargePointKey = (dischargePoint = '') =>
   (foldText(dischargePoint).match(/\d+|[^\d\s#.,_/\u2013-]+/g) ?? [])
     .map(token => token.replace(/^0+(?=\d)/, ''))
     .join(' ');
@@ -60,18 +60,22 @@ const summarizeWeek = (weekStartDate, samples, benchmarkNtu) => {
 export const calculateWeeklyTurbidityAverage = ({
   samples = [],
   benchmarkNtu = DEFAULT_BENCHMARK_NTU,
-  surveys: [openSurvey, ...otherSurveys] = [],
+  dischargePoint,
+  surveys = [],
 }) => {
   const ownSamples = samples.filter(isComplete);
   const weekStartDates = [...new Set(ownSamples.map(getWeekStartDate))].sort();
   const sampleLists = [ownSamples];
   const otherDischargePoints = new Set();
-  for (const survey of otherSurveys) {
+  for (const survey of surveys.slice(1)) {
     const weekSamples = survey.samples.filter(
       sample =>
         isComplete(sample) && weekStartDates.includes(getWeekStartDate(sample)),
     );
-    if (getDischargePointKey(survey) === getDischargePointKey(openSurvey)) {
+    if (
+      getDischargePointKey(survey.dischargePoint) ===
+      getDischargePointKey(dischargePoint)
+    ) {
       sampleLists.push(weekSamples);
     } else if (weekSamples.length > 0) {
       otherDischargePoints.add(survey.dischargePoint || 'Unnamed');
@@ -116,7 +120,17 @@ export const TURBIDITY_FORMULAS = {
         unit: 'NTU',
         defaultBinding: { value: DEFAULT_BENCHMARK_NTU },
       },
-      { key: 'surveys', isInternal: true, isOptional: true },
+      {
+        key: 'dischargePoint',
+        label: 'Discharge point',
+        type: 'text',
+        isOptional: true,
+      },
+      {
+        key: 'surveys',
+        isInternal: true,
+        surveyInputKeys: ['dischargePoint', 'samples'],
+      },
     ],
     outputs: [
       {

@@ -89,3 +89,16 @@ export const listBoundInputs = (inputs, bindings, scope) =>
         : []),
     ];
   });
+
+/** Returns bindings with each input that has surveyInputKeys reading those inputs from every survey of the form. */
+export const bindSurveyInputs = (formula, bindings) => {
+  const surveyBindings = formula.inputs
+    .filter(input => input.surveyInputKeys)
+    .map(({ key, surveyInputKeys }) => {
+      const columns = Object.entries(bindings).filter(([inputKey]) =>
+        surveyInputKeys.includes(inputKey),
+      );
+      return [key, { rows: '$surveys', columns: Object.fromEntries(columns) }];
+    });
+  return { ...bindings, ...Object.fromEntries(surveyBindings) };
+};

@@ -4,6 +4,7 @@ import { SectionLabel } from '../../../Control/SectionLabel';
 import { SelectField } from '../../../Control/SelectField';
 import { FORMULAS } from '../../../Domain/Formula/formulas';
 import {
+  bindSurveyInputs,
   createFormulaKeys,
   listFormulaOptions,
 } from '../../../Domain/Template/formulaFields';
@@ -93,7 +94,9 @@ export const FormulaSettings = ({ field, scope, errors, onChange }) => {
             inputs={formula.inputs}
             bindings={field.inputs}
             scope={scope}
-            onChange={inputs => onChange({ inputs })}
+            onChange={bindings =>
+              onChange({ inputs: bindSurveyInputs(formula, bindings) })
+            }
           />
         )}
       </Card>

@@ -1,3 +1,4 @@
+import { AppText } from '../../../Control/AppText';
 import { Card } from '../../../Control/Card';
 import { FieldFrame } from '../../../Control/FieldFrame';
 import { PickerBox } from '../../../Control/PickerBox';
@@ -67,13 +68,17 @@ export const DataSettings = ({ field, errors, onChange, onEditKey }) => {
           help="Matches this field’s answers across versions of the form."
           error={errors.key}
         >
-          <PickerBox
-            label="Key"
-            icon="key-outline"
-            text={field.pendingKey ?? field.key}
-            hasError={Boolean(errors.key)}
-            onPress={onEditKey}
-          />
+          {onEditKey ? (
+            <PickerBox
+              label="Key"
+              icon="key-outline"
+              text={field.pendingKey ?? field.key}
+              hasError={Boolean(errors.key)}
+              onPress={onEditKey}
+            />
+          ) : (
+            <AppText>{field.key}</AppText>
+          )}
         </FieldFrame>
         {Boolean(draft.properties.followUpLabel) &&
           field.type !== 'computed' &&
