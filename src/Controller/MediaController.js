@@ -79,6 +79,7 @@ const downloadMedia = async (session, owner, onProgress) => {
   const { database, device, user } = session;
   const urlPath = buildUrlPath(owner);
   const path = buildMediaPath(user, owner.mediaId, getExtension(urlPath));
+  onProgress?.(0);
   await downloadToFile(session, { urlPath, path, onProgress });
   const kind = getMediaKind(owner);
   const media = {

@@ -1,3 +1,4 @@
+import { formatBytes, joinDetails } from '../../Utils/format';
 import { canManage } from '../Account/roles';
 import { JPEG, PDF, PNG } from './fileTypes';
 
@@ -5,6 +6,12 @@ export const MAX_DOCUMENT_NAME_LENGTH = 200;
 const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|hei[cf]|avif|webp|gif)$/i;
 
 export const isPdf = document => document.mime === PDF.mime;
+
+export const describeDocument = document =>
+  joinDetails(
+    isPdf(document) ? 'PDF' : 'Image',
+    formatBytes(document.sizeBytes),
+  );
 
 export const canDeleteDocument = (user, document) =>
   canManage(user) || document.authorId === user.id;

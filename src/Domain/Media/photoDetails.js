@@ -42,6 +42,6 @@ export const formatTakenAt = ({ takenAt }) =>
 export const formatPhotoPosition = photo =>
   isEmptyValue(photo.lat) ? 'No position recorded' : formatCoordinates(photo);
 
-/** Returns ids with the one at index moved by offset. */
-export const moveId = (ids, index, offset) =>
-  ids.toSpliced(index, 1).toSpliced(index + offset, 0, ids[index]);
+/** Returns ids with id moved by offset. */
+export const moveId = (ids, id, offset) =>
+  ids.filter(other => other !== id).toSpliced(ids.indexOf(id) + offset, 0, id);

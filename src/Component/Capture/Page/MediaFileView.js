@@ -1,0 +1,68 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../Control/AppText';
+import { EmptyState, ErrorState } from '../../../Control/EmptyState';
+import { ProgressBar } from '../../../Control/ProgressBar';
+import { useMediaFile, useTransferProgress } from '../../../Hooks/useMediaFile';
+import { selectIsOnline } from '../../../Redux/syncSlice';
+import { useColors } from '../../../Themes/theme';
+
+const LoadingState = ({ owner }) => {
+  const colors = useColors();
+  const progress = useTransferProgress(owner);
+  return (
+    <View style={styles.loading}>
+      {progress === null ? (
+        <ActivityIndicator
+          aria-label="Opening"
+          size="large"
+          color={colors.primary}
+        />
+      ) : (
+        <>
+          <AppText variant="bodyStrong" style={styles.text}>
+            Downloading {Math.round(progress * 100)}%
+          </AppText>
+          <ProgressBar label="Download" progress={progress} />
+        </>
+      )}
+    </View>
+  );
+};
+
+/** Calls children with the URI of owner's file. Until then it shows the download or its failure. */
+export const MediaFileView = ({ owner, children }) => {
+  const { uri, error, refetch } = useMediaFile(owner);
+  const isOnline = useSelector(selectIsOnline);
+  if (uri) {
+    return children(uri);
+  }
+  if (!error) {
+    return <LoadingState owner={owner} />;
+  }
+  return isOnline ? (
+    <ErrorState
+      title="This could not be downloaded"
+      message={error.message}
+      onRetry={refetch}
+    />
+  ) : (
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="warning"
+      title="Not on this phone yet"
+      message="Open it once with a signal, and it stays here for offline use."
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  loading: {
+    flex: 1,
+    width: 240,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: 12,
+  },
+  text: { textAlign: 'center' },
+});
