@@ -12,8 +12,7 @@ import shapefile
 
 from tussock.exports.archives import to_file_name, write_readme
 from tussock.exports.cells import CellValue, make_unique, tabulate_records
-from tussock.exports.features import build_attributes, require_features
-from tussock.exports.geojson import build_geometry
+from tussock.exports.features import build_attributes, list_vertices, require_features
 from tussock.reports.content.features import Feature
 from tussock.reports.content.notes import describe_confidentiality
 from tussock.reports.content.selection import Selection
@@ -25,15 +24,37 @@ LIMITS_NOTE = (
     f"A shapefile holds {MAX_FIELD_COUNT} fields, with names of {MAX_FIELD_NAME_LENGTH} characters "
     f"and text of {MAX_TEXT_BYTES} bytes. The GeoJSON and Excel exports have no such limits."
 )
-DEGREES_WKT = 'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]'
-WGS84_WKT = (
-    'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",'
-    f'SPHEROID["WGS_1984",6378137.0,298.257223563]],{DEGREES_WKT}]'
-)
-WKT_BY_DATUM = {
-    "NAD83(2011)": 'GEOGCS["GCS_NAD_1983_2011",DATUM["D_NAD_1983_2011",'
-    f'SPHEROID["GRS_1980",6378137.0,298.257222101]],{DEGREES_WKT}]',
+WGS84_SPHEROID = '"WGS_1984",6378137.0,298.257223563'
+GRS80_SPHEROID = '"GRS_1980",6378137.0,298.257222101'
+# Esri's names for the coordinate system and the datum, and the datum's spheroid.
+ESRI_DATUMS = {
+    "WGS84": ("GCS_WGS_1984", "D_WGS_1984", WGS84_SPHEROID),
+    "NAD83(2011)": ("GCS_NAD_1983_2011", "D_NAD_1983_2011", GRS80_SPHEROID),
+    "NAD83(PA11)": ("GCS_NAD_1983_PA11", "D_NAD_1983_PA11", GRS80_SPHEROID),
+    "NAD83(MA11)": ("GCS_NAD_1983_MA11", "D_NAD_1983_MA11", GRS80_SPHEROID),
+    "ITRF2014": ("ITRF2014", "International_Terrestrial_Reference_Frame_2014", GRS80_SPHEROID),
+    "ITRF2020": ("ITRF2020", "International_Terrestrial_Reference_Frame_2020", GRS80_SPHEROID),
 }
+
+
+def build_projection_file(datum: str) -> str:
+    """Return the text of a .prj file. A shape whose flags mix datums is declared as WGS84."""
+    system_name, datum_name, spheroid = ESRI_DATUMS.get(datum, ESRI_DATUMS["WGS84"])
+    return (
+        f'GEOGCS["{system_name}",DATUM["{datum_name}",SPHEROID[{spheroid}]],'
+        'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]'
+    )
+
+
+def add_shape(writer: shapefile.Writer, feature: Feature) -> None:
+    vertices = list_vertices(feature)
+    if feature.shape == "point":
+        writer.point(*vertices[0])
+    elif feature.shape == "line":
+        writer.line([list(vertices)])
+    else:
+        # A shapefile's outer ring is clockwise.
+        writer.poly([list(reversed(vertices))])
 
 
 def truncate_to_field(value: CellValue) -> str:
@@ -73,11 +94,11 @@ def write_layer(archive: ZipFile, name: str, features: list[Feature]) -> list[st
             for index, field_name in enumerate(field_names)
         ]
         for index, feature in enumerate(features):
-            writer.shape(build_geometry(feature))
+            add_shape(writer, feature)
             writer.record(*(column[index] for column in columns))
     for extension, file in {"shp": shp, "shx": shx, "dbf": dbf}.items():
         archive.writestr(f"{name}.{extension}", file.getvalue())
-    archive.writestr(f"{name}.prj", WKT_BY_DATUM.get(features[0].datum, WGS84_WKT))
+    archive.writestr(f"{name}.prj", build_projection_file(features[0].datum))
     archive.writestr(f"{name}.cpg", "UTF-8")
     return [f"  {short}: {header}" for short, header in zip(field_names, headers, strict=False)]
 

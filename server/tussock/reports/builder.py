@@ -11,6 +11,7 @@ from tussock.reports.content.selection import Selection
 from tussock.reports.layouts.registry import build_survey_layout
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part, PartStart, ReportDocument
+from tussock.reports.pdf.headings import keep_headings_with_content
 from tussock.reports.pdf.style import Brand
 from tussock.reports.schemas import ReportCreate
 from tussock.reports.sections.aquatic_resources import build_aquatic_resources
@@ -51,8 +52,7 @@ def build_surveys(selection: Selection, brand: Brand) -> list[Flowable]:
     return story
 
 
-def write_pdf(path: Path, request: ReportCreate, selection: Selection, brand: Brand) -> int:
-    """Write the report to path and return its page count."""
+def build_story(request: ReportCreate, selection: Selection, brand: Brand) -> list[Flowable]:
     body = [
         *build_summary(selection, brand),
         *build_aquatic_resources(selection, brand),
@@ -62,11 +62,17 @@ def write_pdf(path: Path, request: ReportCreate, selection: Selection, brand: Br
         *build_photo_log(selection, request.photos_per_page, brand),
     ]
     parts = [flowable.part for flowable in body if isinstance(flowable, PartStart)]
+    cover = build_cover(request, selection, brand)
+    return keep_headings_with_content(
+        [cover, PageBreak(), *build_contents(parts, brand), PageBreak(), *body]
+    )
+
+
+def write_pdf(path: Path, request: ReportCreate, selection: Selection, brand: Brand) -> int:
+    """Write the report to path and return its page count."""
     project_label = join_details(selection.project.name, selection.project.client)
     document = ReportDocument(
         path, request.title, project_label, brand, selection.includes_confidential_locations
     )
-    # build removes each flowable from the list once it is drawn, which frees its memory.
-    body[:0] = [build_cover(request, selection, brand), PageBreak(), *build_contents(parts, brand)]
-    document.build(body, canvasmaker=ReportCanvas)
+    document.build(build_story(request, selection, brand), canvasmaker=ReportCanvas)
     return int(document.page)

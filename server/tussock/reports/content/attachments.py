@@ -51,7 +51,7 @@ class Attachments:
                 continue
             position = None
             if photo.lat is not None and photo.lon is not None and not is_position_withheld:
-                position = Position(lat=photo.lat, lon=photo.lon)
+                position = Position(lat=photo.lat, lon=photo.lon, source="device")
             photos.append(
                 NumberedPhoto(
                     number=next(self.photo_numbers),

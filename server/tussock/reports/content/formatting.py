@@ -1,5 +1,6 @@
 """Formats answers as plain text, in the same formats as the app."""
 
+import re
 from collections.abc import Callable
 from datetime import date, datetime, time
 from decimal import ROUND_HALF_UP, Decimal, localcontext
@@ -11,7 +12,6 @@ from tussock.reports.content.values import Drawing, Geometry, Position
 
 UNSPACED_UNITS = ("%", "°")
 MAX_DECIMALS = 10
-COORDINATE_DECIMALS = 8
 COMPASS_POINTS = ("N", "NE", "E", "SE", "S", "SW", "W", "NW")
 SOURCE_LABELS = {"device": "phone GNSS", "external": "external receiver", "manual": "typed in"}
 
@@ -55,12 +55,15 @@ def format_date_time(value: datetime | None) -> str:
     return f"{format_date(value)}, {format_time(value)}" if value else ""
 
 
-def format_degrees(degrees: float) -> str:
-    return format_number(degrees, COORDINATE_DECIMALS)
+def format_degrees(degrees: float, source: str = "external") -> str:
+    """Return six decimals, or up to nine unless source is the phone's own GNSS."""
+    if source == "device":
+        return format_fixed(degrees, 6)
+    return re.sub("0{1,3}$", "", format_fixed(degrees, 9))
 
 
 def format_coordinates(position: Position) -> str:
-    return f"{format_degrees(position.lat)}, {format_degrees(position.lon)}"
+    return ", ".join(format_degrees(axis, position.source) for axis in (position.lat, position.lon))
 
 
 def format_accuracy(position: Position) -> str:

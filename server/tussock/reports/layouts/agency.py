@@ -13,8 +13,8 @@ from tussock.reports.layouts.grid import build_box_grid, build_checklist_grid
 from tussock.reports.layouts.renderer import AnswerRenderer
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf.document import FooterText
+from tussock.reports.pdf.headings import build_section_heading
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.text import build_section_heading
 
 ITEM_NUMBER = re.compile(r"[A-Z]?\d+[a-z]?\. ")
 
@@ -50,7 +50,7 @@ def number_answers(form: Form, answers: list[Answer]) -> list[Answer]:
 def build_agency_section(
     section: FormSection, answers: list[Answer], brand: Brand
 ) -> list[Flowable]:
-    heading = build_section_heading(section.label, brand) if section.label else []
+    heading = [build_section_heading(section.label, brand)] if section.label else []
     return [*heading, *AgencyRenderer().build_answers(answers)]
 
 

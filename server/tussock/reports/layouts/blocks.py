@@ -20,13 +20,13 @@ from tussock.reports.pdf.figures import (
     build_photo,
     build_strokes,
 )
+from tussock.reports.pdf.headings import build_block_label
 from tussock.reports.pdf.tables import FIRST_CELL, Cell, build_data_table, build_table
-from tussock.reports.pdf.text import build_subheading, build_text
+from tussock.reports.pdf.text import build_text
 
 SIGNATURE_WIDTH, SIGNATURE_HEIGHT = 280, 50
 SKETCH_HEIGHT = 180
 PHOTO_HEIGHT = 190
-PADDED_WIDTH = style.CONTENT_WIDTH - 2 * style.CELL_PADDING
 
 
 def list_answered_columns(answer: Answer) -> list[FormField]:
@@ -49,7 +49,7 @@ def build_row_table(answer: Answer) -> list[Flowable]:
         # The photo log and the site map refer to a row by its number.
         headers = ["No.", *headers]
         rows = [[Cell(str(number)), *cells] for number, cells in enumerate(rows, start=1)]
-    return [*build_subheading(answer.field.label), build_data_table(headers, rows)]
+    return [build_block_label(answer.field.label), build_data_table(headers, rows)]
 
 
 def build_flag_table(answer: Answer) -> list[Flowable]:
@@ -57,8 +57,8 @@ def build_flag_table(answer: Answer) -> list[Flowable]:
     rows = [
         [
             Cell(str(number)),
-            Cell(format_degrees(flag.lat)),
-            Cell(format_degrees(flag.lon)),
+            Cell(format_degrees(flag.lat, flag.source)),
+            Cell(format_degrees(flag.lon, flag.source)),
             Cell(flag.datum),
             Cell(format_accuracy(flag)),
             Cell(SOURCE_LABELS.get(flag.source, "")),
@@ -66,7 +66,7 @@ def build_flag_table(answer: Answer) -> list[Flowable]:
         for number, flag in enumerate(geometry.flags, start=1)
     ]
     return [
-        *build_subheading(f"{answer.field.label}: {format_answer(answer)}"),
+        build_block_label(f"{answer.field.label}: {format_answer(answer)}"),
         build_data_table(["Flag", "Latitude", "Longitude", "Datum", "Accuracy", "Source"], rows),
     ]
 
@@ -99,18 +99,14 @@ def build_signature(drawing: Drawing | None, caption: str) -> Flowable:
 
 
 def build_figure(answer: Answer) -> list[Flowable]:
-    """Return a sketch, a photographed map or a signature, on the same page as its label."""
+    """Return a sketch, a photographed map or a signature, under its label."""
+    field = answer.field
     if isinstance(answer.value, PhotoSet):
-        figures = [build_full_width_photo(photo) for photo in answer.value.photos]
-        figures.append(build_text(format_answer(answer), style.NOTE))
-    elif answer.field.is_signature:
-        figures = [build_signature(answer.value, format_answer(answer))]
+        label = join_details(field.label, format_answer(answer))
+        return [build_block_label(label), *map(build_full_width_photo, answer.value.photos)]
+    if field.is_signature:
+        figure = KeepTogether(build_signature(answer.value, format_answer(answer)))
     else:
-        commands = [
-            ("BOX", FIRST_CELL, FIRST_CELL, 0.5, style.RULE_COLOR),
-            ("ALIGN", FIRST_CELL, FIRST_CELL, "CENTER"),
-        ]
-        max_height = MAX_FIGURE_HEIGHT if answer.field.is_full_page else SKETCH_HEIGHT
-        strokes = build_strokes(answer.value, PADDED_WIDTH, max_height)
-        figures = [build_table([[strokes]], [style.CONTENT_WIDTH], commands)]
-    return [KeepTogether([build_text(answer.field.label, style.SUBHEADING), *figures])]
+        max_height = MAX_FIGURE_HEIGHT if field.is_full_page else SKETCH_HEIGHT
+        figure = build_strokes(answer.value, style.CONTENT_WIDTH, max_height, has_border=True)
+    return [build_block_label(field.label), figure]

@@ -10,9 +10,10 @@ from tussock.reports.layouts.agency import build_agency_section
 from tussock.reports.layouts.grid import BOX_RULES
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import build_section_heading
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import build_table
-from tussock.reports.pdf.text import build_section_heading, build_text
+from tussock.reports.pdf.text import build_text
 
 SCORES_KEY = "scores"
 # The inputs of the formula cramScores that make up each of its outputs.
@@ -54,7 +55,7 @@ def build_cram_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
     flowables = build_survey_title(survey, survey.form.name, brand)
     scores = survey.values.answers.get(SCORES_KEY)
     if scores and scores.field.formula == "cramScores":
-        flowables += build_section_heading("Scoring sheet", brand)
+        flowables.append(build_section_heading("Scoring sheet", brand))
         flowables.append(build_scoring_table(survey.values, scores))
     for section, answers in survey.list_sections():
         flowables += build_agency_section(section, answers, brand)

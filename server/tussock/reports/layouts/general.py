@@ -8,9 +8,10 @@ from tussock.reports.layouts.blocks import build_photo_pairs
 from tussock.reports.layouts.renderer import AnswerRenderer, count_photo_fields
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import build_section_heading
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import ROW_RULES, build_table
-from tussock.reports.pdf.text import build_section_heading, build_text
+from tussock.reports.pdf.text import build_text
 
 LABEL_WIDTH = 190
 UNANSWERED_TEXT = "—"
@@ -34,6 +35,6 @@ def build_general_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
     flowables = build_survey_title(survey, survey.form.name, brand)
     for section, answers in survey.list_sections():
         if section.label:
-            flowables += build_section_heading(section.label, brand)
+            flowables.append(build_section_heading(section.label, brand))
         flowables += GeneralRenderer().build_answers(answers)
     return flowables

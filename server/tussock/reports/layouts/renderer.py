@@ -14,7 +14,7 @@ from tussock.reports.layouts.blocks import (
     build_row_table,
     list_answered_columns,
 )
-from tussock.reports.pdf.text import build_subheading
+from tussock.reports.pdf.headings import build_subheading
 
 MAX_TABLE_COLUMN_COUNT = 7
 NAME_KEYS = {"scientificName", "commonName"}
@@ -68,7 +68,7 @@ class AnswerRenderer(ABC):
         flowables = []
         for row in answer.rows:
             answers = [row.answers[key] for key in keys if key in row.answers]
-            flowables += [*build_subheading(row.label), *self.build_answers(answers)]
+            flowables += [build_subheading(row.label), *self.build_answers(answers)]
         return flowables
 
     def build_answers(self, answers: list[Answer]) -> list[Flowable]:
@@ -79,7 +79,7 @@ class AnswerRenderer(ABC):
                 first_field.heading
             )
             if first_field.heading and not is_repeated:
-                flowables += build_subheading(first_field.heading)
+                flowables.append(build_subheading(first_field.heading))
             for is_block, run in groupby(group, self.is_block):
                 if is_block:
                     flowables += [

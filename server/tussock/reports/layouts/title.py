@@ -5,8 +5,9 @@ from reportlab.platypus import Flowable
 from tussock.reports.content.answers import SurveyContent
 from tussock.reports.content.formatting import join_details
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import build_title
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.text import build_text, build_title
+from tussock.reports.pdf.text import build_text
 
 CREDITS = style.create_style(style.REGULAR_FONT, 8, style.MUTED_COLOR, spaceAfter=8)
 

@@ -48,7 +48,7 @@ class ReportCanvas(Canvas):  # type: ignore[misc]
         _, height = frame.wrapOn(self, box.width, box.height)
         frame.drawOn(self, box.x, box.y + (box.height - height) / 2)
 
-    def draw_fitted_image(self, path: Path, box: Box, anchor: str = "c") -> None:
+    def draw_fitted_image(self, path: Path, box: Box, anchor: str) -> None:
         # Given a path, ReportLab embeds a JPEG once and without decoding it.
         self.drawImage(str(path), *box, mask="auto", preserveAspectRatio=True, anchor=anchor)
 

@@ -3,10 +3,9 @@
 from collections.abc import Callable
 from io import BytesIO
 
-import PIL.Image
-from PIL import ImageOps
 from reportlab.platypus import Flowable, Image
 
+from tussock.media.renditions import decode_image, flatten_on_white
 from tussock.reports.content.answers import NumberedPhoto
 from tussock.reports.content.values import Drawing
 from tussock.reports.pdf import style
@@ -15,6 +14,7 @@ from tussock.reports.pdf.canvas import Box, ReportCanvas
 ROUND = 1
 FULL_WIDTH_PIXELS = 2000
 MAX_FIGURE_HEIGHT = 490
+FIGURE_GAP = 6
 
 
 class Figure(Flowable):  # type: ignore[misc]
@@ -29,30 +29,38 @@ class Figure(Flowable):  # type: ignore[misc]
 
 
 def build_photo(photo: NumberedPhoto, width: float, height: float) -> Flowable:
-    def draw_photo(canvas: ReportCanvas) -> None:
-        canvas.setFillColor(style.SHADE_COLOR)
-        canvas.rect(0, 0, width, height, stroke=False, fill=True)
-        canvas.draw_fitted_image(photo.rendition_path, Box(0, 0, width, height))
-
-    return Figure(width, height, draw_photo)
+    box = Box(0, 0, width, height)
+    return Figure(
+        width, height, lambda canvas: canvas.draw_fitted_image(photo.rendition_path, box, "sw")
+    )
 
 
 def build_full_width_photo(photo: NumberedPhoto) -> Flowable:
     """Return a photographed map or sketch, whose small print needs more pixels than a rendition."""
     jpeg = BytesIO()
-    with PIL.Image.open(photo.original_path) as original:
-        original.thumbnail((FULL_WIDTH_PIXELS, FULL_WIDTH_PIXELS))
-        # Pillow writes no EXIF unless asked to, but it does copy a JPEG comment.
-        ImageOps.exif_transpose(original).convert("RGB").save(jpeg, "JPEG", comment="")
-    return Image(jpeg, style.CONTENT_WIDTH, MAX_FIGURE_HEIGHT, kind="proportional")
+    image = decode_image(photo.original_path, FULL_WIDTH_PIXELS)
+    image.thumbnail((FULL_WIDTH_PIXELS, FULL_WIDTH_PIXELS))
+    flatten_on_white(image).save(jpeg, "JPEG")
+    fitted = Image(jpeg, style.CONTENT_WIDTH, MAX_FIGURE_HEIGHT, kind="proportional")
+    return Figure(
+        fitted.drawWidth,
+        fitted.drawHeight + FIGURE_GAP,
+        lambda canvas: fitted.drawOn(canvas, 0, FIGURE_GAP),
+    )
 
 
-def build_strokes(drawing: Drawing, max_width: float, max_height: float) -> Flowable:
+def build_strokes(
+    drawing: Drawing, max_width: float, max_height: float, has_border: bool = False
+) -> Flowable:
     scale = min(max_width / drawing.width, max_height / drawing.height)
     width, height = drawing.width * scale, drawing.height * scale
+    gap = FIGURE_GAP if has_border else 0
 
     def draw_strokes(canvas: ReportCanvas) -> None:
+        canvas.translate(0, gap)
         canvas.clip_to_size(width, height)
+        canvas.setStrokeColor(style.RULE_COLOR)
+        canvas.rect(0, 0, width, height, stroke=has_border)
         canvas.setStrokeColor(style.TEXT_COLOR)
         canvas.setLineCap(ROUND)
         canvas.setLineJoin(ROUND)
@@ -60,4 +68,4 @@ def build_strokes(drawing: Drawing, max_width: float, max_height: float) -> Flow
             points = [(x * scale, height - y * scale) for x, y in stroke]
             canvas.draw_outline([points], is_filled=False)
 
-    return Figure(width, height, draw_strokes)
+    return Figure(width, height + gap, draw_strokes)

@@ -14,6 +14,8 @@ LAST_CELL = (-1, -1)
 # A row is split only if both parts are at least this tall.
 MIN_SPLIT_HEIGHT = 28
 MAX_UNBROKEN_WIDTH = 110
+# Text this short, such as a date, counts as one word.
+MAX_UNBROKEN_LENGTH = 12
 BASE_COMMANDS = [
     ("FONT", FIRST_CELL, LAST_CELL, style.REGULAR_FONT, style.CELL.fontSize),
     ("VALIGN", FIRST_CELL, LAST_CELL, "TOP"),
@@ -33,6 +35,7 @@ def build_table(
     column_widths: Sequence[float],
     commands: Sequence[tuple[Any, ...]] = (),
     header_row_count: int = 0,
+    space_after: float = 0,
 ) -> Table:
     return Table(
         rows,
@@ -41,6 +44,7 @@ def build_table(
         repeatRows=header_row_count,
         splitInRow=MIN_SPLIT_HEIGHT,
         hAlign="LEFT",
+        spaceAfter=space_after,
     )
 
 
@@ -49,8 +53,9 @@ def measure_column(cells: Sequence[Cell]) -> tuple[float, float]:
     padding = 2 * style.CELL_PADDING + 1
     word_width = line_width = 0.0
     for text, text_style in set(cells):
+        words = [text] if len(text) <= MAX_UNBROKEN_LENGTH else text.split()
+        word_width = max([word_width, *(measure_text(word, text_style) for word in words)])
         line_width = max(line_width, measure_text(text, text_style))
-        word_width = max([word_width, *(measure_text(word, text_style) for word in text.split())])
     return (
         min(word_width, MAX_UNBROKEN_WIDTH) + padding,
         min(line_width, style.CONTENT_WIDTH) + padding,
@@ -78,4 +83,5 @@ def build_data_table(headers: Sequence[str], rows: Sequence[Sequence[Cell]]) -> 
         calculate_column_widths(all_rows),
         [ROW_RULES, ("BACKGROUND", FIRST_CELL, (-1, 0), style.SHADE_COLOR)],
         header_row_count=1,
+        space_after=6,
     )

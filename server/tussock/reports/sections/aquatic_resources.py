@@ -9,10 +9,10 @@ from tussock.reports.content.formatting import format_acres, format_fixed, forma
 from tussock.reports.content.selection import Selection
 from tussock.reports.content.values import Geometry
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
 from tussock.reports.pdf.text import build_text
-from tussock.reports.sections.headings import start_section
 
 # These keys identify the Aquatic resource form and any copy of it.
 REQUIRED_KEYS = {"cowardinClass", "boundary"}

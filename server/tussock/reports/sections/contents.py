@@ -6,9 +6,9 @@ from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part
 from tussock.reports.pdf.figures import Figure
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.text import measure_text, truncate_text
-from tussock.reports.sections.headings import start_section
 
 LEVEL_INDENT = 14
 LEADER_END = style.CONTENT_WIDTH - 26

@@ -14,10 +14,10 @@ from tussock.reports.content.notes import describe_missing_photos
 from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
 from tussock.reports.pdf.figures import build_photo
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import FIRST_CELL, LAST_CELL, build_table
 from tussock.reports.pdf.text import build_text
-from tussock.reports.sections.headings import start_section
 
 # The column and row counts for each number of photos a page.
 GRID_SIZES = {2: (1, 2), 4: (2, 2), 6: (2, 3)}

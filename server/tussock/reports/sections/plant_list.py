@@ -9,10 +9,10 @@ from tussock.reports.content.features import walk_surveys
 from tussock.reports.content.selection import Selection
 from tussock.reports.content.values import Species
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
 from tussock.reports.pdf.text import build_text
-from tussock.reports.sections.headings import start_section
 
 HEADERS = ["Scientific name", "Common name", "Indicator status", "Surveys"]
 STATUS_LEGEND = (

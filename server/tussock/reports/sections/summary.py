@@ -6,10 +6,10 @@ from tussock.reports.content.formatting import format_date, format_status, forma
 from tussock.reports.content.notes import list_selection_notes
 from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
 from tussock.reports.pdf.text import build_text
-from tussock.reports.sections.headings import start_section
 
 HEADERS = ["Survey", "Form", "Date", "Recorded by", "Result", "Status"]
 

@@ -2,7 +2,7 @@
 
 from itertools import cycle
 
-from reportlab.lib.colors import HexColor
+from reportlab.lib.colors import HexColor, white
 from reportlab.platypus import Flowable, PageBreak, Spacer
 
 from tussock.reports.content.features import Feature, list_features
@@ -12,10 +12,10 @@ from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import Box, ReportCanvas
 from tussock.reports.pdf.figures import Figure
+from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import build_table
 from tussock.reports.pdf.text import build_text
-from tussock.reports.sections.headings import start_section
 from tussock.reports.site_map.labels import MAP_LABEL, position_labels
 from tussock.reports.site_map.layers import read_layer_shapes
 from tussock.reports.site_map.projection import (
@@ -33,10 +33,12 @@ from tussock.reports.site_map.reference_marks import (
 from tussock.reports.site_map.symbols import CIRCLE_SIDE_COUNT, Shape, Symbol, draw_shape
 
 # Markers differ in outline as well as color, so that the map survives a photocopier.
-COLORS = ["#00694D", "#C25400", "#0062A3", "#9C3D78", "#7A6400", "#3C3C3C", "#5B4BB7"]
+COLORS = ["#00694D", "#0062A3", "#9C3D78", "#C25400", "#7A6400", "#3C3C3C", "#5B4BB7"]
 SIDE_COUNTS = [CIRCLE_SIDE_COUNT, 3, 4]
 # The map zooms out by at most this factor to show the whole of a layer, such as a study area.
 MAX_LAYER_ZOOM_OUT = 3
+DRAWING_ORDER = ["polygon", "line", "point"]
+LABEL_BACKING_OPACITY = 0.7
 LEGEND_SAMPLES: dict[str, list[Point]] = {
     "point": [(8, 5)],
     "line": [(0, 5), (16, 5)],
@@ -66,7 +68,8 @@ def name_category(feature: Feature) -> str:
 
 def build_survey_shapes(features: list[Feature], projection: Projection) -> list[Shape]:
     """Return the features' shapes in drawing order, with points on top."""
-    categories = sorted({(name_category(feature), feature.shape) for feature in features})
+    features = sorted(features, key=lambda feature: DRAWING_ORDER.index(feature.shape))
+    categories = dict.fromkeys((name_category(feature), feature.shape) for feature in features)
     symbols = {
         category: Symbol(*category, HexColor(color), side_count)
         for category, color, side_count in zip(categories, cycle(COLORS), cycle(SIDE_COUNTS))
@@ -77,7 +80,7 @@ def build_survey_shapes(features: list[Feature], projection: Projection) -> list
             [[projection.project(point) for point in feature.coordinates]],
             feature.name,
         )
-        for feature in sorted(features, key=lambda feature: feature.shape == "point")
+        for feature in features
     ]
 
 
@@ -89,8 +92,10 @@ def build_map(
         draw_graticule(canvas, projection)
         for shape in shapes:
             draw_shape(canvas, shape)
-        canvas.set_text_style(MAP_LABEL)
         for text, box in labels:
+            canvas.setFillColor(white, LABEL_BACKING_OPACITY)
+            canvas.rect(*box, stroke=False, fill=True)
+            canvas.set_text_style(MAP_LABEL)
             canvas.drawString(box.x, box.y + 1, text)
         draw_scale_bar(canvas, projection)
         draw_north_arrow(canvas)

@@ -1,0 +1,77 @@
+"""Headings, and the rule that keeps each on the same page as the start of its content."""
+
+from reportlab.platypus import ActionFlowable, CondPageBreak, Flowable, PageBreak, Paragraph
+
+from tussock.reports.pdf import style
+from tussock.reports.pdf.document import Part, PartStart
+from tussock.reports.pdf.figures import Figure
+from tussock.reports.pdf.style import Brand
+from tussock.reports.pdf.text import escape_text
+
+# Enough for a table's header and first row, or for a signature.
+MIN_CONTENT_HEIGHT = 85
+BAND_PADDING = 3
+
+
+class Heading(Paragraph):  # type: ignore[misc]
+    """A paragraph that must not end a page."""
+
+
+def build_title(text: str, brand: Brand) -> Heading:
+    title_style = style.create_style(
+        style.BOLD_FONT, 16, brand.text_color, spaceBefore=20, spaceAfter=6
+    )
+    return Heading(escape_text(text), title_style)
+
+
+def start_section(title: str, brand: Brand) -> list[Flowable]:
+    """Return a title that the contents and bookmarks also list."""
+    return [build_title(title, brand), PartStart(Part(title))]
+
+
+def build_section_heading(text: str, brand: Brand) -> Heading:
+    """Return a band of the brand color across the page."""
+    band_style = style.create_style(
+        style.BOLD_FONT,
+        9.5,
+        brand.on_color,
+        backColor=brand.color,
+        borderPadding=(BAND_PADDING, style.CELL_PADDING),
+        leftIndent=style.CELL_PADDING,
+        rightIndent=style.CELL_PADDING,
+        spaceBefore=15,
+        spaceAfter=BAND_PADDING,
+    )
+    return Heading(escape_text(text), band_style)
+
+
+def build_subheading(text: str) -> Heading:
+    return Heading(escape_text(text), style.SUBHEADING)
+
+
+def build_block_label(text: str) -> Heading:
+    return Heading(escape_text(text), style.BLOCK_LABEL)
+
+
+def measure_height(flowable: Flowable) -> float:
+    _, height = flowable.wrap(style.CONTENT_WIDTH, style.CONTENT_HEIGHT)
+    return float(flowable.getSpaceBefore() + height + flowable.getSpaceAfter())
+
+
+def keep_headings_with_content(flowables: list[Flowable]) -> list[Flowable]:
+    """Return flowables with a conditional page break before each run of headings.
+
+    ReportLab's keepWithNext would move a whole table to the next page instead of splitting it.
+    """
+    story: list[Flowable] = []
+    headings: list[Flowable] = []
+    for flowable in flowables:
+        if isinstance(flowable, Heading):
+            headings.append(flowable)
+            continue
+        if headings and not (story and isinstance(story[-1], PageBreak | ActionFlowable)):
+            content_height = flowable.height if isinstance(flowable, Figure) else MIN_CONTENT_HEIGHT
+            story.append(CondPageBreak(sum(map(measure_height, headings)) + content_height))
+        story += [*headings, flowable]
+        headings = []
+    return story + headings
