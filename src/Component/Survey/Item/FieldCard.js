@@ -43,6 +43,11 @@ export const FieldCard = ({
 const useStyles = createStyles(colors => ({
   invalid: { borderColor: colors.errorText },
   heading: { gap: 2, paddingHorizontal: 16, paddingVertical: 14 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));
