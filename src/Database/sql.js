@@ -2,7 +2,6 @@ import { splitIntoChunks } from '../Utils/collections';
 
 // SQLite before 3.32 binds at most 999 parameters.
 const MAX_PARAMETER_COUNT = 999;
-const UPDATE_ROW_COUNT = 50;
 
 export const buildPlaceholders = values => values.map(() => '?').join(', ');
 
@@ -37,23 +36,20 @@ export const replaceRows = async (transaction, table, columnNames, rows) => {
  */
 export const updateRows = async (transaction, table, rows) => {
   const columnNames = Object.keys(rows[0] ?? {}).filter(name => name !== 'id');
-  const rowLength = 1 + columnNames.length;
-  for (const chunk of splitIntoChunks(rows, UPDATE_ROW_COUNT)) {
-    const idNumbers = chunk.map((row, index) => 1 + index * rowLength);
-    const assignments = columnNames.map((name, index) => {
-      const cases = idNumbers.map(
-        number => `WHEN ?${number} THEN ?${number + 1 + index}`,
-      );
-      return `${name} = CASE id ${cases.join(' ')} END`;
-    });
+  const chunkSize = Math.floor(
+    MAX_PARAMETER_COUNT / (2 * columnNames.length + 1),
+  );
+  for (const chunk of splitIntoChunks(rows, chunkSize)) {
+    const caseSql = `CASE id ${'WHEN ? THEN ? '.repeat(chunk.length)}END`;
+    const assignments = columnNames.map(name => `${name} = ${caseSql}`);
+    const caseParameters = columnNames.flatMap(name =>
+      chunk.flatMap(row => [row.id, row[name] ?? null]),
+    );
     await transaction.execute(
       `UPDATE ${table} SET ${assignments.join(
         ', ',
-      )} WHERE id IN (?${idNumbers.join(', ?')})`,
-      chunk.flatMap(row => [
-        row.id,
-        ...columnNames.map(name => row[name] ?? null),
-      ]),
+      )} WHERE id IN (${buildPlaceholders(chunk)})`,
+      [...caseParameters, ...chunk.map(row => row.id)],
     );
     transaction.markChanged(table);
   }
