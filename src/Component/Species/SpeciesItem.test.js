@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import template from '../../../server/tussock/templates/library/wetlandVegetation.json';
+import { loadBuiltInTemplate } from '../../../test/builtInTemplates';
 import { createTestOrg } from '../../../test/createTestOrg';
 import { buildSurvey } from '../../../test/factories';
 import {
@@ -14,7 +14,10 @@ const ARID_WEST = 3;
 
 /** Opens a plot of Juncus balticus (FACW) and Bromus hordeaceus (FACU), each at 40% cover. */
 const openPlot = async (wetlandRegion = ARID_WEST) => {
-  const org = createTestOrg({ template, project: { wetlandRegion } });
+  const org = createTestOrg({
+    template: loadBuiltInTemplate('wetlandVegetation'),
+    project: { wetlandRegion },
+  });
   const species = ['Juncus balticus', 'Bromus hordeaceus'].map(scientificName =>
     buildListedEntry({ scientificName, region: ARID_WEST }),
   );

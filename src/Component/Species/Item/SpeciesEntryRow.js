@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
+import { Icon } from '../../../Control/Icon';
 import { NumberBox } from '../../../Control/NumberBox';
 import { Touchable } from '../../../Control/Touchable';
 import { summarizeRow } from '../../../Domain/Form/summarizeRow';
@@ -85,6 +86,9 @@ export const SpeciesEntryRow = memo(
           {renderIssueBadge(issues)}
           {needsRating && <Badge tone="warning" label="Rate" />}
           <RatingBadge status={entry.indicatorStatus} />
+          {!hasCover(field) && (
+            <Icon name="chevron-right" color="secondaryText" />
+          )}
         </Touchable>
         {hasCover(field) && isEditable && (
           <CoverBox

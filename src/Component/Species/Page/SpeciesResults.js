@@ -5,7 +5,11 @@ import { AppText } from '../../../Control/AppText';
 import { Button } from '../../../Control/Button';
 import { EmptyState } from '../../../Control/EmptyState';
 import { List } from '../../../Control/List';
-import { normalizeTypedName, splitQuery } from '../../../Domain/Species/names';
+import {
+  normalizeTypedName,
+  splitQuery,
+  toSpeciesId,
+} from '../../../Domain/Species/names';
 import { getRegionStatus } from '../../../Domain/Species/ratings';
 import { useCommand } from '../../../Hooks/useCommand';
 import { speciesEndpoints } from '../../../Redux/Endpoints/speciesEndpoints';
@@ -21,7 +25,7 @@ const EMPTY_TABS = {
   favorites: {
     icon: 'star-outline',
     title: 'No favorites yet',
-    message: 'Tap the star beside a species to keep it here.',
+    message: 'Star the species that you record most, and they appear here.',
   },
   project: {
     icon: 'sprout-outline',
@@ -63,6 +67,8 @@ export const SpeciesResults = ({
     : allMatches;
   const queryWords = splitQuery(query);
   const typedName = normalizeTypedName(query);
+  const typedId = toSpeciesId(typedName);
+  const hasExactMatch = matches.some(species => species.id === typedId);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -124,7 +130,7 @@ export const SpeciesResults = ({
       ref={listRef}
       data={matches}
       renderItem={renderSpecies}
-      ListFooterComponent={typedName === '' ? null : footer}
+      ListFooterComponent={typedName === '' || hasExactMatch ? null : footer}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     />
   );

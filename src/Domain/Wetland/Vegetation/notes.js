@@ -16,7 +16,7 @@ export const describeStratumRules = stratum => {
       isPooled &&
       'The Corps’ sheet ranks these woody plants as one stratum.',
     stratum.isSparse &&
-      'Under 5% total cover, so the Corps takes no dominants here. These plants still count in the prevalence index.',
+      'Under 5% total cover, so the Corps takes no dominants here. Rated plants still count in the prevalence index.',
     stratum.hasDecidingTie &&
       'Species tied in cover at the 50% line are all dominant, as the Corps requires.',
   ];
