@@ -1,8 +1,11 @@
-import axios from 'axios';
 import { createCaptureStandIns } from './capture/createCaptureStandIns';
 import { InlinePicker } from './InlinePicker';
 import { createMapStandIns } from './map/createMapStandIns';
-import { createOfflineAwareAdapter, network } from './network';
+import {
+  browserHttpAdapter,
+  createOfflineAwareAdapter,
+  network,
+} from './network';
 import { openDatabase } from './sqlite';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -22,7 +25,7 @@ const storage = {
 
 export const createPreviewDevice = ({
   serverUrl,
-  httpAdapter = axios.getAdapter('xhr'),
+  httpAdapter = browserHttpAdapter,
 }) => {
   const coreDevice = {
     defaultServerUrl: serverUrl,

@@ -1,4 +1,6 @@
-import { AxiosError } from 'axios';
+import axios, { AxiosError } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
+import { createGzipAdapter } from '../../test/gzipAdapter';
 import { getConditions, subscribeToConditions } from '../conditions';
 
 const isOnline = () => navigator.onLine && !getConditions().isOffline;
@@ -9,6 +11,11 @@ export const network = {
     return subscribeToConditions(() => listener(isOnline()));
   },
 };
+
+export const browserHttpAdapter = createGzipAdapter(
+  axios.getAdapter('xhr'),
+  text => gzipSync(strToU8(text)),
+);
 
 export const createOfflineAwareAdapter = adapter => config =>
   isOnline()

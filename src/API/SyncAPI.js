@@ -1,12 +1,10 @@
 import { UserError } from '../Utils/errors';
-import { gzipText } from '../Utils/gzip';
 import { ApiError, UNREACHABLE_MESSAGE } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {import('./schema').operations} Operations */
 
 const SYNC_TIMEOUT_MS = 120000;
-const MIN_GZIP_CHARACTER_COUNT = 16 * 1024;
 
 /** The server was restored from a backup, and lacks what it accepted after restoredTo. */
 export class ServerRestoredError extends UserError {
@@ -27,33 +25,27 @@ const readResponse = ({ data }) => {
   return data;
 };
 
-/** Returns the body of a push, for postPush. Each of recordJsons is one record's JSON. */
-export const encodePush = async (deviceId, recordJsons) => {
-  const json = `{"deviceId":"${deviceId}","records":[${recordJsons.join(
-    ',',
-  )}]}`;
-  const headers = { 'Content-Type': 'application/json' };
-  if (json.length < MIN_GZIP_CHARACTER_COUNT) {
-    return { data: json, headers };
-  }
-  return {
-    data: await gzipText(json),
-    headers: { ...headers, 'Content-Encoding': 'gzip' },
-  };
-};
-
 /**
+ * Each of recordJsons is one record's JSON.
+ *
  * @param {Operations['push_changes']['parameters']['query']} params
  * @returns {Promise<Schemas['PushResponse']>}
  */
-export const postPush = async (client, { data, headers }, params) =>
-  readResponse(
-    await client.post('/sync/push', data, {
-      headers,
-      params,
-      timeout: SYNC_TIMEOUT_MS,
-    }),
-  );
+export const postPush = async (client, { deviceId, recordJsons }, params) => {
+  const json = `{"deviceId":"${deviceId}","records":[${recordJsons.join(
+    ',',
+  )}]}`;
+  const config = {
+    params,
+    timeout: SYNC_TIMEOUT_MS,
+    // React Native gzips a text body that has this Content-Encoding, off the JavaScript thread.
+    // Android removes the header from a binary body, so the app must not compress it first.
+    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+    // axios would otherwise parse the text to validate it.
+    transformRequest: [],
+  };
+  return readResponse(await client.post('/sync/push', json, config));
+};
 
 /**
  * @param {Operations['pull_changes']['parameters']['query']} params

@@ -1,4 +1,3 @@
-import { encodePush } from '../API/SyncAPI';
 import { surveyTable } from '../Database/surveyTable';
 import { ATTACHMENT_TABLES } from '../Database/syncedTables';
 import { ensureDeviceId } from '../Database/syncState';
@@ -9,7 +8,6 @@ import {
 } from '../Database/unsyncedRows';
 import {
   countFittingKeys,
-  serializeRow,
   sortByEditOrder,
   splitIntoBatches,
 } from '../Domain/Sync/push';
@@ -36,7 +34,7 @@ const selectGroups = async (transaction, table, ids) => {
 };
 
 /**
- * Returns a function that reads table's next batch of about maxByteCount, as { rows, body }.
+ * Returns a function that reads table's next batch of about maxByteCount, as { rows, deviceId }.
  * It returns null once each unsynced row has been read.
  */
 export const createBatchReader = ({ database }, table) => {
@@ -60,7 +58,7 @@ export const createBatchReader = ({ database }, table) => {
     return page.length > 0;
   };
 
-  const readNextRows = async (transaction, maxByteCount) => {
+  const readBatch = async (transaction, maxByteCount) => {
     while (batches.length === 0) {
       if (keys.length === 0 && !(await readKeyPage(transaction))) {
         return null;
@@ -71,15 +69,9 @@ export const createBatchReader = ({ database }, table) => {
       batches = splitIntoBatches(await selectGroups(transaction, table, ids));
       deviceId = await ensureDeviceId(transaction);
     }
-    return batches.shift();
+    return { rows: batches.shift(), deviceId };
   };
 
-  return async maxByteCount => {
-    const rows = await database.transact(transaction =>
-      readNextRows(transaction, maxByteCount),
-    );
-    return (
-      rows && { rows, body: await encodePush(deviceId, rows.map(serializeRow)) }
-    );
-  };
+  return maxByteCount =>
+    database.transact(transaction => readBatch(transaction, maxByteCount));
 };

@@ -6,7 +6,7 @@ import {
 } from '../Database/syncedTables';
 import { readCheckpoint, writeCheckpoint } from '../Database/syncState';
 import { markRejected, selectUpdatedAts } from '../Database/unsyncedRows';
-import { toSyncedRecord } from '../Domain/Sync/push';
+import { serializeRow, toSyncedRecord } from '../Domain/Sync/push';
 import { createRequestSizer } from '../Domain/Sync/requestSize';
 import { groupBy } from '../Utils/collections';
 import { createBatchReader } from './PushBatchController';
@@ -83,7 +83,8 @@ const saveResponse = async ({ database }, run, { rows, response }) => {
   run.onPushed(rows.length);
 };
 
-const sendBatch = async ({ client }, run, { rows, body }) => {
+const sendBatch = async ({ client }, run, { rows, deviceId }) => {
+  const body = { deviceId, recordJsons: rows.map(serializeRow) };
   const { syncId, checkpoint, sizer } = run;
   const response = await sizer.measureRequest(
     postPush(client, body, { syncId, checkpoint }),

@@ -1,5 +1,4 @@
 import { AxiosError } from 'axios';
-import { gunzipSync, strFromU8 } from 'fflate';
 
 /** Thrown by a route to answer with an error status and the API's error body. */
 export class HttpError extends Error {
@@ -11,13 +10,6 @@ export class HttpError extends Error {
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
-const parseBody = ({ data, headers }) => {
-  if (headers['Content-Encoding'] === 'gzip') {
-    return JSON.parse(strFromU8(gunzipSync(new Uint8Array(data))));
-  }
-  return typeof data === 'string' ? JSON.parse(data) : data;
-};
-
 /** Returns an axios adapter that answers from handleRequest({ method, path, params, body, token }). */
 export const createHttpAdapter = handleRequest => async config => {
   try {
@@ -25,7 +17,8 @@ export const createHttpAdapter = handleRequest => async config => {
       method: config.method.toUpperCase(),
       path: config.url.replace(/^https?:\/\/[^/]+/, ''),
       params: config.params ?? {},
-      body: parseBody(config),
+      body:
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.Authorization?.replace('Bearer ', ''),
     });
     const isBinary = ['arraybuffer', 'blob'].includes(config.responseType);

@@ -1,8 +1,7 @@
-import axios, { AxiosError } from 'axios';
+import { AxiosError } from 'axios';
+import { nodeHttpAdapter } from '../nodeHttpAdapter';
 
 const FAULT_PROBABILITY = 0.04;
-
-const httpAdapter = axios.getAdapter('http');
 
 /** Returns a network that sends each request to either server, and loses and repeats some. */
 export const createFaultyNetwork = ({ servers, random, ledger }) => {
@@ -10,10 +9,9 @@ export const createFaultyNetwork = ({ servers, random, ledger }) => {
 
   const deliverRequest = async config => {
     try {
-      return await httpAdapter({
+      return await nodeHttpAdapter({
         ...config,
         baseURL: random.pickItem(servers).url,
-        proxy: false,
       });
     } catch (error) {
       if (error.response?.status >= 400 && error.response.status !== 401) {
