@@ -2,6 +2,7 @@ import { createRow } from '../src/Domain/Form/defaults';
 import { getOptions } from '../src/Domain/Form/options';
 import { createId } from '../src/Utils/ids';
 import { buildPhoto, buildPoint } from './factories';
+import { buildSpeciesEntry } from './speciesFactories';
 
 const SAMPLE_NUMBER = 5;
 const MAX_CANDIDATE_COUNT = 4;
@@ -25,16 +26,11 @@ const buildRows = (field, sources) => {
   return rows;
 };
 
-const buildSpeciesEntry = ({ strata, hasCover = true }, { project }) => ({
-  id: createId(),
-  speciesId: null,
-  scientificName: 'Juncus balticus',
-  commonName: 'Baltic rush',
-  stratum: listOptionValues(strata ?? ['herb'])[0] ?? null,
-  coverPct: hasCover ? 45 : null,
-  indicatorStatus: 'FACW',
-  region: project.wetlandRegion,
-});
+const buildEntry = ({ strata = ['herb'], hasCover = true }) =>
+  buildSpeciesEntry({
+    stratum: listOptionValues(strata)[0] ?? null,
+    coverPct: hasCover ? 45 : null,
+  });
 
 const buildDrawing = ({ isSignature }, { user }) => ({
   width: 300,
@@ -86,7 +82,7 @@ const ANSWER_BUILDERS = {
   surveyLink: () => answerWith({ surveyId: createId(), name: 'LINKED-01' }),
   drawing: (field, sources) => answerWith(buildDrawing(field, sources)),
   geometry: () => answerWith(buildLine()),
-  species: (field, sources) => answerWith([buildSpeciesEntry(field, sources)]),
+  species: field => answerWith([buildEntry(field)]),
   table: (field, sources) => answerWith(buildRows(field, sources)),
   checklist: ({ items, isMatrix }) =>
     answerWith(

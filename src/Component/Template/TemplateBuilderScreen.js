@@ -34,6 +34,8 @@ const TABS = [
   { value: 'preview', label: 'Preview' },
 ];
 
+const DETAIL_PROPERTIES = ['name', 'summaryField'];
+
 /** Edits the open draft. Back keeps it as an unfinished edit; Save makes it a version. */
 export const TemplateBuilderScreen = ({ navigation }) => {
   const dispatch = useDispatch();
@@ -52,7 +54,7 @@ export const TemplateBuilderScreen = ({ navigation }) => {
   const closeSheet = () => setOpenSheet(null);
 
   const showIssue = issue => {
-    setTab(issue.property === 'name' ? 'details' : 'fields');
+    setTab(DETAIL_PROPERTIES.includes(issue.property) ? 'details' : 'fields');
     setSectionKey(getIssueSectionKey(issue));
   };
 

@@ -20,6 +20,7 @@ export const calculateColumnAggregate = ({ values = [], operation }) => ({
 export const AGGREGATE_FORMULAS = {
   columnAggregate: {
     label: 'Total, mean or count of a column',
+    allowsUnit: true,
     inputs: [
       { key: 'values', label: 'Column', type: 'number', isList: true },
       {

@@ -2,7 +2,6 @@ import { groupBy } from '../../Utils/collections';
 import { calculateMean, toNumber } from './arithmetic';
 import { describeRating, findRating, WETLAND_TYPE_INPUT } from './cramRatings';
 import { roundOutput } from './rounding';
-import { getSpeciesKey, SPECIES_INPUTS } from './speciesKey';
 
 // The ratio is rounded to one decimal, so "above 2.2" starts at 2.3.
 const ENTRENCHMENT_BOUNDS = {
@@ -84,7 +83,9 @@ export const calculateCramPlantCommunityRatings = ({
 }) => {
   const layerCount = new Set(layers.map(({ layer }) => layer)).size;
   const entries = layers.flatMap(({ species }) => species ?? []);
-  const entriesBySpecies = [...groupBy(entries, getSpeciesKey).values()];
+  const entriesBySpecies = [
+    ...groupBy(entries, entry => entry.speciesId).values(),
+  ];
   const codominantCount = entriesBySpecies.length;
   return {
     layerCount,
@@ -155,7 +156,7 @@ export const CRAM_STRUCTURE_FORMULAS = {
             label: 'Co-dominant species',
             type: 'species',
             columns: [
-              ...SPECIES_INPUTS,
+              { key: 'speciesId', defaultBinding: '$row.speciesId' },
               { key: 'isInvasive', label: 'Invasive', type: 'yesNo' },
             ],
           },

@@ -5,7 +5,6 @@ import {
   toNumber,
 } from './arithmetic';
 import { roundOutput } from './rounding';
-import { getSpeciesKey, SPECIES_INPUTS } from './speciesKey';
 
 // The Daubenmire classes, indexed by class number.
 const COVER_CLASSES = [
@@ -51,7 +50,7 @@ export const calculateVegetationCoverSummary = ({ entries = [] }) => {
     relativeNativeCoverPct: roundOutput((nativePct / totalPct) * 100, 1),
     relativeInvasiveCoverPct: roundOutput((invasivePct / totalPct) * 100, 1),
     nativeRichness: isComplete
-      ? new Set(natives.map(getSpeciesKey)).size
+      ? new Set(natives.map(entry => entry.speciesId)).size
       : null,
   };
 };
@@ -104,7 +103,7 @@ export const RESTORATION_FORMULAS = {
         label: 'Species',
         type: 'species',
         columns: [
-          ...SPECIES_INPUTS,
+          { key: 'speciesId', defaultBinding: '$row.speciesId' },
           describePercent('coverPct', 'Cover'),
           {
             key: 'origin',

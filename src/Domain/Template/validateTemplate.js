@@ -116,8 +116,17 @@ const describeCycle = ({ property, otherFields }) => {
   };
 };
 
-const validateDetails = ({ name, fields }) =>
+/** Returns whether reports may withhold field. A survey's summary is never withheld. */
+export const isLocationField = field =>
+  Boolean(field.isConfidential || field.isLocation);
+
+const validateDetails = ({ name, properties, fields }) =>
   toIssues({
+    summaryField:
+      fields.some(
+        field =>
+          field.key === properties.summaryField && isLocationField(field),
+      ) && 'A location cannot be the result shown in lists',
     name: isEmptyValue(name)
       ? 'A name is required'
       : name.length > MAX_NAME_LENGTH &&

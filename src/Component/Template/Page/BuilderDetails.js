@@ -5,11 +5,17 @@ import { SectionLabel } from '../../../Control/SectionLabel';
 import { SelectField } from '../../../Control/SelectField';
 import { TextField } from '../../../Control/TextField';
 import { DISCIPLINE_OPTIONS } from '../../../Domain/Project/disciplines';
+import { buildSurveyName, getNamePrefix } from '../../../Domain/Survey/names';
 import {
   updateDetails,
   updateProperties,
 } from '../../../Domain/Template/drafts';
 import { getFieldLabel } from '../../../Domain/Template/labels';
+import {
+  groupMessages,
+  isLocationField,
+} from '../../../Domain/Template/validateTemplate';
+import { useUser } from '../../../Hooks/useUser';
 import { useDraft } from '../useDraft';
 
 const NONE = '$none';
@@ -34,15 +40,11 @@ const listLayoutOptions = ({ originalReportLayout: value }) =>
     ? LAYOUT_OPTIONS
     : [{ value, label: 'The original form’s sheet' }, ...LAYOUT_OPTIONS];
 
-// Lists show the result to everyone, so a location is not offered.
 const listSummaryOptions = draft => [
   { value: NONE, label: 'None' },
   ...draft.fields
     .filter(
-      field =>
-        SUMMARY_TYPES.includes(field.type) &&
-        !field.isConfidential &&
-        !field.isLocation,
+      field => SUMMARY_TYPES.includes(field.type) && !isLocationField(field),
     )
     .map(field => ({ value: field.key, label: getFieldLabel(field) })),
 ];
@@ -50,7 +52,9 @@ const listSummaryOptions = draft => [
 /** The name and the settings of the whole form. */
 export const BuilderDetails = () => {
   const { draft, issues, applyEdit } = useDraft();
+  const user = useUser();
   const { properties } = draft;
+  const errors = groupMessages(issues);
   const setProperty = (key, value) =>
     applyEdit(updateProperties, { [key]: value || undefined });
   const getTextProps = key => ({
@@ -69,7 +73,7 @@ export const BuilderDetails = () => {
           isRequired
           label="Name"
           value={draft.name}
-          error={issues.find(issue => issue.property === 'name')?.message}
+          error={errors.name}
           onChangeText={name => applyEdit(updateDetails, { name })}
         />
         <SelectField
@@ -88,9 +92,10 @@ export const BuilderDetails = () => {
       <Card>
         <TextField
           label="Name prefix"
-          help={`New surveys are named like ${
-            properties.namePrefix || 'SV'
-          }-JM-01.`}
+          help={`New surveys are named like ${buildSurveyName(
+            getNamePrefix(draft, user),
+            [],
+          )}.`}
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={MAX_PREFIX_LENGTH}
@@ -99,6 +104,7 @@ export const BuilderDetails = () => {
         <SelectField
           label="Result shown in lists"
           options={listSummaryOptions(draft)}
+          error={errors.summaryField}
           {...getSelectProps('summaryField')}
         />
       </Card>

@@ -10,6 +10,7 @@ import {
 } from '../../../Domain/Template/formulaFields';
 import { ErrorNotice } from '../Item/ErrorNotice';
 import { FlagRow } from '../Item/FlagRow';
+import { OptionalTextField } from '../Item/OptionalTextField';
 import { OptionChecklist } from '../Item/OptionChecklist';
 import { BindingList } from './BindingList';
 
@@ -52,6 +53,20 @@ const OutputSettings = ({ field, formula, errors, onChange }) => {
           onChange={showOutputs}
         />
       </FieldFrame>
+      {formula.allowsUnit && shownOutputs.length > 0 && (
+        <OptionalTextField
+          field={shownOutputs[0]}
+          textKey="unit"
+          label="Unit"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChange={changes =>
+            onChange({
+              outputs: shownOutputs.map(output => ({ ...output, ...changes })),
+            })
+          }
+        />
+      )}
       {shownOutputs[0]?.options && (
         <FlagRow
           field={field}
