@@ -34,9 +34,9 @@ export const isConditionMet = (scope, condition) => {
       .some(row => isConditionMet(row, condition.anyRow));
   }
   const value = scope.resolveReference(condition.field);
-  return Object.entries(COMPARISONS).every(
-    ([operator, compare]) =>
-      !(operator in condition) ||
-      compare(value, resolveOperand(scope, condition[operator])),
+  return Object.keys(condition).every(
+    operator =>
+      !(operator in COMPARISONS) ||
+      COMPARISONS[operator](value, resolveOperand(scope, condition[operator])),
   );
 };

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { FORMULAS } from '../Formula/formulas';
 import { resolveBindings } from './bindings';
 import { isConditionMet } from './conditions';
@@ -13,6 +14,16 @@ const getFieldIndex = fields => {
     fieldIndexes.set(fields, new Map(fields.map(field => [field.key, field])));
   }
   return fieldIndexes.get(fields);
+};
+
+const lastCalculations = new WeakMap();
+
+/** Formulas are pure, so an edit runs only those whose inputs it changed. */
+const calculateFormula = (formula, field, inputs) => {
+  if (!isEqual(lastCalculations.get(field)?.inputs, inputs)) {
+    lastCalculations.set(field, { inputs, result: formula.calculate(inputs) });
+  }
+  return lastCalculations.get(field).result;
 };
 
 const readProperty = (value, name) =>
@@ -64,11 +75,10 @@ export class Scope {
     if (!field.visibleWhen && !section?.visibleWhen) {
       return true;
     }
-    const conditions = [section?.visibleWhen, field.visibleWhen].filter(
-      Boolean,
-    );
     return this.memoize(`visible:${field.key}`, () =>
-      isConditionMet(this, { all: conditions }),
+      isConditionMet(this, {
+        all: [section?.visibleWhen, field.visibleWhen].filter(Boolean),
+      }),
     );
   }
 
@@ -93,7 +103,11 @@ export class Scope {
     if (!formula || this.context.isLocked) {
       return this.values[field.key];
     }
-    const result = formula.calculate(resolveBindings(this, field.inputs));
+    const result = calculateFormula(
+      formula,
+      field,
+      resolveBindings(this, field.inputs),
+    );
     const override = this.values[field.key + OVERRIDE_SUFFIX];
     return override
       ? { ...result, ...override.outputs, calculated: result }
@@ -116,6 +130,9 @@ export class Scope {
       return this.memoize(`value:${field.key}`, () =>
         this.calculateResult(field),
       );
+    }
+    if (field.type === 'species' && !field.columns) {
+      return this.values[field.key] ?? [];
     }
     if (hasRows(field)) {
       return this.memoize(`value:${field.key}`, () =>
@@ -150,7 +167,9 @@ export class Scope {
 
   /** Resolves "key", "computedKey.output" or "tableKey.column". A missing value is undefined. */
   resolveReference(reference) {
-    const [key, ...propertyNames] = reference.split('.');
+    // Babel turns a rest element into helper calls that are slow on Hermes.
+    const propertyNames = reference.split('.');
+    const key = propertyNames.shift();
     return (
       propertyNames.reduce(readProperty, this.resolveKey(key)) ?? undefined
     );
