@@ -2,6 +2,7 @@
 
 from concurrent.futures import ThreadPoolExecutor
 
+from tests.factories import create_id
 from tests.support import PASSWORD
 
 NEW_PASSWORD = "sedges have edges"
@@ -22,6 +23,15 @@ def pull_with_tokens(client, tokens):
 def change_password(caller, current_password=PASSWORD, new_password=NEW_PASSWORD):
     body = {"currentPassword": current_password, "newPassword": new_password}
     return caller.post("/auth/change-password", json=body)
+
+
+def log_out(client, tokens):
+    return client.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
+
+
+def add_member(admin, **overrides):
+    body = {"email": f"{create_id()}@example.com", "displayName": "Noa Kealoha", "role": "manager"}
+    return admin.post("/members", json=body | overrides)
 
 
 def update_member(admin, member, **changes):

@@ -62,7 +62,7 @@ def test_migrate_can_be_repeated(empty_database_url):
 
 
 @pytest.mark.parametrize(
-    "arguments", [build_create_org_arguments(), ["reset-password", "priya@example.com"]]
+    "arguments", [build_create_org_arguments(), ["reset-password", "priya@example.com"], ["serve"]]
 )
 def test_command_names_migrate_for_an_unmigrated_database(empty_database_url, arguments):
     result = run_command(*arguments, DATABASE_URL=empty_database_url)

@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import Session
 
 from tests.accounts.support import (
+    add_member,
     log_in,
     refresh_tokens,
     reset_password,
@@ -17,11 +18,6 @@ from tussock.accounts.team import has_active_admin
 from tussock.sync.clock import lock_org
 
 ADMIN_REMOVALS = [{"role": "manager"}, {"isActive": False}]
-
-
-def add_member(admin, **overrides):
-    body = {"email": f"{create_id()}@example.com", "displayName": "Noa Kealoha", "role": "manager"}
-    return admin.post("/members", json=body | overrides)
 
 
 def test_added_member_signs_in_with_the_temporary_password(client, team):

@@ -4,12 +4,8 @@ import jwt
 import pytest
 from sqlmodel import Session, select
 
-from tests.accounts.support import log_in, pull_with_tokens, refresh_tokens
+from tests.accounts.support import log_in, log_out, pull_with_tokens, refresh_tokens
 from tussock.accounts.models import RefreshToken
-
-
-def log_out(client, tokens):
-    return client.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(10, 200), (16, 401)])
