@@ -4,6 +4,8 @@ import { sessionEnded } from './sessionSlice';
 const initialState = {
   isOnline: true,
   isSyncing: false,
+  // True from launch, going offline or a failure until the next complete sync.
+  wasInterrupted: true,
   progress: null,
   error: null,
   lastSyncedAt: null,
@@ -17,6 +19,9 @@ export const syncSlice = createSlice({
     connectionChanged: (state, { payload: isOnline }) => ({
       ...state,
       isOnline,
+      wasInterrupted: state.wasInterrupted || !isOnline,
+      // A failure from before a reconnection no longer applies.
+      error: isOnline && !state.isOnline ? null : state.error,
     }),
     lastSyncTimeLoaded: (state, { payload: lastSyncedAt }) => ({
       ...state,
@@ -28,11 +33,15 @@ export const syncSlice = createSlice({
       ...state,
       ...payload,
       isSyncing: false,
+      wasInterrupted: false,
+      progress: null,
       error: null,
     }),
     syncFailed: (state, { payload: error }) => ({
       ...state,
       isSyncing: false,
+      wasInterrupted: true,
+      progress: null,
       error,
     }),
   },

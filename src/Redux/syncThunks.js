@@ -1,15 +1,25 @@
 import { refreshUser } from '../Controller/SessionController';
 import { writeLastSyncTime } from '../Controller/SettingsController';
-import { syncRecords } from '../Controller/SyncController';
+import {
+  countUnsyncedRecords,
+  syncRecords,
+} from '../Controller/SyncController';
+import { showErrorToast } from '../Utils/toast';
 import { handleError } from './handleError';
 import { userChanged } from './sessionSlice';
 import {
   selectIsOnline,
+  selectSync,
   syncFailed,
   syncProgressed,
   syncStarted,
   syncSucceeded,
 } from './syncSlice';
+import {
+  announceManualSync,
+  announceSyncedChanges,
+  announceSyncFailure,
+} from './syncToasts';
 
 const SYNC_DELAY_MS = 2000;
 
@@ -19,20 +29,37 @@ const runSync = () => async (dispatch, getState, services) => {
     return;
   }
   // A sync can outlast its session, and must not touch the next user's state.
-  const dispatchIfCurrent = action =>
-    services.session === session && dispatch(action);
+  const isCurrent = () => services.session === session;
+  const countChanges = async () =>
+    (await countUnsyncedRecords(session)).unsyncedCount;
+  const { wasInterrupted, error: previousError } = selectSync(getState());
+  let changeCount = 0;
   dispatch(syncStarted());
   try {
-    const { clockOffsetMs } = await syncRecords(session, progress =>
-      dispatchIfCurrent(syncProgressed(progress)),
+    changeCount = await countChanges();
+    const { clockOffsetMs } = await syncRecords(
+      session,
+      progress => isCurrent() && dispatch(syncProgressed(progress)),
     );
     const lastSyncedAt = new Date().toISOString();
     await writeLastSyncTime(session, lastSyncedAt);
-    dispatchIfCurrent(userChanged(await refreshUser(session)));
-    dispatchIfCurrent(syncSucceeded({ lastSyncedAt, clockOffsetMs }));
+    const user = await refreshUser(session);
+    const syncedCount = changeCount - (await countChanges());
+    if (!isCurrent()) {
+      return;
+    }
+    dispatch(userChanged(user));
+    dispatch(syncSucceeded({ lastSyncedAt, clockOffsetMs }));
+    if (wasInterrupted) {
+      announceSyncedChanges(syncedCount);
+    }
   } catch (error) {
-    if (services.session === session) {
-      dispatch(syncFailed(handleError(device, error)));
+    if (!isCurrent()) {
+      return;
+    }
+    dispatch(syncFailed(handleError(device, error)));
+    if (changeCount > 0 && !previousError) {
+      announceSyncFailure();
     }
   }
 };
@@ -44,6 +71,18 @@ export const cancelScheduledSync = () => (dispatch, getState, services) =>
 export const syncNow = () => (dispatch, getState, services) => {
   dispatch(cancelScheduledSync());
   return services.syncRunner.request(() => dispatch(runSync()));
+};
+
+/** Syncs because the user asked to, and shows the outcome in a toast. */
+export const syncManually = () => async (dispatch, getState, services) => {
+  await dispatch(syncNow());
+  const { error } = selectSync(getState());
+  if (error) {
+    showErrorToast(`Could not sync. ${error.message}`);
+  } else if (services.session) {
+    const { rejectedCount } = await countUnsyncedRecords(services.session);
+    announceManualSync(rejectedCount);
+  }
 };
 
 export const syncIfOnline = () => (dispatch, getState) =>

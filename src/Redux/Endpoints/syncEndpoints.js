@@ -1,7 +1,14 @@
 import {
+  discardRejectedChange,
+  moveUnsyncedWork,
+} from '../../Controller/ConflictController';
+import { MEDIA_TABLE_NAMES } from '../../Controller/MediaController';
+import { loadOfflineStatus } from '../../Controller/OfflineController';
+import {
   countUnsyncedRecords,
   SYNCED_TYPES,
 } from '../../Controller/SyncController';
+import { listUnsyncedItems } from '../../Controller/UnsyncedController';
 import { callController, localApi } from '../localApi';
 
 export const { endpoints: syncEndpoints } = localApi.injectEndpoints({
@@ -9,6 +16,25 @@ export const { endpoints: syncEndpoints } = localApi.injectEndpoints({
     countUnsyncedRecords: build.query({
       queryFn: callController(countUnsyncedRecords),
       providesTags: SYNCED_TYPES,
+    }),
+    listUnsyncedItems: build.query({
+      queryFn: callController(listUnsyncedItems),
+      providesTags: [...SYNCED_TYPES, 'projectAccess'],
+    }),
+    loadOfflineStatus: build.query({
+      queryFn: callController(loadOfflineStatus),
+      providesTags: [
+        ...MEDIA_TABLE_NAMES,
+        'project',
+        'projectAccess',
+        'survey',
+      ],
+    }),
+    discardRejectedChange: build.mutation({
+      queryFn: callController(discardRejectedChange),
+    }),
+    moveUnsyncedWork: build.mutation({
+      queryFn: callController(moveUnsyncedWork),
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
 import { Touchable } from '../../../Control/Touchable';
 import { SURVEY_STATUSES } from '../../../Domain/Survey/statuses';
+import { useUser } from '../../../Hooks/useUser';
 import { formatCount, formatTime, joinDetails } from '../../../Utils/format';
 
 const SYNC_BADGES = {
@@ -10,44 +11,48 @@ const SYNC_BADGES = {
   conflict: { label: 'Conflict', tone: 'error', icon: 'source-branch' },
 };
 
-const describeSurvey = survey => {
+const describeSurvey = (survey, user) => {
   if (survey.status === 'returned' && survey.reviewComment) {
     return `“${survey.reviewComment}”`;
   }
   return joinDetails(
     formatTime(survey.createdAt),
+    survey.authorId !== user.id && survey.authorName,
     survey.summary,
     survey.photoCount > 0 && formatCount(survey.photoCount, 'photo'),
   );
 };
 
 /** survey is a row of listSurveys. */
-export const SurveyRow = ({ survey, onPress }) => (
-  <Touchable style={styles.row} onPress={onPress}>
-    <View style={styles.texts}>
-      <AppText variant="bodyStrong" numberOfLines={2}>
-        {survey.name}
-      </AppText>
-      <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
-        {survey.templateName}
-      </AppText>
-      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-        {describeSurvey(survey)}
-      </AppText>
-      {Boolean(survey.syncError) && (
-        <AppText variant="caption" color="errorText">
-          {survey.syncError}
+export const SurveyRow = ({ survey, style, onPress }) => {
+  const user = useUser();
+  return (
+    <Touchable style={[styles.row, style]} onPress={onPress}>
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {survey.name}
         </AppText>
-      )}
-    </View>
-    <View style={styles.badges}>
-      <Badge {...SURVEY_STATUSES[survey.status]} />
-      {survey.syncState in SYNC_BADGES && (
-        <Badge {...SYNC_BADGES[survey.syncState]} />
-      )}
-    </View>
-  </Touchable>
-);
+        <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
+          {survey.templateName}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+          {describeSurvey(survey, user)}
+        </AppText>
+        {Boolean(survey.syncError) && (
+          <AppText variant="caption" color="errorText">
+            {survey.syncError}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.badges}>
+        <Badge {...SURVEY_STATUSES[survey.status]} />
+        {survey.syncState in SYNC_BADGES && (
+          <Badge {...SYNC_BADGES[survey.syncState]} />
+        )}
+      </View>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

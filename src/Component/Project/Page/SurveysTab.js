@@ -6,10 +6,17 @@ import { EmptyState, NoResults } from '../../../Control/EmptyState';
 import { FloatingButton } from '../../../Control/FloatingButton';
 import { QueryView } from '../../../Control/QueryView';
 import { SearchBox } from '../../../Control/SearchBox';
+import { canManage } from '../../../Domain/Account/roles';
 import { useCommand } from '../../../Hooks/useCommand';
+import { useScreenQuery } from '../../../Hooks/useScreenQuery';
+import { useUser } from '../../../Hooks/useUser';
+import { reviewEndpoints } from '../../../Redux/Endpoints/reviewEndpoints';
 import { surveyEndpoints } from '../../../Redux/Endpoints/surveyEndpoints';
 import { CONTENT_COLUMN, SCREEN_MARGIN } from '../../../Themes/metrics';
 import { formatNumber } from '../../../Utils/format';
+import { ConflictList } from '../../Conflict/Page/ConflictList';
+import { ReviewQueue } from '../../Review/Page/ReviewQueue';
+import { LostProjectBar } from '../../Sync/Page/LostProjectBar';
 import { usePagedSurveys } from '../usePagedSurveys';
 import { SurveyList } from './SurveyList';
 import { TemplatePickerSheet } from './TemplatePickerSheet';
@@ -34,6 +41,7 @@ const buildChips = counts =>
 
 export const SurveysTab = ({ project }) => {
   const navigation = useNavigation();
+  const user = useUser();
   const [filter, setFilter] = useState('all');
   const [query, setQuery] = useState('');
   const [isPickingTemplate, setIsPickingTemplate] = useState(false);
@@ -42,8 +50,16 @@ export const SurveysTab = ({ project }) => {
     filter,
     query,
   });
+  const { data: conflicts = [] } = useScreenQuery(
+    reviewEndpoints.listConflicts,
+    project.id,
+  );
   const [createSurvey] = useCommand(surveyEndpoints.createSurvey);
 
+  const counts = { ...surveysQuery.data?.counts, conflict: conflicts.length };
+  const isSearchable =
+    filter !== 'conflict' &&
+    (counts.all >= MIN_SEARCHABLE_SURVEY_COUNT || query !== '');
   const openSurvey = survey =>
     navigation.navigate('Survey', { surveyId: survey.id });
   const acceptsSurveys = project.status === 'active' && !project.isAccessLost;
@@ -56,15 +72,22 @@ export const SurveysTab = ({ project }) => {
     : undefined;
 
   // A filter's chip disappears with its last survey.
-  if (
-    filter !== 'all' &&
-    surveysQuery.data &&
-    !surveysQuery.data.counts[filter]
-  ) {
+  if (filter !== 'all' && !counts[filter]) {
     setFilter('all');
   }
 
-  const renderSurveys = ({ rows, counts }) => {
+  const renderList = rows => {
+    if (filter === 'conflict') {
+      return <ConflictList conflicts={conflicts} />;
+    }
+    if (rows.length === 0 && query !== '') {
+      return <NoResults query={query} onClear={() => setQuery('')} />;
+    }
+    if (filter === 'submitted' && canManage(user)) {
+      return (
+        <ReviewQueue projectId={project.id} query={query} onOpen={openSurvey} />
+      );
+    }
     if (counts.all === 0) {
       const message = acceptsSurveys
         ? 'Pick a form and start. Everything saves on this phone, with or without a signal.'
@@ -80,37 +103,42 @@ export const SurveysTab = ({ project }) => {
     }
     return (
       <>
-        <ChipBar
-          chips={buildChips(counts)}
-          value={filter}
-          onChange={setFilter}
+        <SurveyList
+          surveys={rows}
+          onSelect={openSurvey}
+          onEndReached={loadNextPage}
         />
-        {(counts.all >= MIN_SEARCHABLE_SURVEY_COUNT || query !== '') && (
-          <View style={styles.search}>
-            <SearchBox
-              label="Search by name, form or author"
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-        )}
-        {rows.length === 0 && query !== '' ? (
-          <NoResults query={query} onClear={() => setQuery('')} />
-        ) : (
-          <SurveyList
-            surveys={rows}
-            onSelect={openSurvey}
-            onEndReached={loadNextPage}
-          />
-        )}
         {newSurveyAction && <FloatingButton {...newSurveyAction} />}
       </>
     );
   };
 
+  const renderSurveys = ({ rows }) => (
+    <>
+      {counts.all + counts.conflict > 0 && (
+        <ChipBar
+          chips={buildChips(counts)}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
+      {isSearchable && (
+        <View style={styles.search}>
+          <SearchBox
+            label="Search by name, form or author"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      {renderList(rows)}
+    </>
+  );
+
   return (
     <>
       <QueryView query={surveysQuery}>{renderSurveys}</QueryView>
+      {project.isAccessLost && <LostProjectBar project={project} />}
       {isPickingTemplate && (
         <TemplatePickerSheet
           project={project}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../../Control/Notice';
 import { useFormSelector } from '../../../Hooks/useOpenForm';
 import { CARD_GAP } from '../../../Themes/metrics';
+import { ConflictNotice } from '../../Conflict/Page/ConflictNotice';
 
 const listNotices = ({ survey, template, hasDuplicateName }) =>
   [
@@ -29,9 +30,17 @@ const listNotices = ({ survey, template, hasDuplicateName }) =>
     },
   ].filter(Boolean);
 
-export const SurveyNotices = () =>
-  useFormSelector(listNotices).map(notice => (
-    <Notice key={notice.title} {...notice} style={styles.notice} />
-  ));
+export const SurveyNotices = () => {
+  const surveyId = useFormSelector(form => form.survey.id);
+  const notices = useFormSelector(listNotices);
+  return (
+    <>
+      <ConflictNotice surveyId={surveyId} style={styles.notice} />
+      {notices.map(notice => (
+        <Notice key={notice.title} {...notice} style={styles.notice} />
+      ))}
+    </>
+  );
+};
 
 const styles = StyleSheet.create({ notice: { marginBottom: CARD_GAP } });

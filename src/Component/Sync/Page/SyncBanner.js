@@ -1,63 +1,36 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../Control/Notice';
-import { useScreenQuery } from '../../../Hooks/useScreenQuery';
-import { syncEndpoints } from '../../../Redux/Endpoints/syncEndpoints';
-import { selectSync } from '../../../Redux/syncSlice';
-import { syncNow } from '../../../Redux/syncThunks';
-import { formatCount } from '../../../Utils/format';
+import {
+  describeActivity,
+  describeClockOffset,
+  describeFailure,
+} from '../describeSyncStatus';
 import { useLastSyncText } from '../useLastSyncText';
+import { useSyncStatus } from '../useSyncStatus';
 
-const describeSyncState = (
-  { isOnline, error },
-  { unsyncedCount, rejectedCount },
-) => {
-  const savedChanges = `${formatCount(
-    unsyncedCount,
-    'change',
-  )} saved on this phone`;
-  if (!isOnline) {
-    return {
-      tone: 'warning',
-      icon: 'cloud-off-outline',
-      title: 'Offline.',
-      message: unsyncedCount > 0 ? savedChanges : 'You can keep working',
-    };
-  }
-  if (error) {
-    return {
-      tone: 'error',
-      icon: 'cloud-alert-outline',
-      title: 'Sync failed.',
-      message: error.message,
-    };
-  }
-  if (rejectedCount > 0) {
-    return {
-      tone: 'error',
-      message: `The server did not accept ${formatCount(
-        rejectedCount,
-        'change',
-      )}`,
-    };
-  }
-  return unsyncedCount > 0
-    ? {
-        icon: 'cloud-upload-outline',
-        message: `Syncing ${formatCount(unsyncedCount, 'change')}`,
-      }
-    : null;
-};
-
-/** The sync state as one sentence. Without projectId it appears only when there is news. */
+/**
+ * The sync state as one sentence, which opens Sync details. So that a routine sync never moves the
+ * content below, a project's banner is always present, and any other appears only for a problem.
+ */
 export const SyncBanner = ({ projectId }) => {
-  const dispatch = useDispatch();
-  const sync = useSelector(selectSync);
+  const navigation = useNavigation();
+  const status = useSyncStatus(projectId);
   const lastSyncText = useLastSyncText();
-  const { data: counts = { unsyncedCount: 0, rejectedCount: 0 } } =
-    useScreenQuery(syncEndpoints.countUnsyncedRecords, projectId);
-  const idleState = projectId
-    ? { tone: 'success', icon: 'cloud-check-outline', message: lastSyncText }
-    : null;
-  const state = describeSyncState(sync, counts) ?? idleState;
-  return state && <Banner {...state} onPress={() => dispatch(syncNow())} />;
+  const problem = describeFailure(status) ?? describeClockOffset(status);
+  if (!problem && !projectId) {
+    return null;
+  }
+  const idle = {
+    tone: 'success',
+    icon: 'cloud-check-outline',
+    message: lastSyncText,
+  };
+  return (
+    <Banner
+      {...(problem ?? describeActivity(status) ?? idle)}
+      actionLabel={problem?.tone === 'error' && 'Details'}
+      accessibilityHint="Opens sync details"
+      onPress={() => navigation.navigate('SyncDetails')}
+    />
+  );
 };
