@@ -14,7 +14,8 @@ import { projectEndpoints } from '../../Redux/Endpoints/projectEndpoints';
 import { matchesQuery } from '../../Utils/text';
 import { PlantListPrompt } from '../Species/Page/PlantListPrompt';
 import { SyncBanner } from '../Sync/Page/SyncBanner';
-import { useLastSyncText } from '../Sync/useLastSyncText';
+import { useSyncActivityText } from '../Sync/useSyncActivityText';
+import { PasswordPrompt } from '../Team/Page/PasswordPrompt';
 import { ProjectCard } from './Item/ProjectCard';
 import { NoProjects } from './Page/NoProjects';
 
@@ -22,7 +23,7 @@ export const ProjectListScreen = ({ navigation }) => {
   const user = useUser();
   const projectsQuery = useScreenQuery(projectEndpoints.listProjects);
   const refreshProps = usePullToRefresh();
-  const lastSyncText = useLastSyncText();
+  const syncText = useSyncActivityText();
   const [query, setQuery] = useState('');
   const openEditor = canManage(user)
     ? () => navigation.navigate('ProjectEditor', {})
@@ -67,7 +68,7 @@ export const ProjectListScreen = ({ navigation }) => {
     <Screen>
       <Header
         title="Projects"
-        subtitle={lastSyncText}
+        subtitle={syncText}
         action={{
           icon: 'cog-outline',
           label: 'Settings',
@@ -83,6 +84,7 @@ export const ProjectListScreen = ({ navigation }) => {
       <SyncBanner />
       {isAdmin(user) && hasWetlandProject && <PlantListPrompt />}
       <QueryView query={projectsQuery}>{renderProjects}</QueryView>
+      <PasswordPrompt />
     </Screen>
   );
 };

@@ -14,7 +14,7 @@ import { formatServerUrl } from '../../Domain/Account/serverUrl';
 import { useUser } from '../../Hooks/useUser';
 import { selectSettings, updateSettings } from '../../Redux/settingsSlice';
 import { selectSync } from '../../Redux/syncSlice';
-import { syncNow } from '../../Redux/syncThunks';
+import { syncManually } from '../../Redux/syncThunks';
 import { SyncBanner } from '../Sync/Page/SyncBanner';
 import { useLastSyncText } from '../Sync/useLastSyncText';
 import { PlantListRow } from '../Species/Item/PlantListRow';
@@ -81,7 +81,7 @@ export const SettingsScreen = ({ navigation }) => {
           icon="sync"
           label="Sync now"
           isBusy={isSyncing}
-          onPress={() => dispatch(syncNow())}
+          onPress={() => dispatch(syncManually())}
         />
 
         <SectionLabel>Organization</SectionLabel>
