@@ -15,16 +15,22 @@ const DEVICE = {
     readBytes: fs.readFile,
   },
 };
+const TASK = { onProgress: () => {} };
 
 const describeImport = async filePath => {
   try {
-    const source = await readSourceFile(DEVICE, {
-      path: filePath,
-      name: filePath,
-    });
-    const { featureCount, skippedCount, bounds } = await convertSource(source, {
-      onProgress: () => {},
-    });
+    const source = await readSourceFile(
+      DEVICE,
+      {
+        path: filePath,
+        name: filePath,
+      },
+      TASK,
+    );
+    const { featureCount, skippedCount, bounds } = await convertSource(
+      source,
+      TASK,
+    );
     const boundsText = bounds.map(degrees => degrees.toFixed(6)).join(' ');
     return `ready with ${formatCount(
       featureCount,

@@ -65,7 +65,7 @@ const importFeatures = async (
 ) => {
   const { device } = session;
   const source = file
-    ? await readSourceFile(device, file)
+    ? await readSourceFile(device, file, task)
     : await downloadSource(
         device,
         {

@@ -1,6 +1,6 @@
 /**
- * Reads layers. A source is { sourceFeatures, crs } as it arrived. A task is { signal, onProgress },
- * and onProgress receives { fraction, detail }.
+ * Reads layers. A source is { sourceFeatures, crs } as it arrived, or readKml's result. A task is
+ * { signal, onProgress }, and onProgress receives { fraction, detail }.
  */
 import { fetchLayerContent } from '../API/LayerAPI';
 import { calculateFeatureBounds, mergeBounds } from '../Domain/Map/bounds';
@@ -10,10 +10,10 @@ import { createFeatureIndex } from '../Domain/Map/featureIndex';
 import { parseLayerUrl } from '../Domain/Map/layerUrl';
 import { readGeoJson } from '../Domain/Map/parseLayer';
 import {
+  createKmzReader,
   isArchiveName,
   isKmlText,
   readKml,
-  readKmz,
 } from '../Domain/Map/readKml';
 import { splitIntoChunks } from '../Utils/collections';
 import { UserError } from '../Utils/errors';
@@ -21,13 +21,31 @@ import { formatBytes, formatCount } from '../Utils/format';
 import { processInSlices } from '../Utils/timeSlices';
 import { downloadArcGisLayer } from './ArcGisController';
 
-// The part of an import's progress that the download stands for.
+// The part of an import's progress that downloading or unpacking stands for.
 const DOWNLOAD_SHARE = 0.6;
+const ARCHIVE_CHUNK_BYTES = 32 * 1024;
 const CONVERSION_BATCH_SIZE = 20;
 const INDEX_BATCH_SIZE = 2500;
 
 const readLayerText = text =>
-  isKmlText(text) ? readKml(text) : readGeoJson(text);
+  isKmlText(text) ? readKml([text]) : readGeoJson(text);
+
+const readKmz = async (bytes, { signal, onProgress }) => {
+  const reader = createKmzReader();
+  await processInSlices(
+    splitIntoChunks(new Uint8Array(bytes), ARCHIVE_CHUNK_BYTES),
+    reader.addChunk,
+    {
+      signal,
+      onProgress: fraction =>
+        onProgress({
+          fraction: fraction * DOWNLOAD_SHARE,
+          detail: 'Unpacking',
+        }),
+    },
+  );
+  return readKml(reader.finishArchive());
+};
 
 /** Returns the source at link. A large ArcGIS layer is cut to visibleBounds. */
 export const downloadSource = async (
@@ -58,25 +76,27 @@ export const downloadSource = async (
         detail: formatBytes(loaded),
       }),
   });
-  return isArchive ? readKmz(new Uint8Array(content)) : readLayerText(content);
+  return isArchive
+    ? readKmz(content, { signal, onProgress })
+    : readLayerText(content);
 };
 
 /** Returns the source in a GeoJSON, KML or KMZ file. */
-export const readSourceFile = async ({ files }, { path, name }) =>
+export const readSourceFile = async ({ files }, { path, name }, task) =>
   isArchiveName(name)
-    ? readKmz(await files.readBytes(path))
+    ? readKmz(await files.readBytes(path), task)
     : readLayerText(await files.readText(path));
 
 /** Returns { text, featureCount, skippedCount, bounds }. text is GeoJSON in longitude and latitude. */
 export const convertSource = async (
-  { sourceFeatures, crs },
+  { sourceFeatures, crs, parseBatch = batch => batch },
   { signal, onProgress },
 ) => {
   const toLonLat = createPositionConverter(crs);
   const featureTexts = [];
   let bounds = null;
   const convertBatch = batch => {
-    const features = convertFeatures(batch, toLonLat);
+    const features = convertFeatures(parseBatch(batch), toLonLat);
     featureTexts.push(...features.map(feature => JSON.stringify(feature)));
     bounds = mergeBounds([bounds, calculateFeatureBounds(features)]);
   };

@@ -1,5 +1,6 @@
-// About 2 km.
-const MAX_SITE_DEGREES = 0.02;
+// In degrees, about 300 m.
+const MIN_SITE_SPAN = 0.003;
+const MAX_SITE_GROWTH = 2;
 
 const visitCoordinates = (coordinates, visitPosition) => {
   if (typeof coordinates[0] === 'number') {
@@ -53,19 +54,23 @@ export const calculateFeatureBounds = features => {
 export const containsPosition = (bounds, { lat, lon }) =>
   lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
 
-const isSiteSized = ([west, south, east, north]) =>
-  Math.max(east - west, north - south) <= MAX_SITE_DEGREES;
+const measureSpan = ([west, south, east, north]) =>
+  Math.max(east - west, north - south);
 
 /**
- * Returns the bounds of a project's surveys, widened to each layer that still fits a site, such as
+ * Returns the bounds of a project's surveys, widened to each layer that is not much larger, such as
  * a study area but not a county's parcels. Without surveys, returns the bounds of all the layers.
  */
-export const chooseSiteBounds = (surveyBounds, layerBoundsList) =>
-  surveyBounds
-    ? mergeBounds([
-        surveyBounds,
-        ...layerBoundsList.filter(bounds =>
-          isSiteSized(mergeBounds([surveyBounds, bounds])),
-        ),
-      ])
-    : mergeBounds(layerBoundsList);
+export const chooseSiteBounds = (surveyBounds, layerBoundsList) => {
+  if (!surveyBounds) {
+    return mergeBounds(layerBoundsList);
+  }
+  const maxSpan =
+    MAX_SITE_GROWTH * Math.max(MIN_SITE_SPAN, measureSpan(surveyBounds));
+  return mergeBounds([
+    surveyBounds,
+    ...layerBoundsList.filter(
+      bounds => measureSpan(mergeBounds([surveyBounds, bounds])) <= maxSpan,
+    ),
+  ]);
+};

@@ -9,7 +9,7 @@ import {
 
 // A few dozen points stay apart until they touch. More need room for the counts of their clusters.
 const CROWDED_MARKER_COUNT = 100;
-const CLUSTER_RADII = { sparse: 20, crowded: 56 };
+const CLUSTER_RADII = { sparse: 24, crowded: 64 };
 
 /** Clusters markers, each { id, lat, lon } and any other keys. */
 export const createMarkerIndex = markers => {
@@ -33,7 +33,7 @@ export const createMarkerIndex = markers => {
     /** Returns each symbol in viewport: { key, position, x, y } with marker, or clusterId and count. */
     listSymbols: viewport =>
       clusters
-        .getClusters(getVisibleBounds(viewport), viewport.zoom)
+        .getClusters(getVisibleBounds(viewport), Math.round(viewport.zoom))
         .map(({ geometry: { coordinates }, properties }) => {
           const position = { lat: coordinates[1], lon: coordinates[0] };
           const { x, y } = locatePosition(viewport, position);

@@ -1,28 +1,33 @@
 import { kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
-import { strFromU8, unzipSync } from 'fflate';
+import { DOMParser, ParseError } from '@xmldom/xmldom';
+import { DecodeUTF8, Unzip, UnzipInflate } from 'fflate';
 import { UserError } from '../../Utils/errors';
 import { checkFeatureCount, checkLayerSize } from './layerLimits';
 
 const KML_ROOT_PATTERN = /^\s*<[^]{0,2000}?\bkml[\s>]/;
+const PLACEMARK_START = '<Placemark';
+const PLACEMARK_END = '</Placemark>';
 // togeojson adds a placemark's style to its properties.
 const STYLE_KEY_PATTERN =
   /^(stroke|fill|icon)(-\w+)*$|^label-|^styleUrl$|^visibility$|^coordinateProperties$/;
+const DAMAGED_KML_MESSAGE = 'Its KML is damaged or cut short.';
 
 export const isKmlText = text => KML_ROOT_PATTERN.test(text);
 
 /** Returns whether the name or URL is that of a zip archive, which must be read as bytes. */
 export const isArchiveName = name => /\.(kmz|zip)($|[?#])/i.test(name);
 
-const parseXml = text => {
+const parseXml = (text, xmlns) => {
   try {
     // A fatal error still throws. The default handler would log every lesser one.
-    return new DOMParser({ onError: () => {} }).parseFromString(
-      text.trim(),
+    return new DOMParser({ xmlns, onError: () => {} }).parseFromString(
+      text,
       'text/xml',
     );
-  } catch {
-    throw new UserError('Its KML is damaged or cut short.');
+  } catch (error) {
+    throw error instanceof ParseError
+      ? new UserError(DAMAGED_KML_MESSAGE)
+      : error;
   }
 };
 
@@ -38,41 +43,85 @@ const removeStyle = feature => ({
   ),
 });
 
-const listPlacemarks = text => kml(parseXml(text)).features.map(removeStyle);
+const splitPlacemarks = text => {
+  const parts = text.replace(/<!--[^]*?-->/g, '').split(PLACEMARK_END);
+  if (!parts.pop().includes('kml>')) {
+    throw new UserError(DAMAGED_KML_MESSAGE);
+  }
+  return parts.map(
+    part => part.slice(part.lastIndexOf(PLACEMARK_START)) + PLACEMARK_END,
+  );
+};
 
-const readDocuments = texts => {
-  const sourceFeatures = texts.flatMap(listPlacemarks);
+const listNamespaces = text =>
+  [...text.matchAll(/xmlns:([\w.-]+)\s*=\s*["']([^"']*)/g)].map(
+    ([, prefix, uri]) => [prefix, uri],
+  );
+
+/**
+ * Returns the source of one or more KML documents. Parsing a large one whole would block for a
+ * minute, so sourceFeatures are XML texts, and parseBatch turns some of them into GeoJSON features.
+ */
+export const readKml = texts => {
+  const sourceFeatures = texts.flatMap(splitPlacemarks);
   checkFeatureCount(sourceFeatures.length);
-  return { sourceFeatures };
-};
-
-/** Returns the source { sourceFeatures } of KML text. */
-export const readKml = text => readDocuments([text]);
-
-const extractKmlFiles = bytes => {
-  let byteCount = 0;
-  const isKmlFile = ({ name, originalSize }) => {
-    const isKml = /\.kml$/i.test(name) && !name.startsWith('__MACOSX/');
-    byteCount += isKml ? originalSize : 0;
-    checkLayerSize(byteCount);
-    return isKml;
+  const namespaces = Object.fromEntries(texts.flatMap(listNamespaces));
+  return {
+    sourceFeatures,
+    parseBatch: placemarks =>
+      kml(
+        parseXml(`<kml>${placemarks.join('')}</kml>`, namespaces),
+      ).features.map(removeStyle),
   };
-  try {
-    return Object.values(unzipSync(bytes, { filter: isKmlFile }));
-  } catch (error) {
-    throw error instanceof UserError
-      ? error
-      : new UserError('It is not a KMZ file, or it is damaged.');
-  }
 };
 
-/** Returns the source { sourceFeatures } of every KML file in a KMZ archive. */
-export const readKmz = bytes => {
-  const files = extractKmlFiles(bytes);
-  if (files.length === 0) {
-    throw new UserError(
-      'The archive holds no KML. Export a shapefile as GeoJSON or KML first.',
-    );
-  }
-  return readDocuments(files.map(file => strFromU8(file)));
+/** Returns a reader that takes a KMZ archive in chunks and collects the text of each KML file. */
+export const createKmzReader = () => {
+  const texts = [];
+  let byteCount = 0;
+
+  const archive = new Unzip(file => {
+    if (!/\.kml$/i.test(file.name) || file.name.startsWith('__MACOSX/')) {
+      return;
+    }
+    const parts = [];
+    const decoder = new DecodeUTF8(part => parts.push(part));
+    file.ondata = (error, bytes, isLast) => {
+      if (error) {
+        throw error;
+      }
+      byteCount += bytes.length;
+      checkLayerSize(byteCount);
+      decoder.push(bytes, isLast);
+      if (isLast) {
+        texts.push(parts.join(''));
+      }
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+
+  const addChunk = (bytes, isLast = false) => {
+    try {
+      archive.push(bytes, isLast);
+    } catch (error) {
+      throw error instanceof UserError
+        ? error
+        : new UserError('The archive is damaged or cut short.');
+    }
+  };
+
+  return {
+    addChunk,
+    /** Ends the archive and returns the texts. */
+    finishArchive: () => {
+      addChunk(new Uint8Array(0), true);
+      if (texts.length === 0) {
+        throw new UserError(
+          'It holds no KML. If it is a shapefile, export it as GeoJSON or KML first.',
+        );
+      }
+      return texts;
+    },
+  };
 };

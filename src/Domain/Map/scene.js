@@ -17,9 +17,13 @@ export const SCENE_MARGIN = 160;
 export const SITE_SCALE_ZOOM = 13;
 const SYMBOL_TAP_RADIUS = 24;
 
-const HALF_EXTENT = TILE_EXTENT / 2;
+const GRID_LINE_COUNT = 4;
+const GRID_SPACING = TILE_EXTENT / GRID_LINE_COUNT;
+// The vertical lines end at the tile's top right corner, where the horizontal ones start.
 const GRID_PATHS = {
-  grid: `m0 ${HALF_EXTENT}h${TILE_EXTENT}m0 -${HALF_EXTENT}h-${TILE_EXTENT}v${TILE_EXTENT}m${HALF_EXTENT} 0v-${TILE_EXTENT}`,
+  grid:
+    `v${TILE_EXTENT}m${GRID_SPACING} -${TILE_EXTENT}`.repeat(GRID_LINE_COUNT) +
+    `h-${TILE_EXTENT}m${TILE_EXTENT} ${GRID_SPACING}`.repeat(GRID_LINE_COUNT),
 };
 
 const buildGrid = viewport => ({
