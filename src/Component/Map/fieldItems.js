@@ -1,1 +1,5 @@
-export const MAP_FIELD_ITEMS = {};
+import { GeometryItem } from './Item/GeometryItem';
+
+export const MAP_FIELD_ITEMS = {
+  geometry: { Item: GeometryItem, hasOwnCard: true },
+};

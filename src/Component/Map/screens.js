@@ -1,1 +1,7 @@
-export const MAP_SCREENS = {};
+import { BoundaryScreen } from './BoundaryScreen';
+import { LayerListScreen } from './LayerListScreen';
+
+export const MAP_SCREENS = {
+  Boundary: () => BoundaryScreen,
+  Layers: () => LayerListScreen,
+};
