@@ -2,6 +2,7 @@ import DETERMINATION_TEMPLATE from '../server/tussock/templates/library/wetlandD
 import { evaluateForm } from '../src/Domain/Form/evaluateForm';
 import { findFieldAt } from '../src/Domain/Form/paths';
 import { buildProject } from './factories';
+import { buildListedEntry } from './speciesFactories';
 
 export { DETERMINATION_TEMPLATE };
 
@@ -41,17 +42,13 @@ export const buildLayer = (
 });
 
 const buildEntries = rows =>
-  rows.map(
-    ([stratum, scientificName, commonName, indicatorStatus, coverPct]) => ({
-      id: `${stratum} ${scientificName}`,
-      speciesId: scientificName.toLowerCase().replace(' ', '-'),
+  rows.map(([stratum, scientificName, coverPct], index) =>
+    buildListedEntry({
+      id: `entry-${index}`,
       scientificName,
-      commonName,
+      region: 3,
       stratum,
       coverPct,
-      indicatorStatus,
-      region: 3,
-      edition: '2022',
     }),
   );
 
@@ -85,11 +82,11 @@ export const WETLAND_POINT_VALUES = {
   slopePct: 1,
   nwiClassification: 'PEM1C',
   species: buildEntries([
-    ['shrub', 'Salix exigua', 'Narrow-leaf willow', 'FACW', 15],
-    ['herb', 'Juncus balticus', 'Baltic rush', 'FACW', 45],
-    ['herb', 'Distichlis spicata', 'Coastal salt grass', 'FAC', 35],
-    ['herb', 'Bromus hordeaceus', 'Soft brome', 'FACU', 10],
-    ['herb', 'Rumex crispus', 'Curly dock', 'FAC', 5],
+    ['shrub', 'Salix exigua', 15],
+    ['herb', 'Juncus balticus', 45],
+    ['herb', 'Distichlis spicata', 35],
+    ['herb', 'Bromus hordeaceus', 10],
+    ['herb', 'Rumex crispus', 5],
   ]),
   bareGroundPct: 5,
   bioticCrustPct: 0,
@@ -121,9 +118,9 @@ export const UPLAND_POINT_VALUES = {
   slopePct: 3,
   nwiClassification: 'None',
   species: buildEntries([
-    ['herb', 'Bromus hordeaceus', 'Soft brome', 'FACU', 50],
-    ['herb', 'Cynodon dactylon', 'Bermuda grass', 'FACU', 25],
-    ['herb', 'Lolium perenne', 'Perennial rye grass', 'FAC', 15],
+    ['herb', 'Bromus hordeaceus', 50],
+    ['herb', 'Cynodon dactylon', 25],
+    ['herb', 'Lolium perenne', 15],
   ]),
   bareGroundPct: 10,
   bioticCrustPct: 0,

@@ -24,8 +24,8 @@ export class Determination {
     return this.pressControl(this.phone.getByRole('checkbox', name));
   }
 
-  /** Adds a layer under the last one, and leaves its screen open. */
-  async startLayer({ bottomIn, texture, color, concentration }) {
+  /** Adds a layer under the last one. */
+  async addLayer({ bottomIn, texture, color, concentration }) {
     const { phone } = this;
     await phone.pressButton('Add layer');
     await phone.enterText('Bottom depth', String(bottomIn));
@@ -40,11 +40,7 @@ export class Determination {
       await this.answerQuestion('Location', 'Matrix');
       await phone.pressButton('Done');
     }
-  }
-
-  async addLayer(layer) {
-    await this.startLayer(layer);
-    await this.phone.pressButton('Done');
+    await phone.pressButton('Done');
   }
 
   getConclusion() {

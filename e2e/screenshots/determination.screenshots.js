@@ -1,15 +1,33 @@
-import { evaluateDetermination, WETLAND_POINT_VALUES } from '../../test/determinations';
+import {
+  evaluateDetermination,
+  WETLAND_POINT_VALUES,
+} from '../../test/determinations';
 import { buildPoint, buildSurvey } from '../../test/factories';
 import { test } from '../fixtures';
 import { Determination } from '../pages/Determination';
 import { captureScreen } from './captureScreen';
 
 /** Opens the technician's survey with values, and returns the phone. */
-const openDetermination = async ({ org, openPhone }, { values, status = 'draft', wetlandRegion = 3 }) => {
-  const { project, template } = await org.addProject({ libraryKeys: ['wetlandDetermination'], wetlandRegion });
-  const survey = buildSurvey({ project, template, author: org.technician, name: 'SP-07', status });
+const openDetermination = async (
+  { org, openPhone },
+  { values, status = 'draft', wetlandRegion = 3 },
+) => {
+  const { project, template } = await org.addProject({
+    libraryKeys: ['wetlandDetermination'],
+    wetlandRegion,
+  });
+  const survey = buildSurvey({
+    project,
+    template,
+    author: org.technician,
+    name: 'SP-07',
+    status,
+  });
   const point = buildPoint({ survey });
-  survey.values = evaluateDetermination({ ...values, samplePoint: point.id }, { wetlandRegion }).values;
+  survey.values = evaluateDetermination(
+    { ...values, samplePoint: point.id },
+    { wetlandRegion },
+  ).values;
   await (await org.connectAs(org.technician)).pushRecords([survey, point]);
   const phone = await openPhone(org.technician);
   await phone.openProject(project.name);
@@ -23,7 +41,10 @@ const scrollToTop = async (phone, locator) => {
 };
 
 test('soil profile and Munsell picker', async ({ org, openPhone }) => {
-  const phone = await openDetermination({ org, openPhone }, { values: { ...WETLAND_POINT_VALUES, soilIndicators: [] } });
+  const phone = await openDetermination(
+    { org, openPhone },
+    { values: { ...WETLAND_POINT_VALUES, soilIndicators: [] } },
+  );
   await phone.selectTab('Soil');
   await captureScreen(phone, 'determination-soil');
   await phone.pressButton(/^4–14 in/);
@@ -42,13 +63,19 @@ test('soil profile and Munsell picker', async ({ org, openPhone }) => {
 });
 
 test('indicators and inconsistencies', async ({ org, openPhone }) => {
-  const phone = await openDetermination({ org, openPhone }, { values: WETLAND_POINT_VALUES });
+  const phone = await openDetermination(
+    { org, openPhone },
+    { values: WETLAND_POINT_VALUES },
+  );
   const determination = new Determination(phone);
   await captureScreen(phone, 'determination-site');
   await phone.selectTab('Soil');
   await determination.toggleIndicator('F6 Redox Dark Surface');
   await scrollToTop(phone, phone.getByRole('checkbox', 'F3 Depleted Matrix'));
-  await phone.enterText('Remark', 'Concentrations showed once the sample dried.');
+  await phone.enterText(
+    'Remark',
+    'Concentrations showed once the sample dried.',
+  );
   await captureScreen(phone, 'determination-soil-checklist');
   await phone.selectTab('Hydrology');
   await captureScreen(phone, 'determination-hydrology');
@@ -56,7 +83,10 @@ test('indicators and inconsistencies', async ({ org, openPhone }) => {
   await phone.enterText('Remark', 'Heavy rain the night before.');
   await captureScreen(phone, 'determination-reject');
   await phone.pressButton('Reject indicator');
-  await scrollToTop(phone, phone.getByRole('heading', 'Suggested by your observations'));
+  await scrollToTop(
+    phone,
+    phone.getByRole('heading', 'Suggested by your observations'),
+  );
   await captureScreen(phone, 'determination-hydrology-suggestions');
   await phone.pressButton('Hydrology, present');
   await captureScreen(phone, 'determination-hydrology-result');
@@ -67,13 +97,19 @@ test('indicators and inconsistencies', async ({ org, openPhone }) => {
 });
 
 test('submitted determination', async ({ org, openPhone }) => {
-  const phone = await openDetermination({ org, openPhone }, { values: WETLAND_POINT_VALUES, status: 'submitted' });
+  const phone = await openDetermination(
+    { org, openPhone },
+    { values: WETLAND_POINT_VALUES, status: 'submitted' },
+  );
   await phone.pressButton('Soil, present');
   await captureScreen(phone, 'determination-read-only');
 });
 
 test('empty determination without a region', async ({ org, openPhone }) => {
-  const phone = await openDetermination({ org, openPhone }, { values: {}, wetlandRegion: null });
+  const phone = await openDetermination(
+    { org, openPhone },
+    { values: {}, wetlandRegion: null },
+  );
   await phone.selectTab('Soil');
   await captureScreen(phone, 'determination-no-region');
 });

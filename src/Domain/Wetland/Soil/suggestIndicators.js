@@ -14,6 +14,7 @@ const PROBLEMATIC_CONDITION =
 const OPEN_FACTS = [
   {
     key: 'hasAquicConditions',
+    codes: ['A1', 'A2'],
     favorable: true,
     unfavorable: false,
     condition:
@@ -21,12 +22,14 @@ const OPEN_FACTS = [
   },
   {
     key: 'isClosedDepression',
+    codes: ['F8'],
     favorable: true,
     unfavorable: false,
     condition: 'Only in a closed depression that ponds.',
   },
   {
     key: 'maskedPct',
+    codes: ['A11', 'A12', 'S7'],
     favorable: 100,
     unfavorable: 0,
     condition:
@@ -34,6 +37,7 @@ const OPEN_FACTS = [
   },
   {
     key: 'horizon',
+    codes: ['A11', 'A12', 'F3'],
     favorable: 'B',
     unfavorable: 'E',
     condition:
@@ -65,16 +69,18 @@ const fillOpenFacts = (layers, site, answers) => [
  */
 export const suggestSoilIndicators = (table, layers, site) => {
   const favorableFacts = fillOpenFacts(layers, site, FAVORABLE_ANSWERS);
-  const listConditions = isMet =>
-    OPEN_FACTS.filter(
-      ({ key, unfavorable }) =>
-        !isMet(
-          ...fillOpenFacts(layers, site, {
-            ...FAVORABLE_ANSWERS,
-            [key]: unfavorable,
-          }),
-        ),
-    ).map(fact => fact.condition);
+  const listConditions = (codes, isMet) =>
+    OPEN_FACTS.filter(fact => fact.codes.some(code => codes.includes(code)))
+      .filter(
+        ({ key, unfavorable }) =>
+          !isMet(
+            ...fillOpenFacts(layers, site, {
+              ...FAVORABLE_ANSWERS,
+              [key]: unfavorable,
+            }),
+          ),
+      )
+      .map(fact => fact.condition);
 
   const matches = COMPUTED_CODES.flatMap(code => {
     const explanation = explainIndicator(code, ...favorableFacts);
@@ -82,7 +88,7 @@ export const suggestSoilIndicators = (table, layers, site) => {
     if (!explanation || group === 'ignored') {
       return [];
     }
-    const conditions = listConditions((...facts) =>
+    const conditions = listConditions([code], (...facts) =>
       explainIndicator(code, ...facts),
     );
     if (group === 'problematic') {
@@ -100,7 +106,7 @@ export const suggestSoilIndicators = (table, layers, site) => {
   const combination =
     !isMetAlone && findCombination(combinableCodes, ...favorableFacts);
   if (combination) {
-    const conditions = listConditions((...facts) =>
+    const conditions = listConditions(combination.codes, (...facts) =>
       findCombination(combination.codes, ...facts),
     );
     matches.push({ ...combination, condition: conditions.join(' ') });
