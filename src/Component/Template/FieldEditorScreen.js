@@ -128,6 +128,7 @@ export const FieldEditorScreen = ({ route }) => {
       <Card>
         <OptionalTextField
           field={field}
+          multiline
           textKey="help"
           label="Hint"
           help="Shown under the label."

@@ -90,14 +90,19 @@ const PROPERTY_MAPPERS = {
  * Returns a field or section with each of its references replaced by
  * replace({ reference, scope, property, isRows }). isRows marks a reference that only selects rows.
  */
-export const mapReferences = (element, scope, replace) =>
-  mapValues(element, (value, property) =>
-    value && PROPERTY_MAPPERS[property]
-      ? PROPERTY_MAPPERS[property](value, scope, usage =>
-          replace({ ...usage, property }),
-        )
-      : value,
-  );
+export const mapReferences = (element, scope, replace) => {
+  const mapped = { ...element };
+  for (const property of Object.keys(PROPERTY_MAPPERS).filter(
+    key => element[key],
+  )) {
+    mapped[property] = PROPERTY_MAPPERS[property](
+      element[property],
+      scope,
+      usage => replace({ ...usage, property }),
+    );
+  }
+  return mapped;
+};
 
 /** Returns the references of a field or section, each with the fields that it resolves to. */
 export const listReferences = (element, scope) => {

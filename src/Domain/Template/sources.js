@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { hasRows } from '../Form/fieldTypes';
 import { getOptions } from '../Form/options';
 import { FORMULAS } from '../Formula/formulas';
@@ -24,21 +25,13 @@ const COMPATIBLE_TYPES = {
   table: ['table', 'checklist', 'species'],
 };
 
-const toSource = ({
-  key,
-  label,
-  type,
-  unit,
-  isMultiple,
-  isList,
-  ...definition
-}) => ({
-  reference: key,
-  label: getFieldLabel({ label }),
-  type,
-  unit,
-  isMultiple,
-  isList,
+const toSource = definition => ({
+  reference: definition.key,
+  label: getFieldLabel(definition),
+  type: definition.type,
+  unit: definition.unit,
+  isMultiple: definition.isMultiple,
+  isList: definition.isList,
   options: getOptions(definition),
 });
 
@@ -55,7 +48,7 @@ const listPartSources = field => {
   return hasRows(field)
     ? [
         ...listCoverSources(field),
-        ...(field.columns ?? []).flatMap(listFieldSources),
+        ...(field.columns ?? []).flatMap(column => listFieldSources(column)),
       ].map(source => ({
         ...source,
         isList: true,
@@ -63,14 +56,15 @@ const listPartSources = field => {
     : [];
 };
 
-const listFieldSources = field => [
+// Validation runs on every keystroke, and an edit leaves most fields the same object.
+const listFieldSources = weakMapMemoize(field => [
   toSource(field),
   ...listPartSources(field).map(part => ({
     ...part,
     reference: `${field.key}.${part.reference}`,
     label: `${getFieldLabel(field)}: ${part.label}`,
   })),
-];
+]);
 
 const listRowSources = scope =>
   listCoverSources(scope.owner).map(source => ({

@@ -183,3 +183,14 @@ test.each([
     expected,
   );
 });
+
+test('reports a summary that would reveal a confidential field', () => {
+  const draft = buildDraft(
+    [buildField('access', 'text', { isConfidential: true })],
+    { properties: { summaryField: 'access' } },
+  );
+
+  expect(validateTemplate(draft)).toMatchObject([
+    { message: 'A location cannot be the result shown in lists' },
+  ]);
+});

@@ -1,0 +1,70 @@
+import { formatValue } from '../src/Domain/Form/formatValue';
+import { LIBRARY_FORMULAS } from '../src/Domain/Formula/libraryFormulas';
+import { LIBRARY_KEYS } from '../test/builtInTemplates';
+import { buildFilledSurvey, listVisibleFields } from '../test/fillTemplate';
+import { createAndReadReport } from '../test/readPdf';
+import { expect, test } from './fixtures';
+
+// A narrow cell wraps its text, even inside a word, and a sheet may print a code in capitals.
+const normalizeText = text => text.replace(/\s/g, '').toLowerCase();
+
+/** Returns the typed answers and the results of library formulas of survey as the app shows them. */
+const listAnswers = (template, survey) =>
+  listVisibleFields(template.fields, survey.values)
+    .filter(
+      ({ field }) => field.type === 'text' || field.formula in LIBRARY_FORMULAS,
+    )
+    .map(({ field, value }) => ({ field, text: formatValue(field, value) }));
+
+test('every built-in template is filled, submitted and printed', async ({
+  org,
+}) => {
+  const { project, templates } = await org.addProject({
+    libraryKeys: LIBRARY_KEYS,
+  });
+  const technicianApi = await org.connectAs(org.technician);
+  const managerApi = await org.connectAs(org.manager);
+
+  const printSurvey = async (survey, includesConfidentialLocations) => {
+    const request = {
+      projectId: project.id,
+      surveyIds: [survey.id],
+      includesConfidentialLocations,
+    };
+    const reportText = normalizeText(
+      (await createAndReadReport(managerApi, request)).text,
+    );
+    return ({ text }) => reportText.includes(normalizeText(text));
+  };
+
+  for (const template of templates) {
+    await test.step(template.libraryKey, async () => {
+      const { survey, points, photos } = buildFilledSurvey({
+        project,
+        template,
+        author: org.technician,
+      });
+      await technicianApi.pushRecords([survey, ...points, ...photos]);
+      const answers = listAnswers(template, survey);
+      const isConfidential = Boolean(template.properties.isConfidential);
+
+      const isPrinted = await printSurvey(survey, isConfidential);
+
+      const missingTexts = [...answers, { text: survey.summary }]
+        .filter(answer => !isPrinted(answer))
+        .map(({ text }) => text);
+      expect
+        .soft(missingTexts, `missing from ${template.libraryKey}`)
+        .toEqual([]);
+      if (isConfidential) {
+        const locations = answers.filter(({ field }) => field.isConfidential);
+        const leakedTexts = locations
+          .filter(await printSurvey(survey, false))
+          .map(({ text }) => text);
+        expect
+          .soft(leakedTexts, `leaked by ${template.libraryKey}`)
+          .toEqual([]);
+      }
+    });
+  }
+});
