@@ -47,20 +47,27 @@ export const OptionButtons = ({
 };
 
 const useStyles = createStyles(colors => ({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: 2,
+    paddingVertical: 2,
+    paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: RADIUS.input,
   },
   invalid: { borderWidth: 2, borderColor: colors.errorText },
-  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  // The check mark takes the place of the padding, so that selecting moves nothing.
+  selected: {
+    paddingHorizontal: 4,
+    backgroundColor: colors.primary,
+    borderColor: colors.primary,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,6 +1,7 @@
 import { formatCount } from '../../Utils/format';
 import { validateBoundary } from '../Map/boundary';
 import { isConditionMet } from './conditions';
+import { getOptions } from './options';
 import { parseNumber } from './parseNumber';
 import { isEmptyValue, OTHER_SUFFIX, OTHER_VALUE, toSelection } from './values';
 
@@ -40,6 +41,13 @@ const VALUE_VALIDATORS = {
       ? `${label} needs at least ${formatCount(minRows, 'row')}`
       : null,
   choice: (field, value, values) => {
+    // An answer carried over from an earlier version may name an option that was since removed.
+    const optionValues = getOptions(field).map(option => option.value);
+    if (
+      !toSelection(value).every(selected => optionValues.includes(selected))
+    ) {
+      return `Choose ${field.label} again. Its earlier answer is no longer an option`;
+    }
     const hasOther =
       field.allowsOther && toSelection(value).includes(OTHER_VALUE);
     return hasOther && isEmptyValue(values[field.key + OTHER_SUFFIX])

@@ -73,3 +73,9 @@ test('rejects a table with fewer than minRows rows', () => {
     ),
   ).toEqual(['Answer needs at least 3 rows']);
 });
+
+test('rejects an answer whose option was removed', () => {
+  expect(
+    listMessages({ type: 'choice', options: ['Clay'] }, { answer: 'Loam' }),
+  ).toEqual(['Choose Answer again. Its earlier answer is no longer an option']);
+});
