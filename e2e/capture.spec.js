@@ -42,7 +42,7 @@ test('acceptance 9: a photo taken offline goes from pending to done on reconnect
   await photoField.takePhotos();
   await phone.relaunch();
   await phone.openProject(project.name);
-  await phone.openSurvey('SV-JM-01');
+  await phone.openSurvey('PP-JM-01');
   await expect(photoField.card).toContainText('Upload pending');
 
   await phone.setConditions({ isOffline: false });
@@ -60,7 +60,7 @@ test('acceptance 9: a photo taken offline goes from pending to done on reconnect
       await managerPhone.setConditions({ isOffline });
       await managerPhone.relaunch();
       await managerPhone.openProject(project.name);
-      await managerPhone.openSurvey('SV-JM-01');
+      await managerPhone.openSurvey('PP-JM-01');
       await new PhotoField(managerPhone, 'Site photos').openPhoto('Photo 1');
       await expect(
         managerPhone.getByRole('img', 'Photo 1 of 1'),

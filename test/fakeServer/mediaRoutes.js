@@ -2,8 +2,6 @@ import { detectFileType } from '../../src/Domain/Media/fileTypes';
 import { checkFileSize } from '../../src/Domain/Media/kinds';
 import { HttpError } from './httpAdapter';
 
-const OWNER_TYPES = ['photo', 'document', 'mapLayer', 'brandingProfile'];
-
 /** Keeps files in memory, and answers with the original for every rendition. */
 export const createMediaRoutes = store => {
   const filesByPath = new Map();
@@ -26,9 +24,7 @@ export const createMediaRoutes = store => {
     const extension = detectFileType(bytes)?.extension ?? 'bin';
     const remotePath = `${projectId ?? 'logos'}/${id}.${extension}`;
     filesByPath.set(remotePath, { projectId, bytes });
-    OWNER_TYPES.flatMap(type => store.listRecords(type))
-      .filter(record => record.mediaId === id)
-      .forEach(record => store.putRecord({ ...record, remotePath }));
+    store.linkMedia({ mediaId: id, projectId, remotePath });
     return { remotePath };
   };
 

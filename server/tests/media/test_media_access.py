@@ -1,24 +1,12 @@
 import pytest
 
-from tests.factories import build_photo, build_project, build_survey, create_id, edit_record
+from tests.factories import build_photo, build_project, build_survey, edit_record
 from tests.media_support import build_jpeg, post_media, upload_media
 
 
 @pytest.fixture
-def survey(team, project):
-    return build_survey(project, team.technician, values={"photos": [create_id()]})
-
-
-@pytest.fixture
-def photo(team, survey):
-    photo = build_photo(survey, id=survey["values"]["photos"][0])
-    team.technician.save(survey, photo)
-    return photo
-
-
-@pytest.fixture
-def photo_url(team, project, photo):
-    return f"/media/{upload_media(team.technician, project, build_jpeg(), media_id=photo['id'])}"
+def photo_url(photo_path):
+    return f"/media/{photo_path}"
 
 
 @pytest.fixture
@@ -84,8 +72,8 @@ def test_moved_photo_uploads_again_into_its_new_project(team, other_project, pho
     assert team.non_member.get(f"/media/{path}").status_code == 200
 
 
-def test_download_returns_404_once_the_survey_is_deleted(team, survey, photo, photo_url):
-    team.technician.save(edit_record(survey, deleted=True), edit_record(photo, deleted=True))
+def test_download_returns_404_once_the_survey_is_deleted(team, survey, photo_url):
+    team.technician.save(edit_record(survey, deleted=True))
 
     assert team.manager.get(photo_url).status_code == 404
 

@@ -10,20 +10,6 @@ MAX_DOCUMENT_BYTES = 52_428_800
 HEIC_BYTES = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 
 
-@pytest.fixture
-def survey(team, project):
-    return team.technician.save(build_survey(project, team.technician))
-
-
-@pytest.fixture
-def list_stored_names(settings, team):
-    """A function that returns the names of the organization's files and of any staged file."""
-    directories = [settings.media_directory / name for name in (team.org_id, "staging")]
-    return lambda: sorted(
-        path.name for directory in directories for path in directory.rglob("*") if path.is_file()
-    )
-
-
 @pytest.mark.parametrize(
     ("kind", "content", "mime"),
     [

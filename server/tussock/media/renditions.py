@@ -58,4 +58,4 @@ def write_renditions(source_path: Path, output_paths: dict[Rendition, Path]) -> 
         if path.suffix == ".png":
             image.save(path)
         else:
-            flatten_on_white(image).save(path, quality=JPEG_QUALITY)
+            flatten_on_white(image).save(path, quality=JPEG_QUALITY, optimize=True)

@@ -4,7 +4,6 @@ from tempfile import TemporaryDirectory
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, HTTPException, Request, status
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from sqlmodel import Session
 
@@ -39,18 +38,23 @@ def reserve_upload_path(settings: SettingsDependency) -> Iterator[Path]:
         yield Path(directory) / "upload"
 
 
+UploadPath = Annotated[Path, Depends(reserve_upload_path, scope="function")]
+
+
+async def read_upload(request: Request, upload_path: UploadPath) -> UploadFields:
+    return await receive_upload(request, upload_path)
+
+
 @router.post("/media", openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})
-async def upload_media(
-    request: Request,
+def upload_media(
+    # Dependencies run in this order: authenticate, read the body, and only then open a session.
     user: Annotated[User, Depends(get_uploader)],
-    upload_path: Annotated[Path, Depends(reserve_upload_path, scope="function")],
+    upload_path: UploadPath,
+    fields: Annotated[UploadFields, Depends(read_upload, scope="function")],
     session: SessionDependency,
     settings: SettingsDependency,
 ) -> UploadResponse:
-    fields = await receive_upload(request, upload_path)
-    remote_path = await run_in_threadpool(
-        store_upload, session, user, fields, upload_path, settings.media_directory
-    )
+    remote_path = store_upload(session, user, fields, upload_path, settings.media_directory)
     return UploadResponse(remote_path=remote_path)
 
 

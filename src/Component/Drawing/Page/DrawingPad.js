@@ -37,19 +37,21 @@ export const DrawingPad = ({
     setStroke(extendStroke(strokeRef.current, [x * scale, y * scale], drawing));
   };
 
+  const endStroke = () => {
+    if (strokeRef.current.length > 0) {
+      onChange(addStroke(drawing.strokes, strokeRef.current));
+    }
+    setStroke([]);
+  };
+
   const gesture = usePanGesture({
     enabled: !isDisabled,
-    disableReanimated: true,
+    runOnJS: true,
     minDistance: 0,
     maxPointers: 1,
     onBegin: addPoint,
     onUpdate: addPoint,
-    onFinalize: () => {
-      if (strokeRef.current.length > 0) {
-        onChange(addStroke(drawing.strokes, strokeRef.current));
-      }
-      setStroke([]);
-    },
+    onFinalize: endStroke,
   });
 
   return (

@@ -1,0 +1,82 @@
+import os
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlmodel import update
+from typer.testing import CliRunner
+
+from tests.factories import build_photo, edit_record
+from tussock.media.cli import app
+from tussock.surveys.models import Photo
+
+
+@pytest.fixture
+def run_media_command(settings):
+    env = {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+    }
+    return lambda *arguments: CliRunner().invoke(app, arguments, env=env, catch_exceptions=False)
+
+
+def delete_photo(engine, caller, photo, days_ago):
+    caller.save(edit_record(photo, deleted=True))
+    synced_at = datetime.now(UTC) - timedelta(days=days_ago)
+    with engine.begin() as connection:
+        connection.execute(update(Photo).where(Photo.id == photo["id"]).values(synced_at=synced_at))
+
+
+def test_check_media_lists_a_missing_file_and_changes_nothing(
+    team, settings, photo_path, run_media_command
+):
+    (settings.media_directory / photo_path).unlink()
+
+    result = run_media_command("check-media")
+
+    assert (result.exit_code, photo_path in result.output) == (1, True)
+    assert team.manager.list_records("photo")[0]["remotePath"] == photo_path
+
+
+def test_request_uploads_clears_the_remote_path_of_a_missing_file(
+    team, settings, photo_path, run_media_command
+):
+    (settings.media_directory / photo_path).unlink()
+    since = team.technician.pull()["nextSince"]
+
+    run_media_command("check-media", "--request-uploads")
+
+    assert team.technician.list_records("photo", since=since)[0]["remotePath"] is None
+
+
+@pytest.mark.usefixtures("photo_path")
+@pytest.mark.parametrize(("days_ago", "expected_file_count"), [(29, 3), (31, 0)])
+def test_purge_media_removes_a_file_and_its_renditions_30_days_after_deletion(
+    engine, team, photo, run_media_command, list_stored_names, days_ago, expected_file_count
+):
+    delete_photo(engine, team.technician, photo, days_ago)
+
+    run_media_command("purge-media")
+
+    assert len(list_stored_names()) == expected_file_count
+
+
+def test_purge_media_keeps_a_file_that_another_record_shares(
+    engine, team, survey, photo, photo_path, run_media_command
+):
+    team.technician.save(build_photo(survey, mediaId=photo["mediaId"]))
+    delete_photo(engine, team.technician, photo, days_ago=31)
+
+    run_media_command("purge-media")
+
+    assert team.manager.get(f"/media/{photo_path}").status_code == 200
+
+
+def test_purge_media_removes_an_abandoned_staging_directory(settings, run_media_command):
+    directory = settings.media_directory / "staging" / "abandoned"
+    directory.mkdir(parents=True)
+    os.utime(directory, (0, 0))
+
+    run_media_command("purge-media")
+
+    assert not directory.exists()
