@@ -32,7 +32,7 @@ def unregister_file(session: Session, file: MediaFile) -> None:
 
 
 def list_purge_candidates(session: Session) -> list[MediaFile]:
-    files = {}
+    files: dict[str, MediaFile] = {}
     for table in OWNER_TABLES:
         deleted_ids = select(table.media_id).where(table.deleted)
         statement = select(MediaFile).where(col(MediaFile.media_id).in_(deleted_ids))

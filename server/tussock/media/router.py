@@ -4,6 +4,7 @@ from tempfile import TemporaryDirectory
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, HTTPException, Request, status
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from sqlmodel import Session
 
@@ -11,7 +12,7 @@ from tussock.accounts.dependencies import CurrentUser, RefreshTokenId, get_curre
 from tussock.accounts.models import User
 from tussock.dependencies import SessionDependency, SettingsDependency
 from tussock.media.multipart import receive_upload
-from tussock.media.schemas import UploadRequest, UploadResponse
+from tussock.media.schemas import UploadFields, UploadRequest, UploadResponse
 from tussock.media.service import find_readable_file, store_upload
 from tussock.media.storage import STAGING_DIRECTORY_NAME, Rendition, get_media_path
 
@@ -24,10 +25,15 @@ UPLOAD_REQUEST_BODY = {
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 
-def get_uploader(request: Request, refresh_token_id: RefreshTokenId) -> User:
+async def get_uploader(request: Request, refresh_token_id: RefreshTokenId) -> User:
     """Authenticate in a session of its own, so that a slow upload holds no database connection."""
-    with Session(request.app.state.engine) as session:
-        return get_current_user(refresh_token_id, session)
+
+    def load_user() -> User:
+        with Session(request.app.state.engine) as session:
+            return get_current_user(refresh_token_id, session)
+
+    async with request.app.state.session_semaphore:
+        return await run_in_threadpool(load_user)
 
 
 def reserve_upload_path(settings: SettingsDependency) -> Iterator[Path]:
