@@ -4,8 +4,8 @@ import {
   pick,
   types as platformTypes,
 } from '@react-native-documents/picker';
-import { isStorageFull, UserError } from '../Utils/errors';
 import { importFile } from './files';
+import { toUnreadableFileError } from './pickerErrors';
 
 // Neither platform has a registered type for GeoJSON, KML or MBTiles, so those need 'any'.
 const PICKER_TYPES = {
@@ -37,12 +37,7 @@ const copySelection = async (uri, name) => {
   if (copy.status === 'success') {
     return importFile(copy.localUri, name);
   }
-  const error = new Error(copy.copyError);
-  throw isStorageFull(error)
-    ? error
-    : new UserError(
-        `${name} could not be read. If it is in cloud storage, download it to this phone first.`,
-      );
+  throw toUnreadableFileError(name, new Error(copy.copyError));
 };
 
 export const documentPicker = {

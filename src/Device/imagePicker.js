@@ -1,5 +1,12 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { importFile } from './files';
+import { toUnreadableFileError } from './pickerErrors';
+
+// For an iCloud photo that cannot be fetched, iOS returns the URI of a file that does not exist.
+const importAsset = ({ uri, fileName }) =>
+  importFile(uri, fileName ?? 'Photo').catch(error => {
+    throw toUnreadableFileError('A photo', error);
+  });
 
 export const imagePicker = {
   /**
@@ -23,9 +30,7 @@ export const imagePicker = {
     if (errorCode && !isDenied) {
       throw new Error(`launchImageLibrary: ${errorMessage ?? errorCode}`);
     }
-    const files = await Promise.all(
-      assets.map(asset => importFile(asset.uri, asset.fileName ?? 'Photo')),
-    );
+    const files = await Promise.all(assets.map(importAsset));
     return { files, isDenied };
   },
 };

@@ -15,11 +15,11 @@ const WATCH_OPTIONS = {
 };
 export const RESTART_DELAY_MS = 3000;
 
-// Android reports an unknown accuracy or altitude as 0, and iOS an unknown accuracy as negative.
+// Android reports an unknown accuracy or altitude as 0.
 const toReading = ({ coords, timestamp, mocked }) => ({
   lat: coords.latitude,
   lon: coords.longitude,
-  accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
+  accuracyM: coords.accuracy || null,
   altitudeM: coords.altitude || null,
   timestamp,
   // A receiver's app feeds Android as a mock provider. iOS does not report the source.
@@ -37,6 +37,10 @@ const stopWatch = () => {
 };
 
 const handlePosition = position => {
+  // iOS marks invalid coordinates with a negative accuracy.
+  if (position.coords.accuracy < 0) {
+    return;
+  }
   clearTimeout(restartTimer);
   subscribers.forEach(({ onReading }) => onReading(toReading(position)));
 };

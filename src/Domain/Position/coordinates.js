@@ -11,7 +11,7 @@ const MAX_DECIMAL_COUNT = 9;
 const HEMISPHERE_NAME_PATTERN = /NORTH|SOUTH|EAST|WEST/g;
 const COORDINATE_PATTERN = /^([NSEW]?)\s*([+-]?)\s*([\d.][^A-Z]*)([NSEW]?)$/;
 // Keyboards substitute curly quotes for primes, and other rings for the degree sign.
-const SEPARATOR_PATTERN = /[\s°º˚*'’‘′´`"”“″:-]+/;
+const SEPARATOR_PATTERN = /[\s°º˚*'’‘′´`"”“″:]+|\b-\b/;
 const COMPONENTS_PATTERN = /^(\d+ ){0,2}(\d+[.,]?\d*|\.\d+)$/;
 
 export const roundDegrees = degrees =>
