@@ -10,6 +10,7 @@ from tussock.accounts.models import Org
 from tussock.commands import load_settings, open_engine, open_transaction, require_current_schema
 from tussock.config import Settings
 from tussock.database import migrate_database
+from tussock.media.cli import app as media_commands
 from tussock.plants.cli import app as plants_commands
 from tussock.templates.service import publish_library
 
@@ -20,6 +21,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(accounts_commands)
+app.add_typer(media_commands)
 app.add_typer(plants_commands)
 
 
