@@ -286,14 +286,14 @@ def upgrade() -> None:
     op.create_index("ix_map_layer_pull", "map_layer", ["org_id", "synced_at"], unique=False)
     op.create_table(
         "media_file",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("remote_path", sa.String(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=True),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(), nullable=False),
         sa.Column("mime", sa.String(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("remote_path", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"],
             ["org.id"],
@@ -306,9 +306,9 @@ def upgrade() -> None:
             ["uploader_id"],
             ["user_account.id"],
         ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("remote_path"),
+        sa.PrimaryKeyConstraint("remote_path"),
     )
+    op.create_index(op.f("ix_media_file_media_id"), "media_file", ["media_id"], unique=False)
     op.create_table(
         "plant_list_file",
         sa.Column("plant_list_id", sa.Uuid(), nullable=False),
