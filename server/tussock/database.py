@@ -11,12 +11,14 @@ from sqlalchemy import Engine, make_url
 from sqlmodel import create_engine
 
 POOL_SIZE = 10
+# The default compression, pglz, would take most of the time that PostgreSQL spends on a push.
+CONNECTION_OPTIONS = "-c timezone=UTC -c default_toast_compression=lz4"
 
 
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC", "client_encoding": "utf8"},
+        connect_args={"options": CONNECTION_OPTIONS, "client_encoding": "utf8"},
         json_serializer=serialize_json,
         json_deserializer=pydantic_core.from_json,
         # Bound parameters hold survey values and password hashes, which must stay out of logs.

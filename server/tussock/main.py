@@ -1,5 +1,6 @@
 """Builds the FastAPI application."""
 
+import gc
 from asyncio import Semaphore
 
 from fastapi import FastAPI
@@ -42,7 +43,7 @@ COMPRESSED_CONTENT_TYPES = (
     "application/zip",
     "image/*",
 )
-GZIP_LEVEL = 4
+GZIP_LEVEL = 6
 
 
 def create_api() -> FastAPI:
@@ -72,4 +73,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["*"],
     )
     app.add_middleware(RequestLogMiddleware)
+    # Parsing a push triggers full collections, which would each rescan every imported module.
+    gc.freeze()
     return app
