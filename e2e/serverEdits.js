@@ -16,19 +16,20 @@ export const pushEdit = async (api, record, changes) => {
 };
 
 /**
- * Submits the technician's draft, or applies keptChanges to it, and then pushes an older edit with
- * conflictingChanges from a second phone. attachments are the points and photos of that edit.
+ * Pushes the technician's draft with status, and then an older edit with conflictingChanges and
+ * attachments from a second phone. Returns the version that the server keeps.
  */
 export const createConflict = async (
   org,
   draft,
   conflictingChanges,
-  { keptChanges = { status: 'submitted' }, attachments = [] } = {},
+  { status = 'submitted', attachments = [] } = {},
 ) => {
   const api = await org.connectAs(org.technician);
-  await pushEdit(api, draft, keptChanges);
+  const kept = await pushEdit(api, draft, { status });
   await api.client.post('/sync/push', {
     deviceId: createId(),
     records: [{ ...draft, ...conflictingChanges }, ...attachments],
   });
+  return kept;
 };

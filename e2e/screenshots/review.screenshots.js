@@ -74,9 +74,8 @@ test('conflicts', async ({ org, openPhone }) => {
     barrels: [{ id: 'barrel', span: 4, defects: [{ id: 'defect', note }] }],
   });
   survey.values = buildValues('Bond Road', 'Rusted invert');
-  await (
-    await org.connectAs(org.technician)
-  ).pushRecords([survey, point, photo]);
+  const api = await org.connectAs(org.technician);
+  await api.pushRecords([survey, point, photo]);
   await createConflict(
     org,
     survey,
@@ -88,12 +87,13 @@ test('conflicts', async ({ org, openPhone }) => {
       ],
     },
   );
-  await createConflict(
+  const draft = await createConflict(
     org,
     buildDraft('CI-JM-02'),
     { values: { road: 'Sheldon Road' } },
-    { keptChanges: { deleted: true } },
+    { status: 'draft' },
   );
+  await pushEdit(api, draft, { deleted: true });
 
   const authorPhone = await openPhone(org.technician);
   await authorPhone.openProject(project.name);

@@ -1,5 +1,6 @@
 import { createId } from '../../src/Utils/ids';
 import { PDF_BYTES } from '../../test/mediaFiles';
+import { uploadDocument } from '../captureSupport';
 import { expect, test } from '../fixtures';
 import { pushEdit } from '../serverEdits';
 import { captureScreen } from './captureScreen';
@@ -13,15 +14,6 @@ const DOCUMENT_NAMES = [
 
 const failRequests = ({ page }, url, status, detail) =>
   page.route(url, route => route.fulfill({ status, json: { detail } }));
-
-const addDocument = async (phone, name) => {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Upload document');
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'application/pdf', buffer: PDF_BYTES });
-  await expect(phone.getByText(name)).toBeVisible();
-};
 
 const pushDocument = async (api, project, name) => {
   const id = createId();
@@ -55,7 +47,8 @@ test('sync states', async ({ org, openPhone }) => {
   await phone.pressButton('Back');
   await phone.selectTab('Documents');
   for (const name of DOCUMENT_NAMES) {
-    await addDocument(phone, name);
+    await uploadDocument(phone, { name, buffer: PDF_BYTES });
+    await expect(phone.getByText(name)).toBeVisible();
   }
   await phone.pressButton(/^Offline/);
   await captureScreen(phone, 'sync-details-offline');
@@ -84,12 +77,12 @@ test('sync states', async ({ org, openPhone }) => {
     status: 413,
     json: { detail: 'This file is over the 50 MB limit.' },
   });
-  await expect(phone.getByRole('button', 'Retry sync')).toBeVisible();
+  await expect(phone.getByText(/^Sync failed.*503/)).toBeVisible();
   await captureScreen(phone, 'sync-details-failed');
 
   await phone.page.unroute('**/sync/**');
   await phone.pressButton('Retry: Access plan.pdf');
-  await expect(phone.getByText('All your work is on the server')).toBeVisible();
+  await expect(phone.getByText('All your work is synced')).toBeVisible();
   await captureScreen(phone, 'sync-details-complete');
   await phone.page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
   await phone.pressButton('Sync now');

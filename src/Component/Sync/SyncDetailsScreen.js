@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../Control/Button';
 import { ConfirmSheet } from '../../Control/ConfirmSheet';
+import { EmptyState } from '../../Control/EmptyState';
 import { Footer } from '../../Control/Footer';
 import { GroupedList } from '../../Control/GroupedList';
 import { Header } from '../../Control/Header';
@@ -10,9 +11,15 @@ import { Screen } from '../../Control/Screen';
 import { useCommand } from '../../Hooks/useCommand';
 import { usePullToRefresh } from '../../Hooks/usePullToRefresh';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
+import { mediaEndpoints } from '../../Redux/Endpoints/mediaEndpoints';
 import { syncEndpoints } from '../../Redux/Endpoints/syncEndpoints';
 import { syncManually } from '../../Redux/syncThunks';
 import { showToast } from '../../Utils/toast';
+import {
+  describeFailure,
+  formatLastSync,
+  listSyncProblems,
+} from './describeSyncStatus';
 import { UnsyncedRow } from './Item/UnsyncedRow';
 import { UploadRow } from './Item/UploadRow';
 import { SyncSummary } from './Page/SyncSummary';
@@ -52,7 +59,14 @@ export const SyncDetailsScreen = ({ navigation }) => {
   const [discardRejectedChange] = useCommand(
     syncEndpoints.discardRejectedChange,
   );
+  const [retryUploads] = useCommand(mediaEndpoints.retryUploads);
   const [itemToDiscard, setItemToDiscard] = useState(null);
+  const hasFailure = status.isOnline && describeFailure(status) !== null;
+
+  const syncEverything = () => {
+    retryUploads();
+    dispatch(syncManually());
+  };
 
   const renderRow = ({ item, upload }) =>
     item ? (
@@ -61,25 +75,33 @@ export const SyncDetailsScreen = ({ navigation }) => {
       <UploadRow upload={upload} />
     );
 
+  const renderItems = items =>
+    items.length + status.uploads.length + listSyncProblems(status).length ===
+    0 ? (
+      <EmptyState
+        icon="cloud-check-outline"
+        title="All your work is synced"
+        message={formatLastSync(status)}
+      />
+    ) : (
+      <GroupedList
+        groups={buildGroups(items, status.uploads)}
+        renderRow={renderRow}
+        ListHeaderComponent={<SyncSummary status={status} />}
+        {...refreshProps}
+      />
+    );
+
   return (
     <Screen>
       <Header title="Sync details" onBack={navigation.goBack} />
-      <QueryView query={itemsQuery}>
-        {items => (
-          <GroupedList
-            groups={buildGroups(items, status.uploads)}
-            renderRow={renderRow}
-            ListHeaderComponent={<SyncSummary status={status} />}
-            {...refreshProps}
-          />
-        )}
-      </QueryView>
+      <QueryView query={itemsQuery}>{renderItems}</QueryView>
       <Footer>
         <Button
           icon="sync"
-          label={status.error ? 'Retry sync' : 'Sync now'}
+          label={hasFailure ? 'Retry all' : 'Sync now'}
           isBusy={status.isSyncing}
-          onPress={() => dispatch(syncManually())}
+          onPress={syncEverything}
         />
       </Footer>
       {itemToDiscard && (

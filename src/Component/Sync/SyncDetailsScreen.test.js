@@ -109,11 +109,9 @@ test('shows the cause of a failed sync, and syncs on Retry', async () => {
   await screen.findByText('Only on this phone');
   restoreRoute();
 
-  await pressButton('Retry sync');
+  await pressButton('Retry all');
 
-  expect(
-    await screen.findByText('All your work is on the server'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('All your work is synced')).toBeOnTheScreen();
 });
 
 test('brings back the version of the server when a rejected change is discarded', async () => {
@@ -128,7 +126,7 @@ test('brings back the version of the server when a rejected change is discarded'
   await pressButton('Discard: Renamed');
   await pressButton('Discard change');
 
-  await screen.findByText('All your work is on the server');
+  await screen.findByText('All your work is synced');
   await pressButton('Back');
   expect(await screen.findByText(org.project.name)).toBeOnTheScreen();
 });
@@ -149,9 +147,7 @@ test('shows the cause of a failed upload, and uploads on Retry', async () => {
 
   await pressButton(/^Retry: /);
 
-  expect(
-    await screen.findByText('All your work is on the server'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('All your work is synced')).toBeOnTheScreen();
 });
 
 test('counts pending uploads in the sign-out warning', async () => {

@@ -1,9 +1,6 @@
 import { sumBy } from '../../Utils/collections';
-import {
-  formatCount,
-  formatDayAndTime,
-  formatNumber,
-} from '../../Utils/format';
+import { formatCount, formatNumber } from '../../Utils/format';
+import { formatLastSync } from './describeSyncStatus';
 
 export const countMissingFiles = ({ fileCounts }) =>
   sumBy(Object.values(fileCounts), counts => counts.missingCount);
@@ -69,8 +66,6 @@ export const describeOfflineStatus = (status, download, sync) => {
     tone: 'success',
     icon: 'check-circle-outline',
     title: 'Ready for the field',
-    message: `This project works without a signal.\nLast sync: ${formatDayAndTime(
-      sync.lastSyncedAt,
-    )}`,
+    message: `This project works without a signal.\n${formatLastSync(sync)}`,
   };
 };

@@ -1,8 +1,12 @@
-// Each function takes the result of useSyncStatus and returns Banner props, or null.
+// Each function takes the result of useSyncStatus. A description is Banner props, or null.
 import moment from 'moment';
 import { MEDIA_KINDS } from '../../Domain/Media/kinds';
 import { isClockWrong } from '../../Domain/Sync/timestamps';
-import { formatCount, formatNumber } from '../../Utils/format';
+import {
+  formatCount,
+  formatDayAndTime,
+  formatNumber,
+} from '../../Utils/format';
 
 const describeSavedWork = ({ unsyncedCount, uploads }) => {
   if (unsyncedCount > 0) {
@@ -58,6 +62,15 @@ export const describeClockOffset = ({ clockOffsetMs }) => {
       .humanize()} ${direction}`,
   };
 };
+
+/** Describes what needs the user's attention, most urgent first. */
+export const listSyncProblems = status =>
+  [describeFailure(status), describeClockOffset(status)].filter(Boolean);
+
+export const formatLastSync = ({ lastSyncedAt }) =>
+  lastSyncedAt
+    ? `Last sync: ${formatDayAndTime(lastSyncedAt)}`
+    : 'Not synced yet';
 
 const describeUpload = ({ kind, uploadedCount, totalCount, fileProgress }) => ({
   icon: 'cloud-upload-outline',

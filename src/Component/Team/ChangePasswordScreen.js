@@ -96,7 +96,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
         <Notice
           tone="neutral"
           icon="cellphone-lock"
-          message="Your other phones are signed out. They keep their unsynced work."
+          message="Your other phones will be signed out. They keep their unsynced work."
         />
       </FormScrollView>
       <Footer>

@@ -11,7 +11,7 @@ const groupConflicts = conflicts => [
     rows: conflicts.filter(conflict => !conflict.isSurveyDeleted),
   },
   {
-    heading: 'Edits of a deleted survey',
+    heading: 'Copies of a deleted survey',
     rows: conflicts.filter(conflict => conflict.isSurveyDeleted),
   },
 ];

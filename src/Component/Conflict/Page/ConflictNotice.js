@@ -16,7 +16,7 @@ export const ConflictNotice = ({ surveyId, style }) => {
         tone="warning"
         icon="source-branch"
         title="Conflict."
-        message="This survey was changed in two places. This version was kept, and the other is safe until a manager decides on it."
+        message="Two phones changed this survey. The other version is saved for a manager to decide on."
         actionLabel="Compare"
         style={style}
         onPress={() => navigation.navigate('Conflict', { conflictId })}

@@ -25,7 +25,9 @@ export const ApprovalSheet = ({ projectId, surveys, onConfirm, onClose }) => {
   return (
     <ConfirmSheet
       title={`Approve ${formatCount(surveys.length, 'survey')}?`}
-      message={`${formatNames(surveys)} can never be changed once approved.`}
+      message={`${formatNames(
+        surveys,
+      )}. An approved survey can never be changed.`}
       confirmLabel={
         duplicates.length + conflicting.length > 0
           ? 'Approve anyway'

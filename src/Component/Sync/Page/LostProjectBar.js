@@ -47,8 +47,12 @@ export const LostProjectBar = ({ project }) => {
         <Notice
           tone="warning"
           icon="folder-off-outline"
-          title="This project was deleted, or you were removed from it."
-          message="Your unsynced work is safe on this phone. Ask a manager to add you back, or move the work to another project of yours."
+          title="Project deleted, or you were removed."
+          message={
+            targetItems.length > 0
+              ? 'Your work is safe on this phone.'
+              : 'Your work is safe on this phone. Ask a manager to add you to a project.'
+          }
         />
         {targetItems.length > 0 && (
           <Button
@@ -69,7 +73,7 @@ export const LostProjectBar = ({ project }) => {
       {target && (
         <ConfirmSheet
           title={`Move your work to ${target.name}?`}
-          message={`Its members will see your surveys, photos and files. ${project.name} then leaves this phone.`}
+          message={`Its members will see your surveys, photos and files. ${project.name} then leaves this phone. If you were removed by mistake, ask to be added back instead.`}
           confirmLabel="Move work"
           onConfirm={moveWork}
           onClose={() => setTarget(null)}

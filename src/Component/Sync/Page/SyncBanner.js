@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../Control/Notice';
-import {
-  describeActivity,
-  describeClockOffset,
-  describeFailure,
-} from '../describeSyncStatus';
+import { describeActivity, listSyncProblems } from '../describeSyncStatus';
 import { useLastSyncText } from '../useLastSyncText';
 import { useSyncStatus } from '../useSyncStatus';
 
@@ -16,7 +12,7 @@ export const SyncBanner = ({ projectId }) => {
   const navigation = useNavigation();
   const status = useSyncStatus(projectId);
   const lastSyncText = useLastSyncText();
-  const problem = describeFailure(status) ?? describeClockOffset(status);
+  const [problem] = listSyncProblems(status);
   if (!problem && !projectId) {
     return null;
   }

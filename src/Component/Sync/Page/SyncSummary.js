@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../Control/Notice';
 import { CARD_GAP, SCREEN_MARGIN } from '../../../Themes/metrics';
-import { formatDayAndTime } from '../../../Utils/format';
 import {
   describeActivity,
-  describeClockOffset,
   describeFailure,
+  formatLastSync,
+  listSyncProblems,
 } from '../describeSyncStatus';
 import { StatusCard } from './StatusCard';
 
@@ -18,36 +18,27 @@ const describeHeadline = status => {
     ? {
         tone: 'warning',
         icon: 'cellphone',
-        title: 'Some work is only on this phone',
+        title: 'Some work has not synced',
       }
     : {
         tone: 'success',
         icon: 'cloud-check-outline',
-        title: 'All your work is on the server',
+        title: 'All your work is synced',
       };
 };
 
 /** status is the result of useSyncStatus. */
-export const SyncSummary = ({ status }) => {
-  const notices = [describeFailure(status), describeClockOffset(status)].filter(
-    Boolean,
-  );
-  return (
-    <View style={styles.summary}>
-      <StatusCard
-        {...describeHeadline(status)}
-        message={
-          status.lastSyncedAt
-            ? `Last sync: ${formatDayAndTime(status.lastSyncedAt)}`
-            : 'Not synced yet'
-        }
-      />
-      {notices.map(notice => (
-        <Notice key={notice.icon} {...notice} />
-      ))}
-    </View>
-  );
-};
+export const SyncSummary = ({ status }) => (
+  <View style={styles.summary}>
+    <StatusCard
+      {...describeHeadline(status)}
+      message={formatLastSync(status)}
+    />
+    {listSyncProblems(status).map(problem => (
+      <Notice key={problem.icon} {...problem} />
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
   summary: { gap: CARD_GAP, paddingTop: SCREEN_MARGIN },

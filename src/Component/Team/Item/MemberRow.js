@@ -1,7 +1,6 @@
 import { IconTile } from '../../../Control/IconTile';
 import { ListRow } from '../../../Control/ListRow';
 import { ROLE_LABELS } from '../../../Domain/Account/roles';
-import { joinDetails } from '../../../Utils/format';
 
 const ROLE_ICONS = {
   technician: 'account-hard-hat-outline',
@@ -10,10 +9,11 @@ const ROLE_ICONS = {
 };
 
 export const MemberRow = ({ member, isCurrentUser, onPress }) => {
-  const details = joinDetails(
+  const details = [
     ROLE_LABELS[member.role],
+    member.email,
     member.isActive && member.hasTemporaryPassword && 'Temporary password',
-  );
+  ];
   return (
     <ListRow
       leading={
@@ -24,7 +24,7 @@ export const MemberRow = ({ member, isCurrentUser, onPress }) => {
         )
       }
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
-      subtitle={`${details}\n${member.email}`}
+      subtitle={details.filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );

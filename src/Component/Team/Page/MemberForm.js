@@ -26,7 +26,7 @@ export const MemberForm = ({ member, otherMembers, onDone }) => {
   const [addMember, isAdding] = useCommand(memberEndpoints.addMember);
   const [updateMember, isUpdating] = useCommand(memberEndpoints.updateMember);
   const [changes, setChanges] = useState({});
-  const [wasSaveAttempted, setWasSaveAttempted] = useState(false);
+  const [isShowingErrors, setIsShowingErrors] = useState(false);
   const [credentials, setCredentials] = useState(null);
 
   const fields = { ...(member ?? BLANK_MEMBER), ...changes };
@@ -36,13 +36,14 @@ export const MemberForm = ({ member, otherMembers, onDone }) => {
     !otherMembers.some(other => other.isActive && isAdmin(other));
   const getFieldProps = key => ({
     value: fields[key],
-    error: wasSaveAttempted && errors[key],
+    error: isShowingErrors && errors[key],
     onChangeText: text => setChanges(current => ({ ...current, [key]: text })),
   });
 
   const handleSave = () => {
-    setWasSaveAttempted(true);
-    if (Object.keys(errors).length > 0) {
+    const hasErrors = Object.keys(errors).length > 0;
+    setIsShowingErrors(hasErrors);
+    if (hasErrors) {
       scrollRef.current.scrollTo({ y: 0 });
     } else if (member) {
       updateMember({ id: member.id, ...changes }, () => {
