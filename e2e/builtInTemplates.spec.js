@@ -5,8 +5,11 @@ import { buildFilledSurvey, listVisibleFields } from '../test/fillTemplate';
 import { createAndReadReport } from '../test/readPdf';
 import { expect, test } from './fixtures';
 
-// A narrow cell wraps its text, even inside a word, and a sheet may print a code in capitals.
-const normalizeText = text => text.replace(/\s/g, '').toLowerCase();
+// The Corps sheet prints the symbol that it reads from the MLRA text, so that needs a real one.
+const INITIAL_VALUES = { wetlandDetermination: { mlra: '17' } };
+
+// A narrow cell wraps its text, even inside a word.
+const removeSpaces = text => text.replace(/\s/g, '');
 
 /** Returns the typed answers and the results of library formulas of survey as the app shows them. */
 const listAnswers = (template, survey) =>
@@ -31,10 +34,10 @@ test('every built-in template is filled, submitted and printed', async ({
       surveyIds: [survey.id],
       includesConfidentialLocations,
     };
-    const reportText = normalizeText(
+    const reportText = removeSpaces(
       (await createAndReadReport(managerApi, request)).text,
     );
-    return ({ text }) => reportText.includes(normalizeText(text));
+    return ({ text }) => reportText.includes(removeSpaces(text));
   };
 
   for (const template of templates) {
@@ -43,6 +46,7 @@ test('every built-in template is filled, submitted and printed', async ({
         project,
         template,
         author: org.technician,
+        values: INITIAL_VALUES[template.libraryKey],
       });
       await technicianApi.pushRecords([survey, ...points, ...photos]);
       const answers = listAnswers(template, survey);

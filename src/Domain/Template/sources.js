@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { hasRows } from '../Form/fieldTypes';
 import { getOptions } from '../Form/options';
 import { FORMULAS } from '../Formula/formulas';
@@ -48,7 +47,7 @@ const listPartSources = field => {
   return hasRows(field)
     ? [
         ...listCoverSources(field),
-        ...(field.columns ?? []).flatMap(column => listFieldSources(column)),
+        ...(field.columns ?? []).flatMap(listFieldSources),
       ].map(source => ({
         ...source,
         isList: true,
@@ -56,15 +55,14 @@ const listPartSources = field => {
     : [];
 };
 
-// Validation runs on every keystroke, and an edit leaves most fields the same object.
-const listFieldSources = weakMapMemoize(field => [
+const listFieldSources = field => [
   toSource(field),
   ...listPartSources(field).map(part => ({
     ...part,
     reference: `${field.key}.${part.reference}`,
     label: `${getFieldLabel(field)}: ${part.label}`,
   })),
-]);
+];
 
 const listRowSources = scope =>
   listCoverSources(scope.owner).map(source => ({
