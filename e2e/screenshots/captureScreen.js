@@ -10,6 +10,7 @@ const SIZE_NAMES = (process.env.SCREENSHOT_SIZES ?? 'phone,small,tablet').split(
   ',',
 );
 const RENDER_DELAY_MS = 250;
+const SHEET_ANIMATION_MS = 900;
 // A phone has no tab order through scroll views, and its native modal has no name to set.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-dialog-name'];
 
@@ -34,7 +35,10 @@ export const captureScreen = async ({ page }, name) => {
     await page.emulateMedia({ colorScheme });
     for (const sizeName of SIZE_NAMES) {
       await page.setViewportSize(VIEWPORTS[sizeName]);
-      await page.waitForTimeout(RENDER_DELAY_MS);
+      const hasSheet = (await page.getByRole('dialog').count()) > 0;
+      await page.waitForTimeout(
+        hasSheet ? SHEET_ANIMATION_MS : RENDER_DELAY_MS,
+      );
       await page.screenshot({
         path: `out/screenshots/${sizeName}/${name}-${colorScheme}.png`,
       });

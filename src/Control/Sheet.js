@@ -4,8 +4,9 @@ import {
   useContext,
   useEffect,
   useRef,
+  useState,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS } from '../Themes/metrics';
@@ -13,6 +14,7 @@ import { createStyles } from '../Themes/theme';
 import { AppText } from './AppText';
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
+const RELAYOUT_DELAY_MS = 150;
 
 const CloseSheetContext = createContext(null);
 
@@ -21,6 +23,26 @@ const CloseSheetContext = createContext(null);
  * because iOS cannot present a picker or a second modal over one that is closing.
  */
 export const useCloseSheet = () => useContext(CloseSheetContext);
+
+/**
+ * The library repositions a sheet only when its content's height changes, which would leave it off
+ * screen after a tablet rotates. This view changes that height by a point after each resize.
+ */
+const RelayoutSpacer = () => {
+  const windowHeight = useWindowDimensions().height;
+  const [layout, setLayout] = useState({ windowHeight, height: 0 });
+  useEffect(() => {
+    if (layout.windowHeight === windowHeight) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setLayout({ windowHeight, height: 1 - layout.height }),
+      RELAYOUT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [layout, windowHeight]);
+  return <View style={{ height: layout.height }} />;
+};
 
 /** A bottom sheet that opens when it mounts. Its parent unmounts it in onClose. */
 export const Sheet = ({
@@ -82,6 +104,7 @@ export const Sheet = ({
           <View style={hasRows ? styles.rows : styles.content}>{children}</View>
         </ScrollView>
       </CloseSheetContext>
+      <RelayoutSpacer />
     </ActionSheet>
   );
 };
