@@ -110,3 +110,14 @@ def test_photo_is_upright_and_unstretched(team, add_photo_survey, orientation):
     [(width, height)] = pdf.list_drawn_sizes(-1)
     assert width / height == pytest.approx(2)
     assert pdf.list_images(-1)[0].convert("L").getpixel((5, 5)) > 240
+
+
+def test_inline_photos_also_print_together_in_their_survey(team, add_survey):
+    values = {"baseline": [create_id()], "repeat": [create_id()]}
+    survey = add_survey([build_field(key, "photo", isPrintedInline=True) for key in values], values)
+    for [photo_id] in values.values():
+        save_photo(team, survey, photo_id)
+
+    pdf = create_pdf(team.manager, survey)
+
+    assert len(pdf.list_images(pdf.find_page_index("Photo 1 · Baseline Photo 2 · Repeat"))) == 2

@@ -33,7 +33,11 @@ ESRI_DATUMS = {
     "NAD83(PA11)": ("GCS_NAD_1983_PA11", "D_NAD_1983_PA11", GRS80_SPHEROID),
     "NAD83(MA11)": ("GCS_NAD_1983_MA11", "D_NAD_1983_MA11", GRS80_SPHEROID),
     "ITRF2014": ("ITRF2014", "International_Terrestrial_Reference_Frame_2014", GRS80_SPHEROID),
-    "ITRF2020": ("ITRF2020", "International_Terrestrial_Reference_Frame_2020", GRS80_SPHEROID),
+    "ITRF2020": (
+        "GCS_ITRF2020",
+        "D_International_Terrestrial_Reference_Frame_2020",
+        GRS80_SPHEROID,
+    ),
 }
 
 

@@ -11,7 +11,7 @@ from tussock.reports.content.selection import Selection
 from tussock.reports.layouts.registry import build_survey_layout
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part, PartStart, ReportDocument
-from tussock.reports.pdf.headings import keep_headings_with_content
+from tussock.reports.pdf.pagination import keep_headings_with_content
 from tussock.reports.pdf.style import Brand
 from tussock.reports.schemas import ReportCreate
 from tussock.reports.sections.aquatic_resources import build_aquatic_resources

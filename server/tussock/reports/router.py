@@ -10,9 +10,9 @@ from tussock.projects.service import list_accessible_project_ids
 from tussock.reports.models import Report
 from tussock.reports.schemas import ReportCreate, ReportPublic
 from tussock.reports.service import generate_report, save_report
-from tussock.reports.worker import run_job
+from tussock.reports.worker import run_job, start_fork_server
 
-router = APIRouter(tags=["reports"])
+router = APIRouter(tags=["reports"], lifespan=start_fork_server)
 
 
 @router.post("/reports", status_code=status.HTTP_201_CREATED)

@@ -4,15 +4,16 @@ A job stores nothing until its file is complete, so an interrupted one leaves no
 """
 
 import multiprocessing
-from collections.abc import Callable, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from concurrent.futures import ProcessPoolExecutor
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
 from functools import partial
+from multiprocessing import forkserver
 from typing import TypeVar
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
-from fastapi import HTTPException, status
+from fastapi import FastAPI, HTTPException, status
 from sqlmodel import Session
 
 from tussock.accounts.models import User
@@ -29,6 +30,13 @@ JOB_LIMITER = CapacityLimiter(2)
 # Workers fork from a process that has already imported the libraries and parsed the fonts.
 PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
 PROCESS_CONTEXT.set_forkserver_preload(["tussock.main", "psycopg"])
+
+
+@asynccontextmanager
+async def start_fork_server(_: FastAPI) -> AsyncIterator[None]:
+    """Start the imports in the background, so that the first report does not wait for them."""
+    forkserver.ensure_running()
+    yield
 
 
 @contextmanager

@@ -80,6 +80,7 @@ class FormField(Quantity):
     allows_other: bool = False
     is_signature: bool = False
     is_full_page: bool = False
+    is_printed_inline: bool = False
     is_matrix: bool = False
     row_label: str = ""
     is_free_text: bool = False

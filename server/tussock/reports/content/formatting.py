@@ -141,8 +141,9 @@ def format_option(answer: Answer, value: Any) -> str:
 
 
 def format_species(row: Row) -> str:
-    name, common_name = format_key(row, "scientificName"), format_key(row, "commonName")
-    return f"{name} ({common_name})" if common_name else name
+    name = format_key(row, "scientificName")
+    details = join_details(format_key(row, "commonName"), format_key(row, "indicatorStatus"))
+    return f"{name} ({details})" if details else name
 
 
 FORMATTERS: dict[str, Callable[[Answer], str]] = {
@@ -189,7 +190,9 @@ def format_in_full(answer: Answer) -> str:
     """Return answer as one text, with every output of a computed field on a labeled line."""
     lines = list_lines(answer)
     return "\n".join(
-        text if label == answer.field.label else f"{label}: {text}" for label, text in lines if text
+        text if answer.field.label.endswith(label) else f"{label}: {text}"
+        for label, text in lines
+        if text
     )
 
 

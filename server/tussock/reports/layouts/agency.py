@@ -8,12 +8,14 @@ from reportlab.platypus import Flowable, PageBreak
 
 from tussock.reports.content.answers import Answer, SurveyContent
 from tussock.reports.content.form import Form, FormSection
-from tussock.reports.layouts.blocks import build_photo_pairs
-from tussock.reports.layouts.grid import build_box_grid, build_checklist_grid
+from tussock.reports.content.formatting import join_details
+from tussock.reports.layouts.agency_boxes import create_agency_box, create_checklist_boxes
+from tussock.reports.layouts.grid import BOX_RULES, build_box_grid
 from tussock.reports.layouts.renderer import AnswerRenderer
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf.document import FooterText
 from tussock.reports.pdf.headings import build_section_heading
+from tussock.reports.pdf.pagination import keep_ending_together
 from tussock.reports.pdf.style import Brand
 
 ITEM_NUMBER = re.compile(r"[A-Z]?\d+[a-z]?\. ")
@@ -21,7 +23,7 @@ ITEM_NUMBER = re.compile(r"[A-Z]?\d+[a-z]?\. ")
 
 class AgencyRenderer(AnswerRenderer):
     def build_fields(self, answers: list[Answer]) -> list[Flowable]:
-        return [*build_box_grid(answers), *build_photo_pairs(answers)]
+        return build_box_grid([create_agency_box(answer) for answer in answers], BOX_RULES)
 
     def is_block(self, answer: Answer) -> bool:
         field = answer.field
@@ -32,7 +34,7 @@ class AgencyRenderer(AnswerRenderer):
         if answer.field.type != "checklist" or answer.field.is_matrix:
             return super().build_block(answer)
         details = super().build_block(answer) if answer.rows and answer.field.columns else []
-        return [*build_checklist_grid(answer), *details]
+        return [*build_box_grid(create_checklist_boxes(answer), BOX_RULES), *details]
 
 
 def number_answers(form: Form, answers: list[Answer]) -> list[Answer]:
@@ -54,20 +56,27 @@ def build_agency_section(
     return [*heading, *AgencyRenderer().build_answers(answers)]
 
 
+def build_agency_part(
+    survey: SurveyContent, sections: list[tuple[FormSection, list[Answer]]], brand: Brand
+) -> list[Flowable]:
+    """Print sections that share a formNumber, under their own title."""
+    form, first_section = survey.form, sections[0][0]
+    flowables = build_survey_title(survey, first_section.form_title or form.name, brand)
+    for section, answers in sections:
+        flowables += build_agency_section(section, number_answers(form, answers), brand)
+    return [
+        FooterText(join_details(form.name, first_section.form_number)),
+        *keep_ending_together(flowables),
+    ]
+
+
 def build_agency_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
     """Start a page for each formNumber. One after the first is omitted if it is wholly blank."""
     flowables: list[Flowable] = []
-    for form_number, group in groupby(survey.list_sections(), lambda pair: pair[0].form_number):
+    for _, group in groupby(survey.list_sections(), lambda pair: pair[0].form_number):
         sections = list(group)
-        if flowables and all(answer.is_blank for _, answers in sections for answer in answers):
-            continue
-        if flowables:
-            flowables.append(PageBreak())
-        if form_number:
-            flowables.append(FooterText(f"Based on {form_number}"))
-        flowables += build_survey_title(
-            survey, sections[0][0].form_title or survey.form.name, brand
-        )
-        for section, answers in sections:
-            flowables += build_agency_section(section, number_answers(survey.form, answers), brand)
-    return flowables
+        if not flowables:
+            flowables = build_agency_part(survey, sections, brand)
+        elif not all(answer.is_blank for _, answers in sections for answer in answers):
+            flowables += [PageBreak(), *build_agency_part(survey, sections, brand)]
+    return flowables or build_survey_title(survey, survey.form.name, brand)

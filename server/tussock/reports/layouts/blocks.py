@@ -1,6 +1,6 @@
 """The answers that need more than a line of text: rows, flags, photos, sketches and signatures."""
 
-from reportlab.platypus import Flowable, KeepTogether, Spacer
+from reportlab.platypus import Flowable, Spacer
 
 from tussock.reports.content.answers import Answer, PhotoSet, Row
 from tussock.reports.content.form import FormField
@@ -19,6 +19,7 @@ from tussock.reports.pdf.figures import (
     build_full_width_photo,
     build_photo,
     build_strokes,
+    keep_whole,
 )
 from tussock.reports.pdf.headings import build_block_label
 from tussock.reports.pdf.tables import FIRST_CELL, Cell, build_data_table, build_table
@@ -38,7 +39,7 @@ def build_cell(row: Row, field: FormField) -> Cell:
     text = format_in_full(row.answers[field.key]) if field.key in row.answers else ""
     if field.key == "scientificName" or field.type == "species":
         return Cell(text, style.CELL_ITALIC)
-    return Cell(text, style.CELL_NUMBER if field.type == "number" else style.CELL)
+    return Cell(text)
 
 
 def build_row_table(answer: Answer) -> list[Flowable]:
@@ -71,8 +72,12 @@ def build_flag_table(answer: Answer) -> list[Flowable]:
     ]
 
 
+def has_inline_photos(answer: Answer) -> bool:
+    return answer.field.is_printed_inline and isinstance(answer.value, PhotoSet)
+
+
 def build_photo_pairs(answers: list[Answer]) -> list[Flowable]:
-    """Return the photos of answers two abreast, each with its number in the photo log."""
+    """Return the inline photos of answers two abreast, each with its number in the photo log."""
     width = style.CONTENT_WIDTH / 2
     cells = [
         [
@@ -80,11 +85,11 @@ def build_photo_pairs(answers: list[Answer]) -> list[Flowable]:
             build_text(join_details(f"Photo {photo.number}", answer.field.label), style.NOTE),
         ]
         for answer in answers
-        if isinstance(answer.value, PhotoSet)
+        if has_inline_photos(answer)
         for photo in answer.value.photos
     ]
     pairs = [cells[start : start + 2] for start in range(0, len(cells), 2)]
-    return [KeepTogether(build_table([pair], [width] * len(pair))) for pair in pairs]
+    return [keep_whole(build_table([pair], [width] * len(pair))) for pair in pairs]
 
 
 def build_signature(drawing: Drawing | None, caption: str) -> Flowable:
@@ -105,7 +110,7 @@ def build_figure(answer: Answer) -> list[Flowable]:
         label = join_details(field.label, format_answer(answer))
         return [build_block_label(label), *map(build_full_width_photo, answer.value.photos)]
     if field.is_signature:
-        figure = KeepTogether(build_signature(answer.value, format_answer(answer)))
+        figure = keep_whole(build_signature(answer.value, format_answer(answer)))
     else:
         max_height = MAX_FIGURE_HEIGHT if field.is_full_page else SKETCH_HEIGHT
         figure = build_strokes(answer.value, style.CONTENT_WIDTH, max_height, has_border=True)

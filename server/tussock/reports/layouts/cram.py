@@ -11,6 +11,7 @@ from tussock.reports.layouts.grid import BOX_RULES
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import build_section_heading
+from tussock.reports.pdf.pagination import keep_ending_together
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import build_table
 from tussock.reports.pdf.text import build_text
@@ -48,7 +49,7 @@ def build_scoring_table(values: Row, scores: Answer) -> Flowable:
                 label = f"{next(metric_numbers)}. {values.answers[key].field.label}"
                 texts = (label, format_key(values, key), format_key(values, f"{key}Comment"))
                 rows.append([build_text(text) for text in texts])
-    return build_table(rows, COLUMN_WIDTHS, [*shading, *BOX_RULES])
+    return build_table(rows, COLUMN_WIDTHS, [*shading, BOX_RULES])
 
 
 def build_cram_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
@@ -59,4 +60,4 @@ def build_cram_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
         flowables.append(build_scoring_table(survey.values, scores))
     for section, answers in survey.list_sections():
         flowables += build_agency_section(section, answers, brand)
-    return flowables
+    return keep_ending_together(flowables)

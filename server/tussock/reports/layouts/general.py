@@ -1,34 +1,31 @@
-"""The layout of every form that names no other: each label beside its value."""
+"""The layout of every form that names no other: each value under its label."""
 
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import Answer, SurveyContent
 from tussock.reports.content.formatting import list_lines
-from tussock.reports.layouts.blocks import build_photo_pairs
-from tussock.reports.layouts.renderer import AnswerRenderer, count_photo_fields
+from tussock.reports.layouts.grid import build_box_grid, create_box
+from tussock.reports.layouts.renderer import AnswerRenderer
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import build_section_heading
+from tussock.reports.pdf.pagination import keep_ending_together
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.tables import ROW_RULES, build_table
-from tussock.reports.pdf.text import build_text
+from tussock.reports.pdf.tables import ROW_RULES
+from tussock.reports.pdf.text import build_text, measure_text
 
-LABEL_WIDTH = 190
 UNANSWERED_TEXT = "—"
 
 
 class GeneralRenderer(AnswerRenderer):
     def build_fields(self, answers: list[Answer]) -> list[Flowable]:
-        rows = []
+        boxes = []
         for answer in answers:
             value_style = style.BODY_BOLD if answer.field.type == "computed" else style.BODY
-            rows += [
-                [build_text(label, style.LABEL), build_text(text or UNANSWERED_TEXT, value_style)]
-                for label, text in list_lines(answer)
-            ]
-        table = build_table(rows, [LABEL_WIDTH, style.CONTENT_WIDTH - LABEL_WIDTH], [ROW_RULES])
-        # Two photo fields are a comparison, such as a baseline and its repeat.
-        return [table, *(build_photo_pairs(answers) if count_photo_fields(answers) == 2 else [])]
+            for label, text in list_lines(answer):
+                value = build_text(text or UNANSWERED_TEXT, value_style)
+                boxes.append(create_box(label, value, measure_text(text, value_style)))
+        return build_box_grid(boxes, ROW_RULES)
 
 
 def build_general_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
@@ -37,4 +34,4 @@ def build_general_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
         if section.label:
             flowables.append(build_section_heading(section.label, brand))
         flowables += GeneralRenderer().build_answers(answers)
-    return flowables
+    return keep_ending_together(flowables)

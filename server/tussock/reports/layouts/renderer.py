@@ -2,26 +2,33 @@
 
 from abc import ABC, abstractmethod
 from collections.abc import Iterable
-from itertools import groupby
+from itertools import chain, groupby
 
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import Answer, PhotoSet, Row
+from tussock.reports.content.form import FormField
+from tussock.reports.content.formatting import format_answer
 from tussock.reports.content.values import Geometry
 from tussock.reports.layouts.blocks import (
     build_figure,
     build_flag_table,
+    build_photo_pairs,
     build_row_table,
+    has_inline_photos,
     list_answered_columns,
 )
 from tussock.reports.pdf.headings import build_subheading
 
 MAX_TABLE_COLUMN_COUNT = 7
-NAME_KEYS = {"scientificName", "commonName"}
+MAX_CELL_TEXT_LENGTH = 250
+NAME_KEYS = {"scientificName", "commonName", "indicatorStatus"}
 
 
-def count_photo_fields(answers: Iterable[Answer]) -> int:
-    return sum(isinstance(answer.value, PhotoSet) for answer in answers)
+def name_row(field: FormField, row: Row) -> str:
+    """Return row's label, after its field's unless that would repeat it."""
+    is_repeated = field.type == "table" and field.label.startswith(field.row_label)
+    return row.label if is_repeated else f"{field.label}: {row.label}"
 
 
 def split_at_headings(answers: Iterable[Answer]) -> list[list[Answer]]:
@@ -51,9 +58,9 @@ class AnswerRenderer(ABC):
             return any(field.key not in NAME_KEYS for field in list_answered_columns(answer))
         return bool(answer.rows)
 
-    def fits_table_row(self, row: Row) -> bool:
-        answers = row.answers.values()
-        return count_photo_fields(answers) < 2 and not any(map(self.is_block, answers))
+    def fits_table_cell(self, answer: Answer) -> bool:
+        is_long = len(format_answer(answer)) > MAX_CELL_TEXT_LENGTH
+        return not (is_long or has_inline_photos(answer) or self.is_block(answer))
 
     def build_block(self, answer: Answer) -> list[Flowable]:
         if isinstance(answer.value, Geometry):
@@ -61,30 +68,32 @@ class AnswerRenderer(ABC):
         if not answer.rows:
             return build_figure(answer)
         is_narrow = len(list_answered_columns(answer)) <= MAX_TABLE_COLUMN_COUNT
-        if is_narrow and all(map(self.fits_table_row, answer.rows)):
+        cells = (cell for row in answer.rows for cell in row.answers.values())
+        if is_narrow and all(map(self.fits_table_cell, cells)):
             return build_row_table(answer)
         # A checklist's item is already the row's label.
         keys = [field.key for field in list_answered_columns(answer) if field.key != "id"]
-        flowables = []
+        flowables: list[Flowable] = []
         for row in answer.rows:
             answers = [row.answers[key] for key in keys if key in row.answers]
-            flowables += [build_subheading(row.label), *self.build_answers(answers)]
+            flowables += [build_subheading(name_row(answer.field, row)), *self.build_group(answers)]
+        return flowables
+
+    def build_group(self, answers: list[Answer]) -> list[Flowable]:
+        flowables: list[Flowable] = []
+        for is_block, grouped_answers in groupby(answers, self.is_block):
+            run = list(grouped_answers)
+            if is_block:
+                flowables += chain.from_iterable(map(self.build_block, run))
+            else:
+                flowables += [*self.build_fields(run), *build_photo_pairs(run)]
         return flowables
 
     def build_answers(self, answers: list[Answer]) -> list[Flowable]:
-        flowables = []
+        flowables: list[Flowable] = []
         for group in split_at_headings(answers):
-            first_field = group[0].field
-            is_repeated = self.is_block(group[0]) and first_field.label.endswith(
-                first_field.heading
-            )
-            if first_field.heading and not is_repeated:
-                flowables.append(build_subheading(first_field.heading))
-            for is_block, run in groupby(group, self.is_block):
-                if is_block:
-                    flowables += [
-                        flowable for answer in run for flowable in self.build_block(answer)
-                    ]
-                else:
-                    flowables += self.build_fields(list(run))
+            heading, label = group[0].field.heading, group[0].field.label
+            if heading and not (self.is_block(group[0]) and label.endswith(heading)):
+                flowables.append(build_subheading(heading))
+            flowables += self.build_group(group)
         return flowables

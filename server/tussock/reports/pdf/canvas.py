@@ -4,13 +4,14 @@ from collections.abc import Callable, Sequence
 from pathlib import Path
 from typing import Any, NamedTuple
 
+from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, KeepInFrame
 
 from tussock.reports.pdf import style
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.text import build_text
+from tussock.reports.pdf.text import build_text, measure_text
 
 
 class Box(NamedTuple):
@@ -48,6 +49,18 @@ class ReportCanvas(Canvas):  # type: ignore[misc]
         _, height = frame.wrapOn(self, box.width, box.height)
         frame.drawOn(self, box.x, box.y + (box.height - height) / 2)
 
+    def draw_fitted_text(self, text: str, text_style: ParagraphStyle, box: Box) -> None:
+        spare_width = box.width - measure_text(text, text_style)
+        if spare_width < 0 or not text.isprintable():
+            self.draw_fitted([build_text(text, text_style)], box)
+            return
+        # One line needs no Paragraph, which is slow enough to matter on every page.
+        left = box.x + (spare_width if text_style.alignment == TA_RIGHT else 0)
+        self.set_text_style(text_style)
+        self.drawString(
+            left, box.y + (box.height + text_style.leading) / 2 - text_style.fontSize, text
+        )
+
     def draw_fitted_image(self, path: Path, box: Box, anchor: str) -> None:
         # Given a path, ReportLab embeds a JPEG once and without decoding it.
         self.drawImage(str(path), *box, mask="auto", preserveAspectRatio=True, anchor=anchor)
@@ -58,7 +71,7 @@ class ReportCanvas(Canvas):  # type: ignore[misc]
             self.draw_fitted_image(brand.logo_path, box, anchor="w")
         else:
             name_style = style.create_style(style.BOLD_FONT, name_size, brand.text_color)
-            self.draw_fitted([build_text(brand.name, name_style)], box)
+            self.draw_fitted_text(brand.name, name_style, box)
 
     def draw_outline(self, rings: Sequence[Sequence[tuple[float, float]]], is_filled: bool) -> None:
         """Stroke each ring, and fill them by the even-odd rule, which leaves holes open."""

@@ -11,7 +11,6 @@ from tussock.reports.content.notes import CONFIDENTIAL_MARK
 from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import Box
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.text import build_text
 
 LEFT = style.SIDE_MARGIN
 RIGHT = style.PAGE_WIDTH - style.SIDE_MARGIN
@@ -99,12 +98,10 @@ class ReportDocument(BaseDocTemplate):  # type: ignore[misc]
     def draw_header(self) -> None:
         canvas, brand, part = self.canv, self.brand, self.part
         canvas.draw_logo(brand, LOGO_BOX, name_size=8.5)
-        canvas.draw_fitted([build_text(brand.header_text, HEADER_TEXT)], HEADER_TEXT_BOX)
+        canvas.draw_fitted_text(brand.header_text, HEADER_TEXT, HEADER_TEXT_BOX)
         canvas.setStrokeColor(brand.color)
         canvas.line(LEFT, RULE_Y, RIGHT, RULE_Y)
-        canvas.draw_fitted(
-            [build_text(part.survey_label or self.subject, style.CAPTION)], LABEL_BOX
-        )
+        canvas.draw_fitted_text(part.survey_label or self.subject, style.CAPTION, LABEL_BOX)
         if part.survey_label:
             sheet = part.page_count
             canvas.draw_deferred_text(
@@ -112,7 +109,7 @@ class ReportDocument(BaseDocTemplate):  # type: ignore[misc]
             )
 
     def draw_footer(self) -> None:
-        self.canv.draw_fitted([build_text(self.footer_text, style.CAPTION)], FOOTER_BOX)
+        self.canv.draw_fitted_text(self.footer_text, style.CAPTION, FOOTER_BOX)
         page = self.page
         self.canv.draw_deferred_text(
             RIGHT, FOOTER_BOX.y + 7.3, style.CAPTION, lambda: f"Page {page} of {self.page}"

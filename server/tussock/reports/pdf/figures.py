@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from io import BytesIO
 
+import PIL.Image
 from reportlab.platypus import Flowable, Image
 
 from tussock.media.renditions import decode_image, flatten_on_white
@@ -28,7 +29,15 @@ class Figure(Flowable):  # type: ignore[misc]
         self.draw_content(self.canv)
 
 
-def build_photo(photo: NumberedPhoto, width: float, height: float) -> Flowable:
+def keep_whole(flowable: Flowable) -> Figure:
+    """Return flowable as a figure, which never splits across pages, with a gap below it."""
+    width, height = flowable.wrap(style.CONTENT_WIDTH, style.CONTENT_HEIGHT)
+    return Figure(width, height + FIGURE_GAP, lambda canvas: flowable.drawOn(canvas, 0, FIGURE_GAP))
+
+
+def build_photo(photo: NumberedPhoto, width: float, max_height: float) -> Flowable:
+    with PIL.Image.open(photo.rendition_path) as image:
+        height = min(max_height, width * image.height / image.width)
     box = Box(0, 0, width, height)
     return Figure(
         width, height, lambda canvas: canvas.draw_fitted_image(photo.rendition_path, box, "sw")
@@ -41,12 +50,7 @@ def build_full_width_photo(photo: NumberedPhoto) -> Flowable:
     image = decode_image(photo.original_path, FULL_WIDTH_PIXELS)
     image.thumbnail((FULL_WIDTH_PIXELS, FULL_WIDTH_PIXELS))
     flatten_on_white(image).save(jpeg, "JPEG")
-    fitted = Image(jpeg, style.CONTENT_WIDTH, MAX_FIGURE_HEIGHT, kind="proportional")
-    return Figure(
-        fitted.drawWidth,
-        fitted.drawHeight + FIGURE_GAP,
-        lambda canvas: fitted.drawOn(canvas, 0, FIGURE_GAP),
-    )
+    return keep_whole(Image(jpeg, style.CONTENT_WIDTH, MAX_FIGURE_HEIGHT, kind="proportional"))
 
 
 def build_strokes(
@@ -54,13 +58,11 @@ def build_strokes(
 ) -> Flowable:
     scale = min(max_width / drawing.width, max_height / drawing.height)
     width, height = drawing.width * scale, drawing.height * scale
-    gap = FIGURE_GAP if has_border else 0
 
     def draw_strokes(canvas: ReportCanvas) -> None:
-        canvas.translate(0, gap)
-        canvas.clip_to_size(width, height)
         canvas.setStrokeColor(style.RULE_COLOR)
         canvas.rect(0, 0, width, height, stroke=has_border)
+        canvas.clip_to_size(width, height)
         canvas.setStrokeColor(style.TEXT_COLOR)
         canvas.setLineCap(ROUND)
         canvas.setLineJoin(ROUND)
@@ -68,4 +70,4 @@ def build_strokes(
             points = [(x * scale, height - y * scale) for x, y in stroke]
             canvas.draw_outline([points], is_filled=False)
 
-    return Figure(width, height + gap, draw_strokes)
+    return Figure(width, height, draw_strokes)

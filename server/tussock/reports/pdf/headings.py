@@ -1,15 +1,12 @@
-"""Headings, and the rule that keeps each on the same page as the start of its content."""
+"""The four levels of heading."""
 
-from reportlab.platypus import ActionFlowable, CondPageBreak, Flowable, PageBreak, Paragraph
+from reportlab.platypus import Flowable, Paragraph
 
 from tussock.reports.pdf import style
 from tussock.reports.pdf.document import Part, PartStart
-from tussock.reports.pdf.figures import Figure
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.text import escape_text
 
-# Enough for a table's header and first row, or for a signature.
-MIN_CONTENT_HEIGHT = 85
 BAND_PADDING = 3
 
 
@@ -51,27 +48,3 @@ def build_subheading(text: str) -> Heading:
 
 def build_block_label(text: str) -> Heading:
     return Heading(escape_text(text), style.BLOCK_LABEL)
-
-
-def measure_height(flowable: Flowable) -> float:
-    _, height = flowable.wrap(style.CONTENT_WIDTH, style.CONTENT_HEIGHT)
-    return float(flowable.getSpaceBefore() + height + flowable.getSpaceAfter())
-
-
-def keep_headings_with_content(flowables: list[Flowable]) -> list[Flowable]:
-    """Return flowables with a conditional page break before each run of headings.
-
-    ReportLab's keepWithNext would move a whole table to the next page instead of splitting it.
-    """
-    story: list[Flowable] = []
-    headings: list[Flowable] = []
-    for flowable in flowables:
-        if isinstance(flowable, Heading):
-            headings.append(flowable)
-            continue
-        if headings and not (story and isinstance(story[-1], PageBreak | ActionFlowable)):
-            content_height = flowable.height if isinstance(flowable, Figure) else MIN_CONTENT_HEIGHT
-            story.append(CondPageBreak(sum(map(measure_height, headings)) + content_height))
-        story += [*headings, flowable]
-        headings = []
-    return story + headings

@@ -11,8 +11,7 @@ from tussock.reports.pdf.text import build_text, measure_text
 
 FIRST_CELL = (0, 0)
 LAST_CELL = (-1, -1)
-# A row is split only if both parts are at least this tall.
-MIN_SPLIT_HEIGHT = 28
+MIN_SPLIT_HEIGHT = 60
 MAX_UNBROKEN_WIDTH = 110
 # Text this short, such as a date, counts as one word.
 MAX_UNBROKEN_LENGTH = 12
@@ -23,6 +22,14 @@ BASE_COMMANDS = [
     ("RIGHTPADDING", FIRST_CELL, LAST_CELL, style.CELL_PADDING),
 ]
 ROW_RULES = ("LINEBELOW", FIRST_CELL, LAST_CELL, 0.5, style.RULE_COLOR)
+
+
+class FlowingTable(Table):  # type: ignore[misc]
+    def split(self, available_width: float, available_height: float) -> Any:
+        # A split in less height would leave a label on one page and its value on the next.
+        if available_height < MIN_SPLIT_HEIGHT:
+            return []
+        return super().split(available_width, available_height)
 
 
 class Cell(NamedTuple):
@@ -37,12 +44,12 @@ def build_table(
     header_row_count: int = 0,
     space_after: float = 0,
 ) -> Table:
-    return Table(
+    return FlowingTable(
         rows,
         colWidths=column_widths,
         style=[*BASE_COMMANDS, *commands],
         repeatRows=header_row_count,
-        splitInRow=MIN_SPLIT_HEIGHT,
+        splitInRow=1,
         hAlign="LEFT",
         spaceAfter=space_after,
     )

@@ -62,6 +62,6 @@ def build_cover(request: ReportCreate, selection: Selection, brand: Brand) -> Fl
         canvas.rect(*BAND_BOX, stroke=False, fill=True)
         canvas.draw_fitted(titles, TITLE_BOX)
         canvas.draw_fitted(build_facts(request, selection, brand), FACTS_BOX)
-        canvas.draw_fitted([build_text(brand.header_text, style.LABEL)], HEADER_TEXT_BOX)
+        canvas.draw_fitted_text(brand.header_text, style.LABEL, HEADER_TEXT_BOX)
 
     return Figure(style.CONTENT_WIDTH, style.CONTENT_HEIGHT, draw_cover)

@@ -13,7 +13,7 @@ from tussock.reports.content.formatting import (
 from tussock.reports.content.notes import describe_missing_photos
 from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
-from tussock.reports.pdf.figures import build_photo
+from tussock.reports.pdf.figures import MAX_FIGURE_HEIGHT, build_photo, keep_whole
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import FIRST_CELL, LAST_CELL, build_table
@@ -27,8 +27,9 @@ GAP = 12
 CAPTION_GAP = 3
 MIN_PHOTO_HEIGHT = 130
 GRID_COMMANDS = [
-    *((f"{side}PADDING", FIRST_CELL, LAST_CELL, 0) for side in ("LEFT", "RIGHT")),
-    *((f"{side}PADDING", FIRST_CELL, LAST_CELL, GAP / 2) for side in ("TOP", "BOTTOM")),
+    ("TOPPADDING", FIRST_CELL, LAST_CELL, GAP / 2),
+    ("RIGHTPADDING", FIRST_CELL, LAST_CELL, 0),
+    ("LEFTPADDING", FIRST_CELL, FIRST_CELL, 0),
     ("LEFTPADDING", (1, 0), LAST_CELL, GAP),
 ]
 
@@ -69,7 +70,10 @@ def build_photo_row(entries: list[PhotoEntry], column_count: int, row_height: fl
         [build_photo(entry.photo, width, photo_height), Spacer(0, CAPTION_GAP), *caption]
         for entry, caption in zip(entries, captions, strict=True)
     ]
-    return build_table([cells], [width, width + GAP][: len(cells)], GRID_COMMANDS)
+    spare_height = photo_height - max(cell[0].height for cell in cells)
+    commands = [*GRID_COMMANDS, ("BOTTOMPADDING", FIRST_CELL, LAST_CELL, GAP / 2 + spare_height)]
+    table = build_table([cells], [width, width + GAP][: len(cells)], commands)
+    return keep_whole(table) if photo_height + caption_height < MAX_FIGURE_HEIGHT else table
 
 
 def build_photo_log(selection: Selection, photos_per_page: int, brand: Brand) -> list[Flowable]:
