@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { createTestOrg } from '../../../test/createTestOrg';
+import { buildSurvey } from '../../../test/factories';
+import { HttpError } from '../../../test/fakeServer/httpAdapter';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderProject,
+} from '../../../test/renderApp';
+
+const openSurveyPicker = async ({ statuses, template }) => {
+  const org = createTestOrg({ template });
+  const surveys = statuses.map(status =>
+    buildSurvey({
+      project: org.project,
+      template: org.template,
+      author: org.technician,
+      status,
+    }),
+  );
+  org.addRecords(...surveys);
+  const postReport = jest.spyOn(org.server.routes, 'POST /reports');
+  await renderProject(org, org.manager);
+  await pressButton('Project menu');
+  await pressButton(/^Reports/);
+  await pressButton('New report');
+  await pressByRole('checkbox', 'Select all approved');
+  return { surveys, postReport };
+};
+
+test('reports only the approved surveys, without confidential locations by default', async () => {
+  const { surveys, postReport } = await openSurveyPicker({
+    statuses: ['approved', 'draft'],
+    template: { properties: { isConfidential: true } },
+  });
+
+  await pressButton('Continue with 1 survey');
+  await pressButton('Make report');
+
+  await screen.findByTestId('pdf');
+  expect(postReport.mock.calls[0][0].body).toMatchObject({
+    surveyIds: [surveys[0].id],
+    includesConfidentialLocations: false,
+  });
+});
+
+test('shows the cause of a failure and keeps the options for the next attempt', async () => {
+  const { postReport } = await openSurveyPicker({ statuses: ['approved'] });
+  postReport.mockRejectedValueOnce(new HttpError(409, 'Sync and try again.'));
+  await pressButton('Continue with 1 survey');
+  await enterText('Title', 'Spring visit');
+
+  await pressButton('Make report');
+  await screen.findByText(/Sync and try again/);
+  await pressButton('Try again');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Spring visit' }),
+  ).toBeOnTheScreen();
+});
+
+test('names the limit when more than 500 surveys are selected', async () => {
+  await openSurveyPicker({ statuses: Array(501).fill('approved') });
+
+  expect(screen.getByText(/at most 500 surveys. Uncheck 1/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Continue/ })).toBeDisabled();
+});
+
+test('saves a branding profile only once its color is valid', async () => {
+  const org = createTestOrg();
+  await renderApp(await org.createPhone(org.admin));
+  await pressButton('Settings');
+  await pressButton('Report branding');
+  await pressButton('New profile');
+  await enterText('Name on reports', 'Basin Consulting');
+
+  await enterText('Hex code', 'navy');
+  await pressButton('Save branding');
+  await screen.findAllByText(/Enter a six-digit hex code/);
+  await pressByRole('radio', 'Navy');
+  await pressButton('Save branding');
+
+  expect(
+    await screen.findByRole('button', { name: 'Basin Consulting' }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { Button } from '../../Control/Button';
+import { EmptyState, NoResults } from '../../Control/EmptyState';
+import { Footer } from '../../Control/Footer';
+import { Header } from '../../Control/Header';
+import { Notice } from '../../Control/Notice';
+import { QueryView } from '../../Control/QueryView';
+import { Screen } from '../../Control/Screen';
+import { MAX_REPORT_SURVEY_COUNT } from '../../Domain/Report/selection';
+import { useScreenQuery } from '../../Hooks/useScreenQuery';
+import { surveyEndpoints } from '../../Redux/Endpoints/surveyEndpoints';
+import { formatCount, formatNumber } from '../../Utils/format';
+import { SurveyFilters } from '../Project/Page/SurveyFilters';
+import { SurveyChecklist } from './Page/SurveyChecklist';
+
+export const ReportSurveysScreen = ({ navigation, route }) => {
+  const { projectId } = route.params;
+  const [filter, setFilter] = useState('all');
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState(new Set());
+  const surveysQuery = useScreenQuery(surveyEndpoints.listSurveys, {
+    projectId,
+    filter,
+    query,
+  });
+  const excessCount = selectedIds.size - MAX_REPORT_SURVEY_COUNT;
+
+  const renderSurveys = ({ rows, counts }) => {
+    if (counts.all === 0) {
+      return (
+        <EmptyState
+          icon="clipboard-text-outline"
+          title="No surveys to report"
+          message="Surveys appear here once your crew has recorded and synced them."
+        />
+      );
+    }
+    return (
+      <>
+        <SurveyFilters
+          counts={counts}
+          filter={filter}
+          query={query}
+          onFilterChange={setFilter}
+          onQueryChange={setQuery}
+        />
+        {rows.length === 0 && query !== '' ? (
+          <NoResults query={query} onClear={() => setQuery('')} />
+        ) : (
+          <SurveyChecklist
+            surveys={rows}
+            selectedIds={selectedIds}
+            onChange={setSelectedIds}
+          />
+        )}
+        <Footer>
+          {excessCount > 0 && (
+            <Notice
+              tone="error"
+              message={`A report holds at most ${MAX_REPORT_SURVEY_COUNT} surveys. Uncheck ${formatNumber(
+                excessCount,
+              )} to continue.`}
+            />
+          )}
+          <Button
+            label={
+              selectedIds.size > 0
+                ? `Continue with ${formatCount(selectedIds.size, 'survey')}`
+                : 'Continue'
+            }
+            isDisabled={selectedIds.size === 0 || excessCount > 0}
+            onPress={() =>
+              navigation.navigate('ReportOptions', {
+                projectId,
+                surveyIds: [...selectedIds],
+              })
+            }
+          />
+        </Footer>
+      </>
+    );
+  };
+
+  return (
+    <Screen>
+      <Header
+        title="New report"
+        subtitle="Step 1 of 2: choose surveys"
+        onClose={navigation.goBack}
+      />
+      <QueryView query={surveysQuery}>{renderSurveys}</QueryView>
+    </Screen>
+  );
+};
