@@ -1,43 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChipBar } from '../../../Control/ChipBar';
 import { EmptyState, NoResults } from '../../../Control/EmptyState';
 import { FloatingButton } from '../../../Control/FloatingButton';
 import { QueryView } from '../../../Control/QueryView';
-import { SearchBox } from '../../../Control/SearchBox';
 import { canManage } from '../../../Domain/Account/roles';
 import { useCommand } from '../../../Hooks/useCommand';
 import { useScreenQuery } from '../../../Hooks/useScreenQuery';
 import { useUser } from '../../../Hooks/useUser';
 import { reviewEndpoints } from '../../../Redux/Endpoints/reviewEndpoints';
 import { surveyEndpoints } from '../../../Redux/Endpoints/surveyEndpoints';
-import { CONTENT_COLUMN, SCREEN_MARGIN } from '../../../Themes/metrics';
-import { formatNumber } from '../../../Utils/format';
 import { ConflictList } from '../../Conflict/Page/ConflictList';
 import { ReviewQueue } from '../../Review/Page/ReviewQueue';
 import { LostProjectBar } from '../../Sync/Page/LostProjectBar';
 import { usePagedSurveys } from '../usePagedSurveys';
+import { SurveyFilters } from './SurveyFilters';
 import { SurveyList } from './SurveyList';
 import { TemplatePickerSheet } from './TemplatePickerSheet';
-
-const MIN_SEARCHABLE_SURVEY_COUNT = 20;
-const FILTER_LABELS = {
-  all: 'All',
-  draft: 'Drafts',
-  submitted: 'To review',
-  returned: 'Returned',
-  approved: 'Approved',
-  conflict: 'Conflicts',
-};
-
-const buildChips = counts =>
-  Object.entries(FILTER_LABELS)
-    .filter(([filter]) => counts[filter] > 0)
-    .map(([filter, label]) => ({
-      value: filter,
-      label: `${label} ${formatNumber(counts[filter])}`,
-    }));
 
 export const SurveysTab = ({ project }) => {
   const navigation = useNavigation();
@@ -57,9 +35,6 @@ export const SurveysTab = ({ project }) => {
   const [createSurvey] = useCommand(surveyEndpoints.createSurvey);
 
   const counts = { ...surveysQuery.data?.counts, conflict: conflicts.length };
-  const isSearchable =
-    filter !== 'conflict' &&
-    (counts.all >= MIN_SEARCHABLE_SURVEY_COUNT || query !== '');
   const openSurvey = survey =>
     navigation.navigate('Survey', { surveyId: survey.id });
   const acceptsSurveys = project.status === 'active' && !project.isAccessLost;
@@ -116,20 +91,13 @@ export const SurveysTab = ({ project }) => {
   const renderSurveys = ({ rows }) => (
     <>
       {counts.all + counts.conflict > 0 && (
-        <ChipBar
-          chips={buildChips(counts)}
-          value={filter}
-          onChange={setFilter}
+        <SurveyFilters
+          counts={counts}
+          filter={filter}
+          query={query}
+          onFilterChange={setFilter}
+          onQueryChange={setQuery}
         />
-      )}
-      {isSearchable && (
-        <View style={styles.search}>
-          <SearchBox
-            label="Search by name, form or author"
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
       )}
       {renderList(rows)}
     </>
@@ -154,11 +122,3 @@ export const SurveysTab = ({ project }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  search: {
-    ...CONTENT_COLUMN,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 4,
-  },
-});
