@@ -106,7 +106,7 @@ const importFeatures = async (
  * it was. task.onProgress receives { fraction, detail }.
  */
 export const importLayer = async (session, request, task) => {
-  const { id, kind, status } = request.layer;
+  const { id, kind, status, authorId } = request.layer;
   const importContent = kind === 'imagery' ? importImagery : importFeatures;
   try {
     const { properties, ...changes } = await importContent(
@@ -129,7 +129,7 @@ export const importLayer = async (session, request, task) => {
     });
   } catch (error) {
     if (task.signal.aborted) {
-      if (status === 'importing') {
+      if (status === 'importing' && authorId === session.user.id) {
         await deleteLayer(session, id);
       }
       return;

@@ -140,7 +140,7 @@ export const LayerListScreen = ({ navigation, route }) => {
               mapBounds: menuLayer.properties.bounds,
             })
           }
-          onRefresh={() => reimportLayer(menuLayer)}
+          onRefresh={reimportLayer}
         />
       )}
     </Screen>

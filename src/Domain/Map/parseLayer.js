@@ -5,7 +5,7 @@ import { checkFeatureCount, checkLayerSize } from './layerLimits';
 
 const WEB_PAGE_PATTERN = /^(<!doctype html|<html)/i;
 
-const describeInvalidJson = text => {
+const describeInvalidJson = (text, syntaxError) => {
   if (text === '') {
     return 'It is empty.';
   }
@@ -16,15 +16,15 @@ const describeInvalidJson = text => {
     return 'It is not UTF-8 text. Save it as GeoJSON in UTF-8, KML or KMZ.';
   }
   return text.startsWith('{')
-    ? 'Its JSON is damaged or cut short.'
+    ? `Its JSON is damaged or cut short (${syntaxError.message}).`
     : 'It is not GeoJSON, KML or KMZ.';
 };
 
 const parseJson = text => {
   try {
     return JSON.parse(text);
-  } catch {
-    throw new UserError(describeInvalidJson(text));
+  } catch (error) {
+    throw new UserError(describeInvalidJson(text, error));
   }
 };
 

@@ -21,8 +21,9 @@ import { Markers } from '../View/Markers';
 import { BoundaryFooter } from './BoundaryFooter';
 import { LayerNotice } from './LayerNotice';
 
+// The padding is even, so that the map opens with the crosshair on the user's position.
 const FIT_OPTIONS = {
-  padding: { top: 56, right: 88, bottom: 96, left: 48 },
+  padding: { top: 88, right: 76, bottom: 88, left: 76 },
   maxZoom: 19,
 };
 // Eight decimals of a degree are about 1 mm.

@@ -61,7 +61,7 @@ const Edges = memo(({ viewport, boundary, points }) => {
             key={index}
             cx={x}
             cy={y}
-            r={14}
+            r={20}
             fill="none"
             stroke={colors.warningAccent}
             strokeWidth={4}

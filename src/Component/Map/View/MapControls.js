@@ -5,6 +5,7 @@ import { AppText } from '../../../Control/AppText';
 import { IconButton } from '../../../Control/IconButton';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../Domain/Map/camera';
 import { SITE_SCALE_ZOOM } from '../../../Domain/Map/scene';
+import { useMapColors } from '../../../Themes/mapColors';
 import { CARD_GAP, CONTENT_COLUMN, RADIUS } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
 import { AccuracyPill } from '../../Capture/Page/AccuracyPill';
@@ -31,6 +32,7 @@ export const MapControls = ({
   const { left, right } = useSafeAreaInsets();
   const [isGnssSheetOpen, setIsGnssSheetOpen] = useState(false);
   const openGnssSheet = () => setIsGnssSheetOpen(true);
+  const { readoutFill } = useMapColors();
   const { zoom } = map.camera;
 
   const buttons = [
@@ -85,7 +87,7 @@ export const MapControls = ({
           <AppText
             variant="caption"
             color="secondaryText"
-            style={styles.credit}
+            style={[styles.credit, { backgroundColor: readoutFill }]}
           >
             US Census Bureau · Natural Earth · GeoNames
           </AppText>
@@ -125,7 +127,13 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  credit: { marginTop: -6, pointerEvents: 'none' },
+  credit: {
+    alignSelf: 'flex-start',
+    marginTop: -4,
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    pointerEvents: 'none',
+  },
   panel: {
     ...CONTENT_COLUMN,
     borderRadius: RADIUS.card,

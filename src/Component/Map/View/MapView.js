@@ -73,7 +73,11 @@ export const MapView = ({ children, ...surfaceProps }) => {
   const { viewport, handleLayout } = surfaceProps.map;
   const backgroundColor = useMapColors().land;
   return (
-    <View style={[styles.map, { backgroundColor }]} onLayout={handleLayout}>
+    <View
+      testID="map"
+      style={[styles.map, { backgroundColor }]}
+      onLayout={handleLayout}
+    >
       {viewport && (
         <>
           <MapSurface {...surfaceProps} />

@@ -5,13 +5,18 @@ import { useColors } from '../../../Themes/theme';
 import { MapSymbol } from './MapSymbol';
 
 const DOT_SIZE = 19;
+// The circle always shows around the dot, which tells it from a survey's point.
+const MIN_CIRCLE_RADIUS = 18;
 
 /** The user's position inside the circle of its accuracy. An old fix is gray and has no circle. */
 export const OwnPosition = ({ viewport, fix, isStale }) => {
   const colors = useColors();
   const mapColors = useMapColors();
   const point = locatePosition(viewport, fix);
-  const radius = (fix.accuracyM ?? 0) / getMetersPerPoint(viewport);
+  const radius = Math.max(
+    MIN_CIRCLE_RADIUS,
+    (fix.accuracyM ?? 0) / getMetersPerPoint(viewport),
+  );
   const circle = {
     left: point.x - radius,
     top: point.y - radius,

@@ -7,7 +7,7 @@ import { createStyles } from '../../../Themes/theme';
 
 export const ScaleBar = ({ camera }) => {
   const styles = useStyles();
-  const backgroundColor = useMapColors().scaleBackground;
+  const backgroundColor = useMapColors().readoutFill;
   const [metric, customary] = calculateScaleBars(getMetersPerPoint(camera));
   return (
     <View

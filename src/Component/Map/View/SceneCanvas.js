@@ -43,6 +43,12 @@ const listOverlayPaints = ({ color, isOutlined }, mapColors) => [
   { path: 'dot', stroke: color, width: 9 },
 ];
 
+// Keeps a line apart from imagery of its own color.
+const listCasingPaints = ({ markerRing }) => [
+  { path: 'outline', stroke: markerRing, width: 5 },
+  { path: 'line', stroke: markerRing, width: 6 },
+];
+
 const listHighlightPaints = ({ highlight }) => [
   { path: 'fill', fill: highlight, fillOpacity: 0.08 },
   { path: 'outline', stroke: highlight, width: 2.5 },
@@ -80,13 +86,14 @@ const Label = ({ label: { text, kind, x, y, anchor } }) => {
 };
 
 /**
- * Draws a scene's base map, its overlays and labels, or both. selectedFeature is a feature from
- * findTapTargets.
+ * Draws a scene's base map, its overlays and labels, or both. Overlays without the base lie over
+ * imagery. selectedFeature is a feature from findTapTargets.
  */
 export const SceneCanvas = memo(
   ({ scene, hasBase, hasOverlays, selectedFeature }) => {
     const mapColors = useMapColors();
     const { width, height } = scene.viewport;
+    const casingPaints = hasBase ? [] : listCasingPaints(mapColors);
     return (
       <Svg aria-hidden width={width} height={height}>
         {hasBase && (
@@ -103,7 +110,10 @@ export const SceneCanvas = memo(
               <TilePaths
                 key={overlay.id}
                 drawing={overlay.drawing}
-                paints={listOverlayPaints(overlay, mapColors)}
+                paints={[
+                  ...casingPaints,
+                  ...listOverlayPaints(overlay, mapColors),
+                ]}
               />
             ))}
             {selectedFeature && (
