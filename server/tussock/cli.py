@@ -14,6 +14,9 @@ from tussock.media.cli import app as media_commands
 from tussock.plants.cli import app as plants_commands
 from tussock.templates.service import publish_library
 
+# Longer than a proxy's usual 60, so that no request is sent on a connection as it closes.
+KEEP_ALIVE_SECONDS = 75
+
 app = typer.Typer(
     help="The Tussock server.",
     no_args_is_help=True,
@@ -49,6 +52,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         host=host,
         port=port,
         workers=workers,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         log_config=LOGGING_CONFIG | {"loggers": loggers},
         # RequestLogMiddleware replaces this log, which includes query strings.
         access_log=False,

@@ -4,12 +4,11 @@ import {
   restartBackfill,
   selectLostProjectIds,
 } from '../Database/projectAccessTable';
+import { hasLocalChildren, purgeProjectRows } from '../Database/projectRows';
 import { surveyConflictTable } from '../Database/surveyConflictTable';
 import { surveyTable } from '../Database/surveyTable';
 import {
   ATTACHMENT_TABLES,
-  hasLocalChildren,
-  purgeProjectRows,
   selectAttachments,
   TABLES_BY_TYPE,
 } from '../Database/syncedTables';

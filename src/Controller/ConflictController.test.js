@@ -9,6 +9,7 @@ import {
   syncInOrder,
 } from '../../test/syncSupport';
 import { brandingProfileTable } from '../Database/brandingProfileTable';
+import { insertMedia } from '../Database/mediaTable';
 import { templateTable } from '../Database/templateTable';
 import {
   discardRejectedChange,
@@ -17,6 +18,7 @@ import {
 } from './ConflictController';
 import { createProject, listProjects } from './ProjectController';
 import { countUnsyncedRecords, syncRecords } from './SyncController';
+import { listUploads } from './UploadController';
 
 let org;
 let phone;
@@ -115,6 +117,28 @@ describe('moveUnsyncedWork', () => {
     ]);
     expect(listMoved('photo')).toMatchObject([
       { id: values.photos[0], surveyId: id, mediaId: photo.mediaId },
+    ]);
+  });
+
+  test('moves a synced survey whose photo file has not been uploaded', async () => {
+    const { photo } = await savePointAndPhoto(phone, survey);
+    const media = {
+      id: photo.mediaId,
+      kind: 'photo',
+      name: 'Photo',
+      path: 'photo.jpg',
+      sizeBytes: 1,
+      uploadState: 'pending',
+    };
+    await phone.database.transact(transaction =>
+      insertMedia(transaction, media),
+    );
+    await syncRecords(phone);
+
+    await revokeAndMove();
+
+    expect(await listUploads(phone)).toMatchObject([
+      { id: photo.mediaId, projectId: projectIds.targetProjectId },
     ]);
   });
 

@@ -6,11 +6,8 @@ import {
   selectHeldProjectIds,
   selectProjectAccess,
 } from '../Database/projectAccessTable';
-import {
-  purgeSyncedProjectRows,
-  selectLocalIds,
-  SYNCED_TABLES,
-} from '../Database/syncedTables';
+import { purgeSyncedProjectRows } from '../Database/projectRows';
+import { selectLocalIds, SYNCED_TABLES } from '../Database/syncedTables';
 import {
   readCheckpoint,
   readPullCursor,

@@ -70,54 +70,6 @@ export const selectAttachments = async (executor, surveyId) => {
   return attachments;
 };
 
-/** Returns whether a project holds any record that is only on this phone. */
-export const hasLocalChildren = async (executor, projectId) =>
-  (await countLocalRecords(executor)).some(
-    row => row.projectId === projectId && row.type !== 'project',
-  );
-
-/** Removes a project from this phone, with its unsynced records. */
-export const purgeProjectRows = async (transaction, projectId) => {
-  for (const table of SYNCED_TABLES) {
-    await table.purgeRecords(transaction, 'projectId = ?', [projectId]);
-  }
-};
-
-/**
- * Removes a project's synced rows from this phone. A survey stays whole, with its points and
- * photos, if any part of it is unsynced, and the project stays while it holds an unsynced record.
- */
-export const purgeSyncedProjectRows = async (transaction, projectId) => {
-  if (!(await hasLocalChildren(transaction, projectId))) {
-    await purgeProjectRows(transaction, projectId);
-    return;
-  }
-  const isSynced = "projectId = ? AND syncState = 'synced'";
-  for (const table of [
-    documentTable,
-    mapLayerTable,
-    surveyConflictTable,
-    reportTable,
-  ]) {
-    await table.purgeRecords(transaction, isSynced, [projectId]);
-  }
-  await surveyTable.purgeRecords(
-    transaction,
-    `${isSynced} AND id NOT IN (
-       SELECT surveyId FROM point WHERE syncState = 'local'
-       UNION SELECT surveyId FROM photo WHERE syncState = 'local'
-     )`,
-    [projectId],
-  );
-  for (const table of ATTACHMENT_TABLES) {
-    await table.purgeRecords(
-      transaction,
-      `${isSynced} AND surveyId NOT IN (SELECT id FROM survey)`,
-      [projectId],
-    );
-  }
-};
-
 /** Returns [{ type, id, deleted }] for a survey's points and photos, with tombstones. */
 export const selectAttachmentStates = (executor, surveyId) =>
   executor.execute(
