@@ -121,7 +121,7 @@ test('prints a wetland point and its upland pair on the Arid West data sheet', a
     sheets.find(sheet => sheet.includes(`Sampling Point: ${name}`));
   const expectedTexts = {
     'SP-JM-01': [
-      'LRR D Lat: 38.4127 Long: -121.3845 Datum: WGS84',
+      'LRR D Lat: 38.412700 Long: -121.384500 Datum: WGS84',
       'within a Wetland? Yes ☒ No ☐',
       '1. Juncus balticus 60 Yes FACW 2. Distichlis spicata 20 Yes FAC',
       '100.0% (A/B)',
@@ -134,7 +134,7 @@ test('prints a wetland point and its upland pair on the Arid West data sheet', a
       'Saturation Present? Yes ☒ No ☐ Depth (inches): 0',
     ],
     'SP-JM-02': [
-      'LRR D Lat: 38.4128 Long: -121.3846',
+      'LRR D Lat: 38.412800 Long: -121.384600',
       'Soil Map Unit Name: Voltaire clay loam',
       'within a Wetland? Yes ☐ No ☒',
       '1. Bromus hordeaceus 80 Yes FACU 2. 3.',

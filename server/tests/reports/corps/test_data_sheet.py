@@ -42,12 +42,14 @@ def test_prints_the_site_header_with_every_decimal_of_the_position(
 ):
     point_id = create_id()
     survey = save_survey(team, project, template, wetland | {"samplePoint": point_id})
-    team.technician.save(build_point(survey, id=point_id, lat=38.50000001, datum="NAD83(2011)"))
+    team.technician.save(
+        build_point(survey, id=point_id, lat=38.50000001, source="external", datum="NAD83(2011)")
+    )
 
     text = create_pdf(team.manager, survey).text
 
     assert "Project/Site: Laguna Creek Delineation City/County: Elk Grove" in text
-    assert "LRR C, MLRA 17 Lat: 38.50000001 Long: -121.4 Datum: NAD83(2011)" in text
+    assert "LRR C, MLRA 17 Lat: 38.50000001 Long: -121.400000 Datum: NAD83(2011)" in text
 
 
 def test_prints_the_stored_findings_of_a_wetland(print_sheet, wetland):

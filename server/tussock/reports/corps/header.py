@@ -63,8 +63,10 @@ def format_derived_texts(sheet: Sheet) -> dict[str, str]:
         "landform": sheet.format_value("landform").removeprefix("Other: "),
         "subregion": ", ".join(filter(None, subregions)),
         # Without a position, the field's text says whether it is withheld or not yet synced.
-        "lat": format_degrees(position.lat) if position else sheet.format_value("samplePoint"),
-        "lon": format_degrees(position.lon) if position else "",
+        "lat": format_degrees(position.lat, position.source)
+        if position
+        else sheet.format_value("samplePoint"),
+        "lon": format_degrees(position.lon, position.source) if position else "",
         "datum": position.datum if position else "",
     }
 

@@ -4,6 +4,8 @@ A sheet has some 500 of these short texts, and a Paragraph for each takes severa
 """
 
 import textwrap
+from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from reportlab.lib.utils import simpleSplit
@@ -23,7 +25,7 @@ RULE_WIDTH = 0.4
 class Span(NamedTuple):
     """Wrapped text in a fixed width."""
 
-    lines: list[str]
+    lines: Sequence[str]
     width: float
     font: str
     size: float = FONT_SIZE
@@ -31,12 +33,14 @@ class Span(NamedTuple):
     is_blank: bool = False
 
 
-def wrap_text(text: str, font: str, size: float, width: float) -> list[str]:
+# Every sheet of a report repeats the same labels.
+@lru_cache(maxsize=1024)
+def wrap_text(text: str, font: str, size: float, width: float) -> tuple[str, ...]:
     lines: list[str] = []
     for line in simpleSplit(CONTROL_CHARACTERS.sub("", text), font, size, width):
         is_long_word = " " not in line and stringWidth(line, font, size) > width
         lines += textwrap.wrap(line, max(int(width / size), 1)) if is_long_word else [line]
-    return lines
+    return tuple(lines)
 
 
 def build_label(
