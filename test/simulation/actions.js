@@ -36,7 +36,10 @@ const selectIds = async ({ session }, source) =>
     row => row.id,
   );
 
-const startSync = phone => phone.startSync();
+const startSync = async (phone, { ledger }) => {
+  await phone.startSync();
+  ledger.countEvent('syncs');
+};
 
 const killDuringSync = async (phone, { random, ledger }) => {
   await phone.startSync();
@@ -121,8 +124,8 @@ const discardRejectedReviews = async (phone, { ledger }) => {
 };
 
 const ACTION_WEIGHTS = [
-  [editRemarks, 100],
-  [editCaption, 20],
+  [editRemarks, 300],
+  [editCaption, 40],
   [addPhoto, 10],
   [recordPoint, 4],
   [startSync, 24],

@@ -41,7 +41,7 @@ const chooseSurveyId = async ({ session }, { random, template }) => {
 
 /** Returns the open form. It is never reloaded, so a sync can replace the survey beneath it. */
 const getOpenForm = async (phone, world) => {
-  if (!phone.openForm || world.random.drawBoolean(0.3)) {
+  if (!phone.openForm || world.random.drawBoolean(0.1)) {
     phone.openForm = await loadSurveyForm(
       phone.session,
       await chooseSurveyId(phone, world),

@@ -182,8 +182,10 @@ const main = async () => {
   console.log(`SEED=${SEED} STEP_COUNT=${STEP_COUNT}; server log: ${LOG_PATH}`);
   const world = await createWorld();
   const { savedTokens, failures } = world.ledger;
+  const hasFailures = () =>
+    Object.values(failures).some(descriptions => descriptions.size > 0);
   await syncAllPhones(world);
-  while (savedTokens.size < STEP_COUNT) {
+  while (savedTokens.size < STEP_COUNT && !hasFailures()) {
     await runRound(
       world,
       Math.min(MAX_ROUND_STEP_COUNT, STEP_COUNT - savedTokens.size),
@@ -191,12 +193,13 @@ const main = async () => {
     console.log(`${savedTokens.size} edits checked`);
   }
   printReport(world.ledger);
-  process.exit(
-    Object.values(failures).some(descriptions => descriptions.size > 0) ? 1 : 0,
-  );
+  process.exit(hasFailures() ? 1 : 0);
 };
 
 ['SIGINT', 'SIGTERM'].forEach(signal =>
   process.on(signal, () => process.exit(1)),
 );
-main();
+main().catch(error => {
+  console.error(error.stack);
+  process.exit(1);
+});

@@ -103,6 +103,19 @@ def test_any_member_restores_an_approved_survey_with_its_history(team, project, 
     assert restored | {"receipt": None} == approved | {"receipt": None}
 
 
+def test_approval_of_a_lost_submission_restores_and_approves_it(team, project, data_loss):
+    with data_loss():
+        submission = build_survey(project, team.technician, status="submitted")
+        submitted = save_and_pull(team.technician, submission)
+
+    approved = save_and_pull(team.manager, edit_record(submitted, status="approved"))
+
+    assert [event["userId"] for event in approved["history"]] == [
+        team.technician.id,
+        team.manager.id,
+    ]
+
+
 def test_technician_restores_a_project_with_its_template_survey_and_attachments(team, data_loss):
     since = team.technician.pull()["nextSince"]
     with data_loss():

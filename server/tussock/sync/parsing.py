@@ -1,7 +1,6 @@
 """Validates pushed records one at a time, so that a malformed one blocks no other."""
 
 import re
-from collections import defaultdict
 from typing import Any
 
 import pydantic_core
@@ -23,9 +22,9 @@ NUL_ESCAPE_PATTERN = re.compile(rb"(?<!\\)(\\\\)*\\u0000")
 
 def parse_records(
     raw_records: list[Any],
-) -> tuple[dict[str, dict[int, RecordPush]], dict[int, PushResult]]:
-    """Return the valid records by type and request index, and the rejections by index."""
-    records_by_type: dict[str, dict[int, RecordPush]] = defaultdict(dict)
+) -> tuple[dict[int, RecordPush], dict[int, PushResult]]:
+    """Return the valid records and the rejections, each by request index."""
+    records = {}
     rejections = {}
     seen_keys = set()
     for index, raw_record in enumerate(raw_records):
@@ -34,10 +33,10 @@ def parse_records(
             if (record.type, record.id) in seen_keys:
                 raise RecordRejectedError("It was sent twice in one request.")
             seen_keys.add((record.type, record.id))
-            records_by_type[record.type][index] = record
+            records[index] = record
         except RecordRejectedError as error:
             rejections[index] = PushResult(status="rejected", reason=str(error))
-    return records_by_type, rejections
+    return records, rejections
 
 
 def parse_record(raw_record: Any) -> RecordPush:

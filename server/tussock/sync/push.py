@@ -15,7 +15,12 @@ from tussock.sync.context import NO_PROJECT_ACCESS, PushContext, RecordRejectedE
 from tussock.sync.models import ProjectRow, SyncedRow
 from tussock.sync.parsing import parse_records
 from tussock.sync.record_types import PUSH_RULES, TABLES
-from tussock.sync.recovery import check_restorable, register_lost_versions, resolve_lost_version
+from tussock.sync.recovery import (
+    check_restorable,
+    list_reviewed_lost_versions,
+    register_lost_versions,
+    resolve_lost_version,
+)
 from tussock.sync.resolution import Resolution, is_replay, resolve_push
 from tussock.sync.schemas import (
     ProjectRecordPush,
@@ -30,28 +35,37 @@ from tussock.sync.writing import apply_resolutions
 def push_records(
     session: Session, user: User, request: PushRequest, sync_id: UUID | None
 ) -> PushResponse:
-    records_by_type, results = parse_records(request.records)
+    records, rejections = parse_records(request.records)
     signing_key = lock_org(session, user.org_id).signing_key
     project_ids = set(list_accessible_project_ids(session, user))
     context = PushContext(session, user, request.device_id, sync_id, signing_key, project_ids)
-    all_resolutions: list[Resolution] = []
-    for record_type in PUSH_RULES:
-        if record_type not in records_by_type:
-            continue
-        resolutions, rejections = resolve_records(
-            context, record_type, records_by_type[record_type]
-        )
-        results |= rejections | apply_resolutions(context, record_type, resolutions)
-        all_resolutions += resolutions.values()
-        if record_type == "project":
-            context.project_ids.update(list_accessible_project_ids(session, user))
-        if record_type == "survey":
-            record_survey_states(context, list(resolutions.values()))
-    reconcile_surveys(context, all_resolutions)
+    apply_records(context, list_reviewed_lost_versions(context, records))
+    # The reviews themselves are not restored versions, and must pass the guards.
+    context.lost_versions.clear()
+    results = rejections | apply_records(context, records)
     return PushResponse(
         results=[results[index] for index in range(len(request.records))],
         checkpoint=format_timestamp(read_checkpoint(session, user.org_id)),
     )
+
+
+def apply_records(context: PushContext, records: dict[int, RecordPush]) -> dict[int, PushResult]:
+    """Return the result of each record. Both are keyed by request index."""
+    results: dict[int, PushResult] = {}
+    all_resolutions: list[Resolution] = []
+    for record_type in PUSH_RULES:
+        type_records = {index: item for index, item in records.items() if item.type == record_type}
+        if not type_records:
+            continue
+        resolutions, rejections = resolve_records(context, record_type, type_records)
+        results |= rejections | apply_resolutions(context, record_type, resolutions)
+        all_resolutions += resolutions.values()
+        if record_type == "project":
+            context.project_ids.update(list_accessible_project_ids(context.session, context.user))
+        if record_type == "survey":
+            record_survey_states(context, list(resolutions.values()))
+    reconcile_surveys(context, all_resolutions)
+    return results
 
 
 def resolve_records(

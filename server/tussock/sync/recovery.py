@@ -11,8 +11,9 @@ from sqlmodel import Session, col, func, select
 
 from tussock.projects.models import Project
 from tussock.schemas import Timestamp, format_timestamp
+from tussock.surveys.guards import REVIEW_STATUSES
 from tussock.surveys.models import Survey
-from tussock.surveys.schemas import SurveyPush
+from tussock.surveys.schemas import SurveyConflictPush, SurveyPush
 from tussock.sync.context import NO_PROJECT_ACCESS, LostVersion, PushContext, RecordRejectedError
 from tussock.sync.models import EPOCH, SyncCheckpoint, SyncedRow
 from tussock.sync.receipts import get_receipt_checkpoint, verify_receipt
@@ -59,6 +60,29 @@ def register_lost_versions(context: PushContext, records: list[RecordPush]) -> N
             is_verified = verify_receipt(context.signing_key, record, record.receipt)
             updated_at = record.updated_at if is_verified else record.base_updated_at or EPOCH
             context.lost_versions[record.type, record.id] = LostVersion(updated_at, is_verified)
+
+
+def undo_review(record: RecordPush) -> RecordPush | None:
+    """Return the version that record approves, returns or resolves, if it is such a change."""
+    fields = dict(record) | {"updated_at": record.base_updated_at or EPOCH, "deleted": False}
+    if isinstance(record, SurveyPush) and record.status in REVIEW_STATUSES:
+        return SurveyPush.model_construct(**fields | {"status": "submitted", "review_comment": ""})
+    if isinstance(record, SurveyConflictPush) and record.resolution:
+        return SurveyConflictPush.model_construct(**fields | {"resolution": None})
+    return None
+
+
+def list_reviewed_lost_versions(
+    context: PushContext, records: dict[int, RecordPush]
+) -> dict[int, RecordPush]:
+    """Return the lost versions that records review. The manager's phone may hold the only copy."""
+    versions = {
+        index: version
+        for index, record in records.items()
+        if record.receipt and (version := undo_review(record))
+    }
+    register_lost_versions(context, list(versions.values()))
+    return {index: version for index, version in versions.items() if context.is_restored(version)}
 
 
 def check_restorable(context: PushContext, stored: SyncedRow | None, incoming: RecordPush) -> None:
