@@ -164,10 +164,17 @@ test('the published plot, entered offline, is approved and prints 80% and 2.75',
   for (const [name, rating] of Object.entries(PUBLISHED_RATINGS)) {
     await field.overrideRating(name, { rating, remark: 'As published' });
   }
+  await phone.scrollTo(phone.getTextBox('Vegetation remarks'));
+  await phone
+    .getTextBox('Vegetation remarks')
+    .pressSequentially('Pit and mound');
 
+  // The remark still has the focus when the app is killed.
   await phone.relaunch();
   await phone.openProject(project.name);
   await phone.openSurvey('VP-JM-01');
+  await phone.selectTab('Vegetation');
+  await expect(phone.getTextBox(/^Cover of/)).toHaveCount(17);
   await phone.submitSurvey();
   await phone.setConditions({ isOffline: false });
   await expect(phone.getSurveyRow('VP-JM-01')).not.toContainText('Local');
@@ -185,6 +192,7 @@ test('the published plot, entered offline, is approved and prints 80% and 2.75',
     projectId: project.id,
     surveyIds: [survey.id],
   });
+  expect(text).toContain('Pit and mound');
   expect(text).toMatch(/Dominance test:? 80%/);
   expect(text).toMatch(/Prevalence index:? 2\.75/);
   expect(text).toContain(

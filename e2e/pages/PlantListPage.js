@@ -1,6 +1,7 @@
 import { execFileSync } from 'child_process';
 import path from 'path';
 import { PROJECT_ROOT, PYTHON_PATH } from '../../dev/environment';
+import { chooseFiles } from './chooseFiles';
 
 const HEADER = ['Scientific Name', 'AW', 'Common Name'];
 const BUILD_WORKBOOK_SCRIPT = `
@@ -15,12 +16,8 @@ export class PlantListPage {
     this.phone = phone;
   }
 
-  async importFile(name, buffer) {
-    const fileChooser = this.phone.page.waitForEvent('filechooser');
-    await this.phone.pressButton('Choose workbook');
-    await (
-      await fileChooser
-    ).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  importFile(name, buffer) {
+    return chooseFiles(this.phone, 'Choose workbook', [{ name, buffer }]);
   }
 
   /** Imports an Arid West workbook of rows, each [scientific name, rating, common name]. */

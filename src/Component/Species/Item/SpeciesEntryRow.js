@@ -22,13 +22,45 @@ const COVER_BOX_WIDTH = 68;
 
 const describeEntry = (field, entry) =>
   joinDetails(
-    entry.commonName,
     entry.isUserRated &&
       entry.indicatorStatus !== 'UNKNOWN' &&
       (entry.listedStatus ? `Listed as ${entry.listedStatus}` : 'Own rating'),
     hasAdaptation(entry) && 'Adapted',
     hasColumns(field) && summarizeRow(field, entry),
   );
+
+const EntryNames = ({ field, entry, isDominant }) => {
+  const details = describeEntry(field, entry);
+  return (
+    <View style={styles.names}>
+      <AppText variant={field.isFreeText ? 'bodyStrong' : 'scientific'}>
+        {entry.scientificName}
+      </AppText>
+      <View style={styles.commonNameLine}>
+        {Boolean(entry.commonName) && (
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={1}
+            style={styles.commonName}
+          >
+            {entry.commonName}
+          </AppText>
+        )}
+        {isDominant && (
+          <AppText variant="label" color="primary" style={styles.dominant}>
+            Dominant
+          </AppText>
+        )}
+      </View>
+      {Boolean(details) && (
+        <AppText variant="secondary" color="secondaryText">
+          {details}
+        </AppText>
+      )}
+    </View>
+  );
+};
 
 const CoverBox = ({ entry, onChange }) => {
   const { fontScale } = useWindowDimensions();
@@ -56,7 +88,6 @@ export const SpeciesEntryRow = memo(
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const issues = useIssuesWithin([...path, entry.id]);
-    const details = describeEntry(field, entry);
     const needsRating =
       isEditable && hasRegion && !field.isFreeText && !entry.indicatorStatus;
 
@@ -68,21 +99,7 @@ export const SpeciesEntryRow = memo(
             navigation.push('SpeciesEntry', { path, entryId: entry.id })
           }
         >
-          <View style={styles.names}>
-            <AppText variant={field.isFreeText ? 'bodyStrong' : 'scientific'}>
-              {entry.scientificName}
-            </AppText>
-            {Boolean(details || isDominant) && (
-              <AppText variant="secondary" color="secondaryText">
-                {details && isDominant ? `${details} · ` : details}
-                {isDominant && (
-                  <AppText variant="label" color="primary">
-                    Dominant
-                  </AppText>
-                )}
-              </AppText>
-            )}
-          </View>
+          <EntryNames field={field} entry={entry} isDominant={isDominant} />
           {renderIssueBadge(issues)}
           {needsRating && <Badge tone="warning" label="Rate" />}
           <RatingBadge status={entry.indicatorStatus} />
@@ -125,6 +142,9 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  commonNameLine: { flexDirection: 'row', gap: 6 },
+  commonName: { flexShrink: 1 },
+  dominant: { flexShrink: 0 },
   coverInput: {
     paddingLeft: 2,
     paddingRight: 2,
