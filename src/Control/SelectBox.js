@@ -62,8 +62,6 @@ export const SelectBox = ({
         searchPlaceholder="Search"
         searchPlaceholderTextColor={colors.secondaryText}
         autoScroll={false}
-        // An enclosing list renders no later field while a list inside it has unrendered items.
-        flatListProps={{ initialNumToRender: items.length }}
         activeColor={colors.successFill}
         backgroundColor={colors.scrim}
         style={styles.dropdown}
