@@ -11,11 +11,15 @@ const INITIAL_VALUES = { wetlandDetermination: { mlra: '17' } };
 // A narrow cell wraps its text, even inside a word.
 const removeSpaces = text => text.replace(/\s/g, '');
 
-/** Returns the typed answers and the results of library formulas of survey as the app shows them. */
+/** Returns survey's typed answers, library formula results and headline result as the app shows them. */
 const listAnswers = (template, survey) =>
   listVisibleFields(template.fields, survey.values)
     .filter(
-      ({ field }) => field.type === 'text' || field.formula in LIBRARY_FORMULAS,
+      ({ field }) =>
+        field.type === 'text' ||
+        field.formula in LIBRARY_FORMULAS ||
+        (field.type === 'computed' &&
+          field.key === template.properties.summaryField),
     )
     .map(({ field, value }) => ({ field, text: formatValue(field, value) }));
 
@@ -54,7 +58,7 @@ test('every built-in template is filled, submitted and printed', async ({
 
       const isPrinted = await printSurvey(survey, isConfidential);
 
-      const missingTexts = [...answers, { text: survey.summary }]
+      const missingTexts = answers
         .filter(answer => !isPrinted(answer))
         .map(({ text }) => text);
       expect
