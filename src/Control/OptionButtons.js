@@ -57,7 +57,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     gap: 2,
     paddingVertical: 2,
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: RADIUS.input,
@@ -65,7 +65,7 @@ const useStyles = createStyles(colors => ({
   invalid: { borderWidth: 2, borderColor: colors.errorText },
   // The check mark takes the place of the padding, so that selecting moves nothing.
   selected: {
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     backgroundColor: colors.primary,
     borderColor: colors.primary,
   },
