@@ -1,6 +1,6 @@
-import { createAndReadReport } from '../test/readPdf';
 import { expect, test } from './fixtures';
 import { PlantListPage } from './pages/PlantListPage';
+import { Reports } from './pages/Reports';
 import { SpeciesField } from './pages/SpeciesField';
 
 const NCNE = 9;
@@ -187,11 +187,7 @@ test('the published plot, entered offline, is approved and prints 80% and 2.75',
   await expect
     .poll(() => api.listRecords('survey'))
     .toMatchObject([{ status: 'approved' }]);
-  const [survey] = await api.listRecords('survey');
-  const { text } = await createAndReadReport(api, {
-    projectId: project.id,
-    surveyIds: [survey.id],
-  });
+  const { text } = await new Reports(managerPhone).makeReport('VP-JM-01');
   expect(text).toContain('Pit and mound');
   expect(text).toMatch(/Dominance test:? 80%/);
   expect(text).toMatch(/Prevalence index:? 2\.75/);
