@@ -47,6 +47,15 @@ export const buildArchive = textsByName =>
     ),
   );
 
+// A PNG signature, padded so that its base64 takes two lines on Android.
+export const PNG_BYTES = Uint8Array.from([
+  0x89,
+  0x50,
+  0x4e,
+  0x47,
+  ...Array(95).fill(0),
+]);
+
 /** Returns the bytes of an MBTiles file. Each of tiles is { z, x, y, bytes }, with y from the north. */
 export const buildMbtiles = async tiles => {
   const { Database } = await initSqlJs();

@@ -55,9 +55,14 @@ test('map and layers', async ({ org, openPhone }) => {
   await map.getMarker('SP-05').click();
   await expect(phone.getByRole('button', 'Open survey')).toBeVisible();
   await captureScreen(phone, 'map-point');
-  const { x, y } = await map.locateCenter(map.getMarker('SP-02'));
-  await phone.page.mouse.click(x + 110, y - 20);
-  await expect(phone.getByText('132-0150-028')).toBeVisible();
+  // The map fits itself again after captureScreen resizes the page.
+  await expect(async () => {
+    const { x, y } = await map.locateCenter(map.getMarker('SP-02'));
+    await phone.page.mouse.click(x + 110, y - 20);
+    await expect(phone.getByText('132-0150-028')).toBeVisible({
+      timeout: 2000,
+    });
+  }).toPass();
   await captureScreen(phone, 'map-feature');
   await phone.pressButton('Close attributes');
   await pressRepeatedly(phone, 'Zoom out', 8);
@@ -71,6 +76,11 @@ test('map and layers', async ({ org, openPhone }) => {
   await map.chooseLayerOption('Drone mosaic', 'Zoom to layer');
   await expect(map.getSurface().locator('img').first()).toBeAttached();
   await captureScreen(phone, 'map-imagery');
+
+  const offlinePhone = await openPhone(org.manager);
+  await offlinePhone.setConditions({ isOffline: true });
+  await new ProjectMap(offlinePhone).openMap(project);
+  await captureScreen(offlinePhone, 'map-layers-missing');
 });
 
 test('boundary', async ({ org, openPhone }) => {

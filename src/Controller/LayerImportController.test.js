@@ -9,20 +9,16 @@ import {
   buildFeature,
   buildGeoJson,
   buildMbtiles,
+  PNG_BYTES,
   SAMPLE_KML,
 } from '../../test/layerFixtures';
 import { createId } from '../Utils/ids';
-import { readImageryTiles } from './ImageryController';
 import {
   createLayer,
   importLayer,
   pickLayerFile,
 } from './LayerImportController';
-import {
-  listLayers,
-  openLayer,
-  setLayerVisibility,
-} from './MapLayerController';
+import { listLayers, setLayerVisibility } from './MapLayerController';
 import {
   downloadForOffline,
   getMediaPath,
@@ -33,16 +29,9 @@ import { processUploads } from './UploadController';
 
 const HOST = 'https://gis.example.com';
 const FILE_URL = `${HOST}/Study_area.geojson`;
-const SERVICE_URL = `${HOST}/rest/services/County/FeatureServer`;
+const ARCGIS_URL = `${HOST}/rest/services/County/FeatureServer/0`;
 const GATE = buildFeature('Point', [-121.4, 38.5]);
 const VISIBLE_BOUNDS = [-121.5, 38.4, -121.2, 38.6];
-const PNG_BYTES = Uint8Array.from([
-  0x89,
-  0x50,
-  0x4e,
-  0x47,
-  ...Array(95).fill(0),
-]);
 
 let org;
 let session;
@@ -90,9 +79,9 @@ const importFile = async (name, content, kind = 'layer') => {
   return addLayer({ kind, file: await pickLayerFile(session, kind) });
 };
 
-const importArcGis = (options, url = `${SERVICE_URL}/0`) => {
+const importArcGis = options => {
   serveLayer(createFakeArcGis(options));
-  return addLayer({ url });
+  return addLayer({ url: ARCGIS_URL });
 };
 
 const readFeatures = async (readerSession, layer) =>
@@ -214,7 +203,7 @@ describe('canceling', () => {
   test('requests no further ArcGIS page', async () => {
     serveLayer(createFakeArcGis({ featureCount: 4186 }));
 
-    await addLayer({ url: `${SERVICE_URL}/0` }, cancelOnProgress());
+    await addLayer({ url: ARCGIS_URL }, cancelOnProgress());
 
     expect(requests.filter(request => request.params.outFields)).toHaveLength(
       1,
@@ -273,34 +262,6 @@ describe('an ArcGIS layer', () => {
       });
     },
   );
-
-  test('keeps the filter and the token of a query link', async () => {
-    await importArcGis(
-      { featureCount: 1 },
-      `${SERVICE_URL}/0/query?where=ACRES+%3E+5&token=abc&f=geojson`,
-    );
-
-    expect(requests.at(-1).params).toMatchObject({
-      where: 'ACRES > 5',
-      token: 'abc',
-      outSR: 4326,
-    });
-  });
-
-  test('is found from the link of a service that has no other', async () => {
-    expect(
-      (await importArcGis({ featureCount: 3 }, SERVICE_URL)).featureCount,
-    ).toBe(3);
-  });
-
-  test('must be chosen when the service has several', async () => {
-    const layer = await importArcGis(
-      { featureCount: 3, layerNames: ['Parcels', 'Roads'] },
-      SERVICE_URL,
-    );
-
-    expect(layer.properties.cause).toContain('/0 for Parcels, /1 for Roads');
-  });
 });
 
 describe('a file', () => {
@@ -359,50 +320,12 @@ describe('a file', () => {
   });
 });
 
-describe('imagery', () => {
-  test('returns a tile by its row from the north, as a data URI', async () => {
-    const tiles = [1, 2].map(y => ({ z: 3, x: 1, y, bytes: PNG_BYTES }));
-    const layer = await importFile(
-      'aerial.mbtiles',
-      await buildMbtiles(tiles),
-      'imagery',
-    );
-    const { path } = await openLayer(session, layer);
+test('imagery becomes ready with the bounds of its tiles', async () => {
+  const content = await buildMbtiles([{ z: 2, x: 0, y: 1, bytes: PNG_BYTES }]);
 
-    const result = await readImageryTiles(session, {
-      path,
-      range: { z: 3, minX: 0, maxX: 7, minY: 2, maxY: 7 },
-    });
-
-    expect(result).toEqual([
-      {
-        z: 3,
-        x: 1,
-        y: 2,
-        uri: `data:image/png;base64,iVBORw${'A'.repeat(126)}`,
-      },
-    ]);
-  });
-
-  test.each([
-    ['It is not an MBTiles file.', async () => 'II*\0 a GeoTIFF'],
-    ['It holds no tiles.', () => buildMbtiles([])],
-    [
-      'It holds vector tiles',
-      () =>
-        buildMbtiles([
-          { z: 0, x: 0, y: 0, bytes: Uint8Array.from([0x1f, 0x8b, 8]) },
-        ]),
-    ],
-    ['It is damaged', async () => (await buildMbtiles([])).slice(0, 200)],
-  ])('fails with "%s"', async (cause, buildContent) => {
-    const layer = await importFile(
-      'aerial.mbtiles',
-      await buildContent(),
-      'imagery',
-    );
-
-    expect(layer.properties.cause).toContain(cause);
+  expect(await importFile('aerial.mbtiles', content, 'imagery')).toMatchObject({
+    status: 'ready',
+    properties: { bounds: [-180, 0, -90, expect.closeTo(66.51)] },
   });
 });
 

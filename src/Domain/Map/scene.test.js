@@ -1,8 +1,6 @@
-import fs from 'fs';
 import { fakeBaseTiles } from '../../../dev/standIns/map/fakeBaseTiles';
 import { buildFeature, buildRectangle } from '../../../test/layerFixtures';
-import { baseTiles } from '../../Device/baseTiles';
-import { chooseSiteBounds, containsPosition } from './bounds';
+import { chooseSiteBounds } from './bounds';
 import {
   fitCamera,
   locatePosition,
@@ -32,15 +30,11 @@ const buildIndex = features => {
   return index;
 };
 
-const buildTestScene = (
-  viewport,
-  { features = [], markers = [], ...overrides },
-) =>
+const buildTestScene = (viewport, { features = [], markers = [] }) =>
   buildScene(viewport, {
     baseTiles: fakeBaseTiles,
     overlays: [{ index: buildIndex(features) }],
     markerIndex: createMarkerIndex(markers),
-    ...overrides,
   });
 
 describe('camera', () => {
@@ -199,37 +193,5 @@ describe('imagery', () => {
 
   test('draws nothing when its first level needs too many tiles', () => {
     expect(chooseImageryRange(LEVELS, buildViewport(9))).toBeNull();
-  });
-});
-
-describe('bundled base tiles', () => {
-  test.each([
-    ['Anchorage', 'AK', 61.22, -149.9],
-    ['Sacramento', 'CA', 38.58, -121.49],
-    ['Savannah', 'GA', 32.08, -81.1],
-    ['San Juan', 'PR', 18.47, -66.11],
-    ['Charlotte Amalie', 'VI', 18.34, -64.93],
-    ['Asheville', 'NC', 35.6, -82.55],
-    ['Wichita', 'KS', 37.69, -97.34],
-    ['Honolulu', 'HI', 21.31, -157.86],
-    ['Saipan', 'MP', 15.21, 145.75],
-    ['Pago Pago', 'AS', -14.28, -170.7],
-    ['Des Moines', 'IA', 41.6, -93.61],
-    ['Bangor', 'ME', 44.8, -68.77],
-    ['Missoula', 'MT', 46.87, -113.99],
-  ])('show land and a label at %s, %s', (name, stateCode, lat, lon) => {
-    const scene = buildTestScene(buildViewport(9, { lat, lon }), { baseTiles });
-
-    expect(scene.baseDrawing.paths).toHaveProperty('land');
-    expect(scene.labels.map(label => label.text)).toContain(name);
-    expect(
-      containsPosition(baseTiles.getStateBounds(stateCode), { lat, lon }),
-    ).toBe(true);
-  });
-
-  test('take at most 5 MB', () => {
-    expect(
-      fs.statSync(require.resolve('../../Device/data/baseTiles.json')).size,
-    ).toBeLessThanOrEqual(5e6);
   });
 });

@@ -1,13 +1,19 @@
 import { SURVEY_STATUSES } from '../../../Domain/Survey/statuses';
-import { TONES } from '../../../Themes/colors';
 import { useColors } from '../../../Themes/theme';
 import { formatCount } from '../../../Utils/format';
 import { MapSymbol } from './MapSymbol';
 
 const SIZES = { marker: 19, selected: 27, cluster: 34, largeCluster: 44 };
 
-export const getStatusColor = (colors, status) =>
-  colors[TONES[SURVEY_STATUSES[status].tone].text];
+// A draft's badge text is too near the green of an approved survey to tell two dots apart.
+const STATUS_COLORS = {
+  draft: 'inputBorder',
+  submitted: 'infoText',
+  returned: 'errorText',
+  approved: 'successText',
+};
+
+export const getStatusColor = (colors, status) => colors[STATUS_COLORS[status]];
 
 const abbreviateCount = count =>
   count < 1000 ? String(count) : `${Number((count / 1000).toPrecision(2))}k`;
