@@ -1,4 +1,7 @@
-import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf';
+// pdf.js warns as it loads if these classes are absent, although only rendering uses them.
+global.DOMMatrix ??= class {};
+global.Path2D ??= class {};
+const { getDocument, OPS } = require('pdfjs-dist/legacy/build/pdf');
 
 const readPage = async page => {
   const { items } = await page.getTextContent();

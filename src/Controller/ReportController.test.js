@@ -1,6 +1,9 @@
 import { createTestOrg } from '../../test/createTestOrg';
 import { buildPhoto, buildSurvey } from '../../test/factories';
-import { listSyncWarnings } from '../Domain/Report/selection';
+import {
+  listSyncWarnings,
+  validateSurveyCount,
+} from '../Domain/Report/selection';
 import { cleanUpMedia } from './MediaController';
 import {
   createExport,
@@ -81,6 +84,13 @@ test('warns of a logo that has not been uploaded', async () => {
   expect(listSyncWarnings(await loadSelection(), profile)).toEqual([
     'The latest branding changes have not reached the server.',
   ]);
+});
+
+test.each([
+  [500, null],
+  [501, 'A report holds at most 500 surveys. Uncheck 1 to continue.'],
+])('validates a selection of %i surveys', (surveyCount, expected) => {
+  expect(validateSurveyCount(surveyCount)).toBe(expected);
 });
 
 const NEST_COLUMN = {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../Control/Button';
 import { Card, RowCard } from '../../Control/Card';
 import { ConfirmSheet } from '../../Control/ConfirmSheet';
@@ -16,7 +16,6 @@ import { useCommand } from '../../Hooks/useCommand';
 import { useUser } from '../../Hooks/useUser';
 import { brandingEndpoints } from '../../Redux/Endpoints/brandingEndpoints';
 import { createId } from '../../Utils/ids';
-import { showErrorToast } from '../../Utils/toast';
 import { LeaveGuard } from '../Shared/LeaveGuard';
 import { PagePreview } from './Page/BrandPreview';
 import { ColorField } from './Page/ColorField';
@@ -36,6 +35,7 @@ const createBlankProfile = () => ({
 export const BrandingEditorScreen = ({ navigation, route }) => {
   const isNew = !route.params.profile;
   const { orgId } = useUser();
+  const scrollRef = useRef(null);
   const [profile] = useState(route.params.profile ?? createBlankProfile);
   const [changes, setChanges] = useState({});
   const [wasSaveAttempted, setWasSaveAttempted] = useState(false);
@@ -57,9 +57,10 @@ export const BrandingEditorScreen = ({ navigation, route }) => {
 
   const handleSave = () => {
     setWasSaveAttempted(true);
-    const [firstError] = Object.values(errors);
-    if (firstError) {
-      showErrorToast(firstError);
+    if (errors.name) {
+      scrollRef.current.scrollTo({ y: 0 });
+    } else if (errors.brandColor) {
+      scrollRef.current.scrollToEnd();
     } else {
       saveAndClose({ ...(isNew ? fields : changes), brandColor });
     }
@@ -79,20 +80,11 @@ export const BrandingEditorScreen = ({ navigation, route }) => {
         onClose={navigation.goBack}
         action={deleteAction}
       />
-      <FormScrollView>
+      <FormScrollView ref={scrollRef}>
         <RowCard>
           <PagePreview profile={{ ...fields, brandColor }} />
         </RowCard>
         <Card>
-          <LogoField
-            mediaId={fields.mediaId}
-            onChange={mediaId => addChanges({ mediaId, remotePath: null })}
-          />
-          <ColorField
-            value={fields.brandColor}
-            error={shownErrors.brandColor}
-            onChange={text => addChanges({ brandColor: text })}
-          />
           <TextField
             isRequired
             label="Name on reports"
@@ -103,12 +95,20 @@ export const BrandingEditorScreen = ({ navigation, route }) => {
             onChangeText={name => addChanges({ name })}
           />
           <TextField
-            multiline
             label="Header text"
             placeholder="Address, phone or license number"
             value={fields.headerText}
             maxLength={MAX_TEXT_LENGTH}
             onChangeText={headerText => addChanges({ headerText })}
+          />
+          <LogoField
+            mediaId={fields.mediaId}
+            onChange={mediaId => addChanges({ mediaId, remotePath: null })}
+          />
+          <ColorField
+            value={fields.brandColor}
+            error={shownErrors.brandColor}
+            onChange={text => addChanges({ brandColor: text })}
           />
         </Card>
       </FormScrollView>

@@ -6,7 +6,7 @@ import { Header } from '../../Control/Header';
 import { Notice } from '../../Control/Notice';
 import { QueryView } from '../../Control/QueryView';
 import { Screen } from '../../Control/Screen';
-import { MAX_REPORT_SURVEY_COUNT } from '../../Domain/Report/selection';
+import { validateSurveyCount } from '../../Domain/Report/selection';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { surveyEndpoints } from '../../Redux/Endpoints/surveyEndpoints';
 import { formatCount, formatNumber } from '../../Utils/format';
@@ -23,7 +23,7 @@ export const ReportSurveysScreen = ({ navigation, route }) => {
     filter,
     query,
   });
-  const excessCount = selectedIds.size - MAX_REPORT_SURVEY_COUNT;
+  const limitError = validateSurveyCount(selectedIds.size);
 
   const renderSurveys = ({ rows, counts }) => {
     if (counts.all === 0) {
@@ -54,21 +54,14 @@ export const ReportSurveysScreen = ({ navigation, route }) => {
           />
         )}
         <Footer>
-          {excessCount > 0 && (
-            <Notice
-              tone="error"
-              message={`A report holds at most ${MAX_REPORT_SURVEY_COUNT} surveys. Uncheck ${formatNumber(
-                excessCount,
-              )} to continue.`}
-            />
-          )}
+          {limitError && <Notice tone="error" message={limitError} />}
           <Button
             label={
               selectedIds.size > 0
                 ? `Continue with ${formatCount(selectedIds.size, 'survey')}`
                 : 'Continue'
             }
-            isDisabled={selectedIds.size === 0 || excessCount > 0}
+            isDisabled={selectedIds.size === 0 || limitError !== null}
             onPress={() =>
               navigation.navigate('ReportOptions', {
                 projectId,

@@ -1,7 +1,15 @@
 import { sumBy } from '../../Utils/collections';
-import { formatCount } from '../../Utils/format';
+import { formatCount, formatNumber } from '../../Utils/format';
 
-export const MAX_REPORT_SURVEY_COUNT = 500;
+const MAX_SURVEY_COUNT = 500;
+
+/** Returns the message for a selection over the server's limit, or null. */
+export const validateSurveyCount = surveyCount => {
+  const excessText = formatNumber(surveyCount - MAX_SURVEY_COUNT);
+  return surveyCount > MAX_SURVEY_COUNT
+    ? `A report holds at most ${MAX_SURVEY_COUNT} surveys. Uncheck ${excessText} to continue.`
+    : null;
+};
 
 const hasConfidentialField = (fields = []) =>
   fields.some(

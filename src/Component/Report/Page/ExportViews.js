@@ -6,7 +6,7 @@ import { RadioRow } from '../../../Control/RadioRow';
 import { EXPORT_FORMATS } from '../../../Domain/Report/formats';
 import { useCommand } from '../../../Hooks/useCommand';
 import { reportEndpoints } from '../../../Redux/Endpoints/reportEndpoints';
-import { formatBytes, joinDetails } from '../../../Utils/format';
+import { formatBytes } from '../../../Utils/format';
 
 export const ExportFormats = ({ value, onChange }) => (
   <RowCard role="radiogroup" aria-label="Format">
@@ -29,7 +29,7 @@ export const ExportResult = ({ file, onRestart }) => {
       <EmptyState
         icon="file-check-outline"
         title="Your export is ready"
-        message={joinDetails(file.name, formatBytes(file.sizeBytes))}
+        message={`${file.name}\n${formatBytes(file.sizeBytes)}`}
       />
       <Footer>
         <Button

@@ -22,6 +22,12 @@ const OUTPUT_OPTIONS = [
   { value: 'export', label: 'Data export' },
 ];
 
+// A 4xx response has its own advice.
+const describeFailure = ({ message, status }) =>
+  status >= 400 && status < 500
+    ? message
+    : `${message}. Your choices are kept, so you can try again.`;
+
 /** The first three props are the result of loadReportSources. */
 export const ReportForm = ({
   project,
@@ -73,10 +79,7 @@ export const ReportForm = ({
     return (
       <ProgressView
         title={`Making your ${output}`}
-        message={`The server is putting together ${formatCount(
-          surveyIds.length,
-          'survey',
-        )}.`}
+        message={`Putting together ${formatCount(surveyIds.length, 'survey')}.`}
         progress={build.progress}
       />
     );
@@ -126,7 +129,7 @@ export const ReportForm = ({
           <Notice
             tone="error"
             title="Not finished."
-            message={build.error.message}
+            message={describeFailure(build.error)}
           />
         )}
         <Button
