@@ -102,7 +102,7 @@ test('boundary', async ({ org, openPhone }) => {
   }
   await phone.pressButton('Fit to flags');
   await captureScreen(phone, 'boundary-flags');
-  await placeFlag([70, 70], 7.4);
+  await placeFlag([70, 70], 3.4);
   await phone.pressButton('Flag 10');
   await expect(phone.getByText('Move flag 10 to')).toBeVisible();
   await captureScreen(phone, 'boundary-crossing');

@@ -10,7 +10,7 @@ import { getTileKey, listVisibleTiles, TILE_EXTENT } from './tiles';
 const MAX_TILE_ZOOM = 20;
 const TAP_TOLERANCE = 14;
 const VERTEX_SAMPLE_INTERVAL = 50;
-const DENSE_TILE_VERTEX_COUNT = 800;
+const DENSE_TILE_VERTEX_COUNT = 400;
 
 /** Returns the tiles, from level z down, that samples show to hold DENSE_TILE_VERTEX_COUNT. */
 const findDenseTiles = (samples, z) => {

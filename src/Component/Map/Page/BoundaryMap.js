@@ -118,15 +118,14 @@ export const BoundaryMap = ({
     </>
   );
 
-  const warnings = [
-    ...(hasCrossing ? [describeCrossing(editor.shape)] : []),
+  // A second warning would cover the crosshair on a small phone.
+  const [warning] = [
     ...(isReadOnly ? [] : listGnssWarnings(gnss)),
+    ...(hasCrossing ? [describeCrossing(editor.shape)] : []),
   ];
   const notice = (
     <>
-      {warnings.map(message => (
-        <Notice key={message} tone="warning" message={message} />
-      ))}
+      {warning && <Notice tone="warning" message={warning} />}
       <LayerNotice content={content} viewport={map.viewport} />
     </>
   );

@@ -6,13 +6,20 @@ import { IconButton } from '../../../Control/IconButton';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../Domain/Map/camera';
 import { SITE_SCALE_ZOOM } from '../../../Domain/Map/scene';
 import { useMapColors } from '../../../Themes/mapColors';
-import { CARD_GAP, CONTENT_COLUMN, RADIUS } from '../../../Themes/metrics';
+import {
+  CARD_GAP,
+  CONTENT_COLUMN,
+  RADIUS,
+  TOUCH_TARGET,
+} from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
 import { AccuracyPill } from '../../Capture/Page/AccuracyPill';
 import { GnssStatusSheet } from '../../Capture/Page/GnssStatusSheet';
 import { ScaleBar } from './ScaleBar';
 
 const POSITION_ZOOM = 17;
+// On a shorter map, a card lifts the accuracy pill up to the buttons.
+const MIN_TALL_MAP_HEIGHT = 640;
 
 /**
  * What floats over a MapView: its buttons, the scale bar and the accuracy pill. notice appears at
@@ -34,6 +41,8 @@ export const MapControls = ({
   const openGnssSheet = () => setIsGnssSheetOpen(true);
   const { readoutFill } = useMapColors();
   const { zoom } = map.camera;
+  const isCrowded =
+    Boolean(children) && map.viewport.height < MIN_TALL_MAP_HEIGHT;
 
   const buttons = [
     onOpenLayers && {
@@ -79,7 +88,7 @@ export const MapControls = ({
         </View>
       </View>
       <View style={[styles.overlay, { left, right, bottom: bottomInset }]}>
-        <View style={styles.readouts}>
+        <View style={[styles.readouts, isCrowded && styles.besideButtons]}>
           <ScaleBar camera={map.camera} />
           <AccuracyPill gnss={gnss} onPress={openGnssSheet} />
         </View>
@@ -89,7 +98,7 @@ export const MapControls = ({
             color="secondaryText"
             style={[styles.credit, { backgroundColor: readoutFill }]}
           >
-            US Census Bureau · Natural Earth · GeoNames
+            US Census · Natural Earth · GeoNames
           </AppText>
         )}
         {children && <View style={styles.panel}>{children}</View>}
@@ -127,6 +136,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  besideButtons: { marginRight: TOUCH_TARGET + 4 },
   credit: {
     alignSelf: 'flex-start',
     marginTop: -4,
