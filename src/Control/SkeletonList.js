@@ -1,4 +1,3 @@
-import { Skeleton } from '@rneui/themed';
 import { View } from 'react-native';
 import { CARD_GAP, CONTENT_COLUMN, SCREEN_MARGIN } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
@@ -8,13 +7,9 @@ const TITLE_WIDTHS = ['70%', '55%', '80%', '60%'];
 
 export const SkeletonList = () => {
   const styles = useStyles();
+  // @rneui's Skeleton starts an animation loop that it never stops, even with animation="none".
   const renderBlock = (width, height) => (
-    <Skeleton
-      animation="none"
-      width={width}
-      height={height}
-      style={styles.block}
-    />
+    <View style={[styles.block, { width, height }]} />
   );
   return (
     <View
