@@ -45,6 +45,18 @@ test('refuses a document one byte over 50 MB without copying it', async () => {
   expect(session.device.files.listPaths()).toEqual([]);
 });
 
+test.each([
+  ['JPEG', 'ffd8ffc00011082fd03fc003012200021101031101ffd9'],
+  ['PNG', '89504e470d0a1a0a0000000d4948445200003fc000002fd00802000000'],
+])(
+  'refuses a %s whose header has 16,320 by 12,240 pixels',
+  async (_, header) => {
+    await expect(
+      pickFile('Map.jpg', Buffer.from(header.padEnd(128, '0'), 'hex')),
+    ).rejects.toThrow('Map.jpg is over the 120 megapixel limit.');
+  },
+);
+
 test('takes the type from the bytes and not from the name', async () => {
   expect(await pickFile('Map.pdf', JPEG_BYTES)).toMatchObject({
     name: 'Map.jpg',

@@ -6,7 +6,7 @@ import {
   PNG,
   SIGNATURE_BYTE_COUNT,
 } from '../Domain/Media/fileTypes';
-import { checkFileSize } from '../Domain/Media/kinds';
+import { checkFileSize, checkPixelCount } from '../Domain/Media/kinds';
 import { buildThumbnailPath, createTemporaryPath } from '../Domain/Media/paths';
 import { isStorageFull, UserError } from '../Utils/errors';
 import { addMedia } from './MediaController';
@@ -49,12 +49,13 @@ export const addImage = async (session, { kind, file, label }) => {
   if (!isImageType(type)) {
     throw new UserError(`${file.name} is not a JPEG, PNG or HEIC image.`);
   }
-  const { orientation, ...exif } = parseExif(
+  const { orientation, pixelCount, ...exif } = parseExif(
     await device.files.readBytes(
       file.path,
       type === JPEG ? JPEG_METADATA_BYTE_COUNT : undefined,
     ),
   );
+  checkPixelCount(file.name, pixelCount);
   const thumbnailPath = await createJpeg(device.images, file, {
     ...THUMBNAIL_OPTIONS,
     orientation,

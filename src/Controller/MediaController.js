@@ -1,12 +1,9 @@
 import { downloadToFile } from '../API/MediaAPI';
 import {
-  deleteMedia,
   insertMedia,
-  markOrphanedMedia,
   OWNER_TYPES,
   selectMediaByIds,
   selectOwnersWithoutFile,
-  selectUsedMediaIds,
 } from '../Database/mediaTable';
 import {
   checkFileSize,
@@ -17,16 +14,12 @@ import {
   buildMediaPath,
   buildThumbnailPath,
   getExtension,
-  getThumbnailDirectory,
-  TEMPORARY_DIRECTORY,
 } from '../Domain/Media/paths';
 import { UserError } from '../Utils/errors';
 import { createId } from '../Utils/ids';
 
 /** The tables on which a file's state depends. */
 export const MEDIA_TABLE_NAMES = ['media', 'surveyConflict', ...OWNER_TYPES];
-
-export const ORPHAN_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /**
  * Moves file, { path, name }, into the media store and returns { mediaId, path, sizeBytes }.
@@ -124,45 +117,4 @@ export const downloadForOffline = async (session, owner, onProgress) => {
     await getThumbnailUri(session, owner);
   }
   await getMediaPath(session, owner, onProgress);
-};
-
-/** A downloaded thumbnail has no row of its own, so the directory is compared with the records. */
-const deleteUnusedThumbnails = async ({
-  database,
-  device: { files },
-  user,
-}) => {
-  const paths = await files.listDirectory(getThumbnailDirectory(user));
-  const usedPaths = new Set(
-    (await selectUsedMediaIds(database)).map(id =>
-      buildThumbnailPath(user, id),
-    ),
-  );
-  for (const path of paths) {
-    if (!usedPaths.has(path)) {
-      await files.deleteFile(path);
-    }
-  }
-};
-
-/**
- * Deletes temporary files and the files that no record needs. It must run only at the start of a
- * session, when no Undo is on offer. A file that the server never received is the only copy, so
- * it stays for ORPHAN_RETENTION_MS in case a conflict copy that lists it has yet to arrive.
- */
-export const cleanUpMedia = async session => {
-  const { database } = session;
-  const { files } = session.device;
-  await files.deleteFile(TEMPORARY_DIRECTORY);
-  const now = Date.now();
-  const orphans = await database.transact(transaction =>
-    markOrphanedMedia(transaction, now),
-  );
-  for (const { id, path, uploadState, orphanedAt } of orphans) {
-    if (uploadState === 'done' || now - orphanedAt > ORPHAN_RETENTION_MS) {
-      await files.deleteFile(path);
-      await database.transact(transaction => deleteMedia(transaction, id));
-    }
-  }
-  await deleteUnusedThumbnails(session);
 };

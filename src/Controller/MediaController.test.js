@@ -1,14 +1,13 @@
 import { createMediaFixture } from '../../test/createMediaFixture';
 import { JPEG_BYTES } from '../../test/mediaFiles';
 import { photoTable } from '../Database/photoTable';
+import { cleanUpMedia, ORPHAN_RETENTION_MS } from './MediaCleanupController';
 import {
-  cleanUpMedia,
   downloadForOffline,
   findMediaPath,
   getMediaPath,
   getThumbnailUri,
   listMissingMedia,
-  ORPHAN_RETENTION_MS,
 } from './MediaController';
 import { deleteSurvey } from './SurveyController';
 import { syncRecords } from './SyncController';
@@ -128,6 +127,18 @@ describe('cleanUpMedia', () => {
     await cleanUpTwice(2 * ORPHAN_RETENTION_MS);
 
     expect(fixture.session.device.files.listPaths()).toHaveLength(2);
+  });
+
+  test('keeps a photo that never uploaded after the user loses its project', async () => {
+    const { org, session } = fixture;
+    const photo = await fixture.takePhoto();
+    await syncRecords(session);
+    org.addRecords({ ...org.project, memberIds: [] });
+    await syncRecords(session);
+
+    await cleanUpTwice(2 * ORPHAN_RETENTION_MS);
+
+    expect(await findMediaPath(session, photo.mediaId)).toBe(photo.path);
   });
 
   test('keeps a deleted photo until the deletion has synced', async () => {

@@ -219,6 +219,17 @@ describe('requeueUnlinkedMedia', () => {
     expect(await listUploads(session)).toHaveLength(1);
   });
 
+  test('queues a moved photo for the project that lacks its file', async () => {
+    const photo = await uploadAndSyncPhoto();
+    await removeRemotePath({ ...photo, id: 'copy', projectId: 'destination' });
+
+    await requeueUnlinkedMedia(session, Date.now() + 1);
+
+    expect(await listUploads(session)).toMatchObject([
+      { projectId: 'destination' },
+    ]);
+  });
+
   test('ignores a file that finished uploading during the sync', async () => {
     await removeRemotePath(await uploadAndSyncPhoto());
 

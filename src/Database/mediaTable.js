@@ -28,6 +28,15 @@ const buildOwnerQuery = condition =>
 
 const LIVE_OWNERS = buildOwnerQuery('deleted = 0');
 
+// The server has said that it lacks this owner's file.
+const IS_UNLINKED =
+  "remotePath IS NULL AND deleted = 0 AND syncState = 'synced'";
+
+const UNLINKED_OWNERS = OWNER_TYPES.map(
+  type =>
+    `SELECT projectId FROM ${type} WHERE mediaId = media.id AND ${IS_UNLINKED}`,
+).join(' UNION ALL ');
+
 export const insertMedia = (transaction, media) =>
   replaceRows(transaction, 'media', Object.keys(media), [Object.values(media)]);
 
@@ -52,10 +61,13 @@ export const selectMediaByIds = (executor, ids) =>
     placeholders => `SELECT * FROM media WHERE id IN (${placeholders})`,
   );
 
-/** Returns the pending and failed files that have an owner, oldest first, each with its projectId. */
+/**
+ * Returns the pending and failed files that have an owner, oldest first, each with its projectId.
+ * After a move a file has owners in two projects, and the project that lacks it comes first.
+ */
 export const selectUploads = executor =>
   executor.execute(
-    `SELECT media.*, (${LIVE_OWNERS}) AS projectId FROM media
+    `SELECT media.*, COALESCE((${UNLINKED_OWNERS}), (${LIVE_OWNERS})) AS projectId FROM media
      WHERE uploadState IN ('pending', 'failed') AND EXISTS (${LIVE_OWNERS})
      ORDER BY rowid`,
   );
@@ -69,8 +81,7 @@ export const selectUnpushedProjectIds = async executor =>
 /** Returns the files transferred before timestamp that a synced owner says the server lacks. */
 export const selectUnlinkedMedia = (executor, timestamp) => {
   const unlinkedIds = OWNER_TYPES.map(
-    type =>
-      `SELECT mediaId FROM ${type} WHERE remotePath IS NULL AND deleted = 0 AND syncState = 'synced'`,
+    type => `SELECT mediaId FROM ${type} WHERE ${IS_UNLINKED}`,
   ).join(' UNION ALL ');
   return executor.execute(
     `SELECT * FROM media WHERE id IN (${unlinkedIds})
@@ -81,6 +92,7 @@ export const selectUnlinkedMedia = (executor, timestamp) => {
 
 /** Sets orphanedAt on each file whose owners are all gone or deleted on the server too, and returns those. */
 export const markOrphanedMedia = async (transaction, now) => {
+  const deletedOwners = buildOwnerQuery('deleted = 1');
   const owners = buildOwnerQuery("(deleted = 0 OR syncState = 'local')");
   await transaction.execute(
     `UPDATE media SET orphanedAt = NULL WHERE orphanedAt IS NOT NULL AND EXISTS (${owners})`,
@@ -90,7 +102,8 @@ export const markOrphanedMedia = async (transaction, now) => {
     [now],
   );
   return transaction.execute(
-    'SELECT * FROM media WHERE orphanedAt IS NOT NULL',
+    `SELECT media.*, EXISTS (${deletedOwners}) AS hasTombstone
+     FROM media WHERE orphanedAt IS NOT NULL`,
   );
 };
 

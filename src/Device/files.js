@@ -9,10 +9,11 @@ import {
   readFile,
   stat,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Buffer } from 'buffer';
+import BlobUtil from 'react-native-blob-util';
 import { createTemporaryPath, getExtension } from '../Domain/Media/paths';
+import { UserError } from '../Utils/errors';
 
 const CONNECTION_TIMEOUT_MS = 15000;
 // An export sends nothing until the server has built it.
@@ -44,6 +45,19 @@ export const importFile = async (uri, name) => {
   await moveFile(decodeURIComponent(uri), await prepareTarget(path));
   return { path, name, sizeBytes: await getSize(path) };
 };
+
+// blob-util converts UTF-8 natively. react-native-fs does it in JavaScript, too slowly for a layer.
+const readText = async path => {
+  const text = await BlobUtil.fs.readFile(toAbsolutePath(path), 'utf8');
+  // iOS resolves to no text for bytes that are not UTF-8.
+  if (typeof text !== 'string') {
+    throw new UserError('The file is not UTF-8 text.');
+  }
+  return text;
+};
+
+const writeText = async (path, text) =>
+  BlobUtil.fs.writeFile(await prepareTarget(path), text, 'utf8');
 
 const findContentType = (headers = {}) =>
   Object.entries(headers).find(([name]) => /^content-type$/i.test(name))?.[1];
@@ -78,7 +92,8 @@ export const files = {
   exists: path => exists(toAbsolutePath(path)),
   getSize,
   getUri: async path => toUri(path),
-  readText: path => readFile(toAbsolutePath(path), 'utf8'),
+  readText,
+  writeText,
 
   /** Resolves to a Uint8Array of the whole file, or of its first maxByteCount bytes. */
   readBytes: async (path, maxByteCount) => {
@@ -87,9 +102,6 @@ export const files = {
       : await readFile(toAbsolutePath(path), 'base64');
     return Buffer.from(base64, 'base64');
   },
-
-  writeText: async (path, text) =>
-    writeFile(await prepareTarget(path), text, 'utf8'),
 
   moveFile: async (sourcePath, targetPath) =>
     moveFile(toAbsolutePath(sourcePath), await prepareTarget(targetPath)),

@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { describeError } from '../Utils/errors';
@@ -33,6 +34,7 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-blob-util', () => ({ fs: { readFile: jest.fn() } }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 beforeEach(() => {
@@ -53,6 +55,12 @@ describe('files', () => {
     expect(await files.getUploadPart('media/a.jpg', 'a')).toMatchObject({
       uri,
     });
+  });
+
+  test('names the cause when iOS cannot decode a text file', async () => {
+    BlobUtil.fs.readFile.mockResolvedValue(null);
+
+    await expect(files.readText('a.kml')).rejects.toThrow('not UTF-8 text');
   });
 
   test('removes the target of a move, which iOS does not overwrite', async () => {

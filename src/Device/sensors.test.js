@@ -22,6 +22,7 @@ jest.mock('@react-native-community/geolocation', () => ({
   watchPosition: jest.fn(),
   clearWatch: jest.fn(),
 }));
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-nitro-image', () => ({
   Images: { loadFromFileAsync: jest.fn() },
 }));

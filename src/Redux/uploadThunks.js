@@ -1,10 +1,12 @@
-import { cleanUpMedia, MEDIA_TABLE_NAMES } from '../Controller/MediaController';
+import { cleanUpMedia } from '../Controller/MediaCleanupController';
+import { MEDIA_TABLE_NAMES } from '../Controller/MediaController';
 import {
   processUploads,
   requeueUnlinkedMedia,
 } from '../Controller/UploadController';
 import { handleError } from './handleError';
 import { syncIfOnline } from './syncThunks';
+import { announceUploads } from './syncToasts';
 import { transferProgressed, uploadRunChanged } from './uploadSlice';
 
 const QUEUE_TABLE_NAMES = [...MEDIA_TABLE_NAMES, 'project'];
@@ -34,21 +36,25 @@ export const startUploadQueue = () => (dispatch, getState, services) => {
 
   const runQueue = async session => {
     clearTimeout(retryTimer);
-    const { uploadedCount, nextDelayMs } = await processUploads(session, {
-      signal,
-      onStart: ({ id, kind }, count) =>
-        dispatch(
-          uploadRunChanged({ current: { id, kind }, uploadedCount: count }),
-        ),
-      onProgress: (mediaId, fraction) =>
-        dispatch(transferProgressed({ mediaId, fraction })),
-    }).finally(() => dispatch(uploadRunChanged(null)));
+    const { uploadedCount, failedCount, nextDelayMs } = await processUploads(
+      session,
+      {
+        signal,
+        onStart: ({ id, kind }, count) =>
+          dispatch(
+            uploadRunChanged({ current: { id, kind }, uploadedCount: count }),
+          ),
+        onProgress: (mediaId, fraction) =>
+          dispatch(transferProgressed({ mediaId, fraction })),
+      },
+    ).finally(() => dispatch(uploadRunChanged(null)));
     if (signal.aborted) {
       return;
     }
     if (nextDelayMs !== null) {
       retryTimer = setTimeout(requestRun, nextDelayMs);
     }
+    announceUploads({ uploadedCount, failedCount });
     if (uploadedCount > 0) {
       // The pull brings each owner's remotePath.
       dispatch(syncIfOnline());

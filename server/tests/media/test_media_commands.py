@@ -5,7 +5,7 @@ import pytest
 from sqlmodel import update
 from typer.testing import CliRunner
 
-from tests.factories import build_photo, edit_record
+from tests.factories import build_photo, build_survey, create_id, edit_record
 from tussock.media.cli import app
 from tussock.surveys.models import Photo
 
@@ -20,8 +20,8 @@ def run_media_command(settings):
     return lambda *arguments: CliRunner().invoke(app, arguments, env=env, catch_exceptions=False)
 
 
-def delete_photo(engine, caller, photo, days_ago):
-    caller.save(edit_record(photo, deleted=True))
+def delete_photo(engine, caller, survey, photo, days_ago):
+    caller.save(edit_record(survey, values={}), edit_record(photo, deleted=True))
     synced_at = datetime.now(UTC) - timedelta(days=days_ago)
     with engine.begin() as connection:
         connection.execute(update(Photo).where(Photo.id == photo["id"]).values(synced_at=synced_at))
@@ -50,11 +50,11 @@ def test_request_uploads_clears_the_remote_path_of_a_missing_file(
 
 
 @pytest.mark.usefixtures("photo_path")
-@pytest.mark.parametrize(("days_ago", "expected_file_count"), [(29, 3), (31, 0)])
+@pytest.mark.parametrize(("days_ago", "expected_file_count"), [(29, 4), (31, 0)])
 def test_purge_media_removes_a_file_and_its_renditions_30_days_after_deletion(
-    engine, team, photo, run_media_command, list_stored_names, days_ago, expected_file_count
+    engine, team, survey, photo, run_media_command, list_stored_names, days_ago, expected_file_count
 ):
-    delete_photo(engine, team.technician, photo, days_ago)
+    delete_photo(engine, team.technician, survey, photo, days_ago)
 
     run_media_command("purge-media")
 
@@ -62,10 +62,12 @@ def test_purge_media_removes_a_file_and_its_renditions_30_days_after_deletion(
 
 
 def test_purge_media_keeps_a_file_that_another_record_shares(
-    engine, team, survey, photo, photo_path, run_media_command
+    engine, team, project, survey, photo, photo_path, run_media_command
 ):
-    team.technician.save(build_photo(survey, mediaId=photo["mediaId"]))
-    delete_photo(engine, team.technician, photo, days_ago=31)
+    copy_id = create_id()
+    other_survey = build_survey(project, team.technician, values={"photos": [copy_id]})
+    team.technician.save(other_survey, build_photo(other_survey, id=copy_id, mediaId=photo["id"]))
+    delete_photo(engine, team.technician, survey, photo, days_ago=31)
 
     run_media_command("purge-media")
 

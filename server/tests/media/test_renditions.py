@@ -22,7 +22,10 @@ def fetch_rendition(caller, remote_path, rendition="print"):
     return Image.open(BytesIO(response.raise_for_status().content))
 
 
-@pytest.mark.parametrize(("rendition", "size"), [("print", (1000, 750)), ("thumbnail", (400, 300))])
+@pytest.mark.parametrize(
+    ("rendition", "size"),
+    [("print", (1000, 750)), ("compact", (720, 540)), ("thumbnail", (400, 300))],
+)
 def test_rendition_size(team, project, rendition, size):
     remote_path = upload_media(team.technician, project, build_jpeg((4000, 3000)))
 

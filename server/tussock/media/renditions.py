@@ -10,7 +10,7 @@ from tussock.media.storage import Rendition
 MAX_MEGAPIXELS = 120
 JPEG_QUALITY = 75
 # Largest first, because each rendition is reduced from the one before.
-MAX_SIDES: dict[Rendition, int] = {"print": 1000, "thumbnail": 400}
+MAX_SIDES: dict[Rendition, int] = {"print": 1000, "compact": 720, "thumbnail": 400}
 
 Image.MAX_IMAGE_PIXELS = MAX_MEGAPIXELS * 1_000_000
 

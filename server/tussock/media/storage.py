@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Literal
 from uuid import UUID
 
-Rendition = Literal["print", "thumbnail"]
+Rendition = Literal["print", "compact", "thumbnail"]
 
 LOGO_DIRECTORY_NAME = "logos"
 # Inside the media directory, so that publishing a file is a rename within one file system.

@@ -5,7 +5,7 @@ const readTags = bytes => {
   try {
     return ExifReader.load(Uint8Array.from(bytes).buffer, {
       expanded: true,
-      includeTags: { exif: true, gps: true },
+      includeTags: { exif: true, file: true, png: true, gps: true },
     });
   } catch {
     // The library throws for an image without metadata, which is still a usable photo.
@@ -40,10 +40,14 @@ const parseBearing = ({ GPSImgDirection }) => {
   return denominator > 0 ? Math.round(numerator / denominator) % 360 : null;
 };
 
-/** Returns an image's EXIF orientation, and its takenAt, lat, lon and bearingDeg or null for each. */
+/** Returns an image's EXIF orientation, and its pixelCount, takenAt, lat, lon and bearingDeg, or null for each. */
 export const parseExif = bytes => {
-  const { exif = {}, gps = {} } = readTags(bytes);
+  const { exif = {}, file = {}, png = {}, gps = {} } = readTags(bytes);
+  const header = { ...file, ...png };
+  const width = header['Image Width'] ?? exif.PixelXDimension;
+  const height = header['Image Height'] ?? exif.PixelYDimension;
   return {
+    pixelCount: width && height ? width.value * height.value : null,
     orientation: exif.Orientation?.value ?? 1,
     takenAt: parseTakenAt(exif),
     bearingDeg: parseBearing(exif),

@@ -1,6 +1,7 @@
 import { UserError } from '../../Utils/errors';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_MEGAPIXELS = 120;
 
 /** The server enforces the same limits. */
 export const MEDIA_KINDS = {
@@ -21,6 +22,14 @@ const KINDS_BY_RECORD_TYPE = {
 /** owner is a record that has a mediaId. */
 export const getMediaKind = owner =>
   KINDS_BY_RECORD_TYPE[owner.type] ?? owner.kind;
+
+export const checkPixelCount = (name, pixelCount) => {
+  if (pixelCount > MAX_MEGAPIXELS * 1e6) {
+    throw new UserError(
+      `${name} is over the ${MAX_MEGAPIXELS} megapixel limit.`,
+    );
+  }
+};
 
 export const checkFileSize = (kind, { name, sizeBytes }) => {
   const { maxMegabytes } = MEDIA_KINDS[kind];

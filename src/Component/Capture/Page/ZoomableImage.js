@@ -60,7 +60,7 @@ export const ZoomableImage = ({ uri, label, onSwipe }) => {
         </View>
       </GestureDetector>
       <IconButton
-        icon="magnify-expand"
+        icon="magnify-plus-outline"
         label="Zoom"
         color="white"
         style={styles.zoomButton}
