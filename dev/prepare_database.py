@@ -65,10 +65,11 @@ def seed_database() -> None:
 
 
 @app.command("reset")
-def reset_database() -> None:
-    """Replace the database with an empty, migrated one."""
+def reset_database(migrate: bool = True) -> None:
+    """Replace the database with an empty one."""
     create_database(should_replace=True)
-    migrate_server()
+    if migrate:
+        migrate_server()
 
 
 @app.command("create-teams")
