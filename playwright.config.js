@@ -26,6 +26,12 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.js',
     },
+    {
+      name: 'job',
+      testDir: 'e2e/job',
+      testMatch: '*.job.js',
+      timeout: 1800000,
+    },
   ],
   webServer: {
     command: 'node -r @babel/register e2e/startServers.js',
