@@ -4,6 +4,7 @@ import gc
 from asyncio import Semaphore
 
 from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.exc import OperationalError
@@ -21,6 +22,7 @@ from tussock.plants.workbook import MAX_WORKBOOK_BYTES
 from tussock.reports.router import router as reports_router
 from tussock.sync.body import MAX_PUSH_BYTES
 from tussock.sync.router import router as sync_router
+from tussock.validation_errors import handle_validation_error
 
 ROUTERS = [
     accounts_router,
@@ -62,6 +64,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_semaphore = Semaphore(POOL_SIZE)
     app.add_exception_handler(OperationalError, handle_database_outage)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(
         GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_CONTENT_TYPES

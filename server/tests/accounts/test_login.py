@@ -75,6 +75,17 @@ def test_login_returns_422_for_malformed_credentials(client, email, password):
     assert log_in(client, email, password).status_code == 422
 
 
+def test_login_refuses_invalid_unicode_without_echoing_the_password(client):
+    body = r'{"email": "a@example.com", "password": "sedges\ud800"}'
+
+    response = client.post(
+        "/auth/login", content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 422
+    assert "sedges" not in response.text
+
+
 def test_password_is_stored_as_an_argon2id_hash(engine, team):
     change_password(team.technician)
 
