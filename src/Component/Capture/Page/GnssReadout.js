@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
 import { Notice } from '../../../Control/Notice';
@@ -11,18 +11,23 @@ import { AccuracyRing } from './AccuracyRing';
 import { LocationDeniedNotice } from './PermissionNotice';
 
 const MAX_LIVE_AGE_MS = 2000;
+// Below this width, nine decimals in title type do not fit beside the ring.
+const MIN_REGULAR_WIDTH = 380;
 
 export const SourceBadge = ({ fix }) =>
   fix && <Badge {...SOURCES[fix.source]} />;
 
-const FixDetails = ({ fix, ageMs }) => (
+const FixDetails = ({ fix, ageMs, isCompact }) => (
   <>
     {Object.entries(AXES).map(([axis, { label }]) => (
       <View key={axis}>
         <AppText variant="caption" color="secondaryText">
           {label}
         </AppText>
-        <AppText variant="title" style={styles.degrees}>
+        <AppText
+          variant={isCompact ? 'bodyStrong' : 'title'}
+          style={styles.degrees}
+        >
           {formatDegrees(fix[axis], fix.source)}°
         </AppText>
       </View>
@@ -40,6 +45,7 @@ const FixDetails = ({ fix, ageMs }) => (
 /** The present fix and its warnings, or why there is none. gnss is the result of useGnss. */
 export const GnssReadout = ({ gnss }) => {
   const { status, fix, ageMs } = gnss;
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   if (status === 'denied') {
     return <LocationDeniedNotice />;
   }
@@ -60,7 +66,7 @@ export const GnssReadout = ({ gnss }) => {
         <AccuracyRing fix={fix} hasWarning={warnings.length > 0} />
         <View style={[styles.details, !fix && styles.searching]}>
           {fix ? (
-            <FixDetails fix={fix} ageMs={ageMs} />
+            <FixDetails fix={fix} ageMs={ageMs} isCompact={isCompact} />
           ) : (
             <>
               <AppText variant="bodyStrong">Finding position</AppText>
@@ -84,7 +90,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 16,
+    gap: 12,
   },
   details: { flexGrow: 1, gap: 6 },
   searching: { flexBasis: 120 },
