@@ -9,7 +9,7 @@ import { Screen } from '../../Control/Screen';
 import { validateSurveyCount } from '../../Domain/Report/selection';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { surveyEndpoints } from '../../Redux/Endpoints/surveyEndpoints';
-import { formatCount, formatNumber } from '../../Utils/format';
+import { formatCount } from '../../Utils/format';
 import { SurveyFilters } from '../Project/Page/SurveyFilters';
 import { SurveyChecklist } from './Page/SurveyChecklist';
 

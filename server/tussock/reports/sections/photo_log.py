@@ -71,7 +71,7 @@ def build_photo_row(entries: list[PhotoEntry], column_count: int, row_height: fl
         for entry, caption in zip(entries, captions, strict=True)
     ]
     spare_height = photo_height - max(cell[0].height for cell in cells)
-    commands = [*GRID_COMMANDS, ("BOTTOMPADDING", FIRST_CELL, LAST_CELL, GAP / 2 + spare_height)]
+    commands = [*GRID_COMMANDS, ("BOTTOMPADDING", FIRST_CELL, LAST_CELL, spare_height)]
     table = build_table([cells], [width, width + GAP][: len(cells)], commands)
     return keep_whole(table) if photo_height + caption_height < MAX_FIGURE_HEIGHT else table
 
