@@ -121,3 +121,14 @@ def test_inline_photos_also_print_together_in_their_survey(team, add_survey):
     pdf = create_pdf(team.manager, survey)
 
     assert len(pdf.list_images(pdf.find_page_index("Photo 1 · Baseline Photo 2 · Repeat"))) == 2
+
+
+@pytest.mark.parametrize(("noise_level", "expected_width"), [(1, 1000), (60, 720)])
+def test_embeds_fewer_pixels_of_a_photo_that_compresses_badly(
+    team, add_photo_survey, noise_level, expected_width
+):
+    jpeg = encode_image(Image.effect_noise((1000, 750), noise_level))
+
+    [image] = create_pdf(team.manager, add_photo_survey(1, content=jpeg)).list_images(-1)
+
+    assert image.width == expected_width

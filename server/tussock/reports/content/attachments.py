@@ -13,6 +13,17 @@ from tussock.reports.content.answers import NumberedPhoto, PhotoSet
 from tussock.reports.content.values import Position
 from tussock.surveys.models import GeoPoint, Photo
 
+# At this size 200 photos fit a PDF of 30 MB.
+MAX_PRINT_BYTES = 140_000
+
+
+def choose_rendition(media_directory: Path, remote_path: str) -> Path:
+    """Return the print rendition, or the compact one of a photo that compresses badly."""
+    path = get_media_path(media_directory, remote_path, "print")
+    if path.is_file() and path.stat().st_size <= MAX_PRINT_BYTES:
+        return path
+    return get_media_path(media_directory, remote_path, "compact")
+
 
 def parse_capture_time(text: str | None) -> datetime | None:
     try:
@@ -46,7 +57,7 @@ class Attachments:
             if photo is None or photo.remote_path is None:
                 continue
             original_path = get_media_path(self.media_directory, photo.remote_path)
-            rendition_path = get_media_path(self.media_directory, photo.remote_path, "print")
+            rendition_path = choose_rendition(self.media_directory, photo.remote_path)
             if not (original_path.is_file() and rendition_path.is_file()):
                 continue
             position = None
