@@ -12,7 +12,10 @@ import {
   selectReports,
   selectSurveyReadiness,
 } from '../Database/reportTable';
-import { templateTable } from '../Database/templateTable';
+import {
+  selectLatestTemplates,
+  templateTable,
+} from '../Database/templateTable';
 import { createTemporaryPath, getExtension } from '../Domain/Media/paths';
 import {
   describeSharedFile,
@@ -51,12 +54,26 @@ export const listReports = async ({ database }, projectId) => {
   }));
 };
 
+/** Returns the surveys' templates and their latest versions, which also decide confidentiality. */
+const selectTemplates = async (database, surveys) => {
+  const templateIds = [...new Set(surveys.map(survey => survey.templateId))];
+  const templates = await templateTable.selectByIds(database, templateIds);
+  const latestIds = (await selectLatestTemplates(database))
+    .filter(latest =>
+      templates.some(({ familyId }) => familyId === latest.familyId),
+    )
+    .map(latest => latest.id);
+  return [
+    ...templates,
+    ...(await templateTable.selectByIds(database, latestIds)),
+  ];
+};
+
 /** Returns the { project, profiles, selection } from which a report's options are chosen. */
 export const loadReportSources = async (session, { projectId, surveyIds }) => {
   const { database } = session;
   const surveys = await selectSurveyReadiness(database, surveyIds);
-  const templateIds = [...new Set(surveys.map(survey => survey.templateId))];
-  const templates = await templateTable.selectByIds(database, templateIds);
+  const templates = await selectTemplates(database, surveys);
   return {
     project: await requireProject(database, projectId),
     profiles: await listBrandingProfiles(session),

@@ -5,7 +5,7 @@ from zipfile import ZipFile, is_zipfile
 import pytest
 from PIL import ExifTags, Image
 
-from tests.factories import create_id
+from tests.factories import build_template, create_id
 from tests.reports.support import (
     build_boundary,
     build_field,
@@ -132,6 +132,13 @@ def test_confidential_field_of_an_ordinary_form_is_withheld_with_photo_positions
     save_photo(team, survey, photo_id, lat=37.1235, lon=-118.1)
 
     assert SECRET_PATTERN.findall(create_pdf(team.manager, survey).text) == []
+
+
+def test_making_a_form_confidential_protects_surveys_of_earlier_versions(team, culvert):
+    properties = {"isConfidential": True}
+    team.admin.save(build_template(familyId=culvert["templateId"], properties=properties))
+
+    assert "Inlet Withheld (confidential)" in create_pdf(team.manager, culvert).text
 
 
 def test_photographed_maps_are_withheld(team, add_survey):

@@ -39,3 +39,11 @@ def find_confidential_fields(form: Form) -> list[FormField]:
             and added_keys.intersection(list_referenced_keys(field.inputs))
         ]
     return confidential_fields
+
+
+def inherit_confidentiality(form: Form, latest: Form) -> None:
+    """Mark in form what its latest version marks, so that the change protects earlier surveys."""
+    form.properties.is_confidential |= latest.properties.is_confidential
+    keys = {field.key for field in find_confidential_fields(latest)}
+    for field in walk_fields(form.fields):
+        field.is_confidential |= field.key in keys

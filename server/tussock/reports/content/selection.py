@@ -12,7 +12,10 @@ from tussock.accounts.models import User
 from tussock.projects.models import Project
 from tussock.reports.content.answers import Row, SurveyContent
 from tussock.reports.content.attachments import Attachments
-from tussock.reports.content.confidentiality import find_confidential_fields
+from tussock.reports.content.confidentiality import (
+    find_confidential_fields,
+    inherit_confidentiality,
+)
 from tussock.reports.content.form import Form
 from tussock.reports.content.layers import Layer, load_layers
 from tussock.reports.content.reader import SurveyReader
@@ -59,7 +62,13 @@ def parse_form(template: Template) -> Form:
 
 def load_forms(session: Session, template_ids: set[UUID]) -> dict[UUID, Form]:
     templates = session.exec(select(Template).where(col(Template.id).in_(template_ids)))
-    return {template.id: parse_form(template) for template in templates}
+    forms = {template.id: parse_form(template) for template in templates}
+    for form in forms.values():
+        versions = select(Template).where(Template.family_id == form.family_id)
+        latest = session.exec(versions.order_by(col(Template.version).desc()).limit(1)).one()
+        if latest.version > form.version:
+            inherit_confidentiality(form, parse_form(latest))
+    return forms
 
 
 def load_surveys(session: Session, request: SelectionRequest) -> list[Survey]:
