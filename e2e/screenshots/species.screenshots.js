@@ -77,7 +77,7 @@ test('vegetation plot', async ({ org, openPhone }) => {
   await phone.pressButton('Continue');
   await phone.pressButton('1%');
   await phone.pressButton('Add and finish');
-  await phone.scrollTo(field.getRow('Juncus balticus'));
+  await phone.scrollTo(phone.getByRole('group', 'Herb stratum'));
   await captureScreen(phone, 'species-plot');
   await phone.scrollTo(phone.getByRole('button', 'Override'));
   await captureScreen(phone, 'species-plot-results');

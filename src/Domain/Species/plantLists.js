@@ -19,7 +19,17 @@ export const describePlantList = plantList =>
     formatCount(plantList.speciesCount, 'species', 'species'),
   );
 
-export const describeRegions = regions =>
-  regions.length === WETLAND_REGIONS.length
-    ? 'All ten regions'
-    : regions.map(region => findRegion(region).name).join('; ');
+const joinRegionNames = regions =>
+  regions.map(region => region.name).join('; ');
+
+export const describeRegions = regionNumbers => {
+  const otherRegions = WETLAND_REGIONS.filter(
+    region => !regionNumbers.includes(region.number),
+  );
+  if (otherRegions.length === 0) {
+    return 'All ten regions';
+  }
+  return otherRegions.length < regionNumbers.length
+    ? `All regions except ${joinRegionNames(otherRegions)}`
+    : joinRegionNames(regionNumbers.map(findRegion));
+};
