@@ -16,6 +16,7 @@ const fillWetlandPoint = async phone => {
     'Land resource region (LRR)',
     'D: Western Range and Irrigated',
   );
+  await phone.scrollTo(phone.getTextBox('Soil map unit name'));
   await phone.enterText('Soil map unit name', 'Voltaire clay loam');
   await determination.answerQuestion(/^Are climate/, 'Yes');
   await determination.answerQuestion(/^Are normal/, 'Yes');

@@ -3,7 +3,7 @@ import {
   WETLAND_POINT_VALUES,
 } from '../../test/determinations';
 import { buildPoint, buildSurvey } from '../../test/factories';
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { Determination } from '../pages/Determination';
 import { captureScreen } from './captureScreen';
 
@@ -83,6 +83,7 @@ test('indicators and inconsistencies', async ({ org, openPhone }) => {
   await phone.enterText('Remark', 'Heavy rain the night before.');
   await captureScreen(phone, 'determination-reject');
   await phone.pressButton('Reject indicator');
+  await expect(phone.getByRole('checkbox', 'A3 Saturation')).not.toBeChecked();
   await scrollToTop(
     phone,
     phone.getByRole('heading', 'Suggested by your observations'),
