@@ -1,39 +1,15 @@
 import fc from 'fast-check';
+import { buildRedox } from '../../../../test/determinations';
 import {
-  buildLayer,
-  buildRedox,
-  evaluateDetermination,
-} from '../../../../test/determinations';
+  DEPLETED_PROFILE,
+  evaluateSoil,
+  getHydricSoil,
+  listSuggestedIds,
+  listSuggestions,
+  stackLayers,
+  withRust,
+} from '../../../../test/soilProfiles';
 import { calculateColorContrast } from './contrast';
-
-const REGION_BY_LRR = { A: 10, C: 3, D: 3, K: 9, M: 8, R: 9, T: 1, W: 2 };
-const withRust = pct => ({ redox: [buildRedox('7.5YR 5/8', pct)] });
-
-/** Returns layers stacked from the surface. Each is [bottomIn, texture, matrixColor, overrides]. */
-const stackLayers = (...rows) =>
-  rows.map(([bottomIn, ...properties], index) =>
-    buildLayer(rows[index - 1]?.[0] ?? 0, bottomIn, ...properties),
-  );
-
-const evaluateSoil = (layers, { lrr = 'M', ...values } = {}) =>
-  evaluateDetermination(
-    { layers, lrr, ...values },
-    { wetlandRegion: REGION_BY_LRR[lrr] },
-  );
-const listSuggestions = (...parameters) =>
-  evaluateSoil(...parameters).values.soilFindings.suggestions;
-const listSuggestedIds = (...parameters) =>
-  listSuggestions(...parameters).map(({ id }) => id);
-const getHydricSoil = (...parameters) =>
-  evaluateSoil(...parameters).values.hydricSoil;
-const listMessages = (...parameters) =>
-  evaluateSoil(...parameters).issues.map(({ message }) => message);
-
-const DEPLETED_PROFILE = stackLayers(
-  [3, 'loam', '10YR 4/3'],
-  [18, 'clay', '10YR 4/2', withRust(3)],
-);
-const UPLAND_PROFILE = stackLayers([18, 'loam', '10YR 4/4']);
 
 test.each([
   ['10YR 4/2', '10YR 6/3', 'faint'],
@@ -331,114 +307,6 @@ describe('suggestions', () => {
         },
       ),
       { seed: 6116 },
-    );
-  });
-});
-
-describe('hydric soil', () => {
-  test.each([
-    ['no layers', [], 'Describe the soil profile'],
-    ['an undecided suggestion', DEPLETED_PROFILE, 'Confirm or reject F3'],
-    [
-      'a layer without a color',
-      stackLayers([18, 'loam', null]),
-      'Complete every layer',
-    ],
-    ['a gap', [buildLayer(4, 18, 'loam', '10YR 4/4')], 'gap from 0 to 4 in'],
-    ['a shallow pit', stackLayers([8, 'loam', '10YR 3/2']), 'too shallow'],
-    [
-      'a pit that is black to the bottom',
-      stackLayers([20, 'loam', '10YR 2/1']),
-      'could still meet A12',
-    ],
-    [
-      'a pit that ends in a thin depleted layer',
-      stackLayers([10, 'loam', '10YR 4/2'], [14, 'clay', '10YR 6/1']),
-      'could still meet F3',
-    ],
-  ])('is undetermined with %s', (description, layers, expectedText) => {
-    expect(getHydricSoil(layers)).toEqual({
-      isPresent: null,
-      explanation: expect.stringContaining(expectedText),
-    });
-  });
-
-  test('is absent in a complete profile that meets nothing', () => {
-    expect(getHydricSoil(UPLAND_PROFILE).isPresent).toBe(false);
-  });
-
-  test('is absent in a shallow pit that ends at a restrictive layer', () => {
-    expect(
-      getHydricSoil(stackLayers([8, 'loam', '10YR 3/2']), {
-        restrictiveLayerDepthIn: 8,
-      }).isPresent,
-    ).toBe(false);
-  });
-
-  test('is present once a suggestion is confirmed', () => {
-    expect(
-      getHydricSoil(DEPLETED_PROFILE, { soilIndicators: [{ id: 'F3' }] })
-        .isPresent,
-    ).toBe(true);
-  });
-
-  test('is absent once the suggestion is rejected, and keeps the remark', () => {
-    const { values } = evaluateSoil(DEPLETED_PROFILE, {
-      soilFindingsRejections: { F3: 'Relict.' },
-    });
-
-    expect(values.hydricSoil.isPresent).toBe(false);
-    expect(values.soilFindings.remarks).toEqual([
-      'F3 Depleted Matrix was considered and rejected: Relict.',
-    ]);
-  });
-
-  test.each([
-    ['144 a', true],
-    ['142', false],
-    ['', null],
-  ])('with A17 checked in MLRA "%s" is %s', (mlra, expectedFinding) => {
-    const values = { lrr: 'R', mlra, soilIndicators: [{ id: 'A17' }] };
-
-    expect(getHydricSoil(UPLAND_PROFILE, values).isPresent).toBe(
-      expectedFinding,
-    );
-  });
-});
-
-describe('inconsistencies', () => {
-  test.each([
-    [
-      buildLayer(20, 24, 'loam', '10YR 4/4'),
-      'The soil profile has a gap from 18 to 20 in.',
-    ],
-    [
-      buildLayer(16, 24, 'loam', '10YR 4/4'),
-      'Soil layers overlap from 16 to 18 in.',
-    ],
-    [
-      buildLayer(18, 24, 'loam', '10YR 4/4', {
-        ...withRust(10),
-        matrixPct: 100,
-      }),
-      'The colors of the 18–24 in layer total 110%, not 100%.',
-    ],
-    [
-      buildLayer(18, 18, 'loam', '10YR 4/4'),
-      'The bottom must be deeper than the top',
-    ],
-  ])('reports case %#', (layer, expectedMessage) => {
-    expect(listMessages([...UPLAND_PROFILE, layer])).toContain(expectedMessage);
-  });
-
-  test('warns of a checked indicator that the profile contradicts, and requires a remark', () => {
-    expect(
-      listMessages(UPLAND_PROFILE, { soilIndicators: [{ id: 'F2' }] }),
-    ).toEqual(
-      expect.arrayContaining([
-        'F2 Loamy Gleyed Matrix is checked, but the profile does not show a loamy gleyed matrix, starting within 12 in.',
-        'Remark is required',
-      ]),
     );
   });
 });
