@@ -100,12 +100,14 @@ export const SpeciesEntryRow = memo(
           }
         >
           <EntryNames field={field} entry={entry} isDominant={isDominant} />
-          {renderIssueBadge(issues)}
-          {needsRating && <Badge tone="warning" label="Rate" />}
-          <RatingBadge status={entry.indicatorStatus} />
-          {!hasCover(field) && (
-            <Icon name="chevron-right" color="secondaryText" />
-          )}
+          <View style={styles.badges}>
+            {renderIssueBadge(issues)}
+            {needsRating && <Badge tone="warning" label="Rate" />}
+            <RatingBadge status={entry.indicatorStatus} />
+            {!hasCover(field) && (
+              <Icon name="chevron-right" color="secondaryText" />
+            )}
+          </View>
         </Touchable>
         {hasCover(field) && isEditable && (
           <CoverBox
@@ -145,6 +147,7 @@ const styles = StyleSheet.create({
   commonNameLine: { flexDirection: 'row', gap: 6 },
   commonName: { flexShrink: 1 },
   dominant: { flexShrink: 0 },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   coverInput: {
     paddingLeft: 2,
     paddingRight: 2,

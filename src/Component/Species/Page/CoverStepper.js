@@ -77,7 +77,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 16,
+    gap: 12,
   },
   step: {
     width: 56,
@@ -88,6 +88,7 @@ const useStyles = createStyles(colors => ({
   box: { flexShrink: 1 },
   input: {
     paddingVertical: 8,
+    paddingLeft: 4,
     paddingRight: 0,
     textAlign: 'center',
     fontFamily: TEXT_VARIANTS.display.fontFamily,
