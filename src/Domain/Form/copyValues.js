@@ -2,8 +2,11 @@ import { createId } from '../../Utils/ids';
 import { hasRows } from './fieldTypes';
 import { isEmptyValue, OTHER_SUFFIX } from './values';
 
-// These are evidence of one place and time, so they would be false in a duplicate.
 const EVIDENCE_TYPES = ['point', 'photo', 'drawing', 'geometry'];
+
+/** Evidence belongs to one place and time, so it would be false in a duplicate. */
+const isEvidence = field =>
+  EVIDENCE_TYPES.includes(field.type) || field.default?.from === 'now';
 
 /** Returns the values of fields. Calculated results and their overrides are never copied. */
 const copyValues = (fields, values) => {
@@ -30,7 +33,7 @@ const copyRow = (field, row) =>
 
 const listAnswerFields = (fields = []) =>
   fields
-    .filter(field => !EVIDENCE_TYPES.includes(field.type))
+    .filter(field => !isEvidence(field))
     .map(field => ({ ...field, columns: listAnswerFields(field.columns) }));
 
 /** Returns the carried-forward fields that have the same type in sourceFields, an older version. */
@@ -49,7 +52,7 @@ const listCarriedFields = (fields = [], sourceFields = []) =>
       : [];
   });
 
-/** Returns the values for a duplicate: every answer except positions, photos and drawings. */
+/** Returns a duplicate's values: all except the visit's date, positions, photos and drawings. */
 export const copyAnswers = (fields, values) =>
   copyValues(listAnswerFields(fields), values);
 

@@ -24,6 +24,16 @@ test('a duplicate omits photos and points at any depth', () => {
   expect(copy).toEqual({ rows: [{ id: '1', note: 'Rust' }] });
 });
 
+test('a duplicate omits the date of the visit and keeps other dates', () => {
+  const fields = [
+    { key: 'samplingDate', type: 'date', default: { from: 'now' } },
+    { key: 'permitDate', type: 'date' },
+  ];
+  const values = { samplingDate: '2026-04-14', permitDate: '2025-11-03' };
+
+  expect(copyAnswers(fields, values)).toEqual({ permitDate: '2025-11-03' });
+});
+
 test('a follow-up keeps standing rows without their findings', () => {
   const values = {
     road: 'Elm',
