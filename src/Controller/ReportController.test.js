@@ -4,7 +4,7 @@ import {
   listSyncWarnings,
   validateSurveyCount,
 } from '../Domain/Report/selection';
-import { cleanUpMedia } from './MediaController';
+import { cleanUpMedia } from './MediaCleanupController';
 import {
   createExport,
   createReport,
