@@ -4,9 +4,10 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from fastapi.testclient import TestClient
+from sqlalchemy import event
 from sqlmodel import Session
 
-from tests.factories import build_survey
+from tests.factories import build_survey, edit_record
 from tussock.main import create_app
 from tussock.surveys.models import Survey
 from tussock.sync.clock import lock_org, stamp_rows
@@ -29,6 +30,24 @@ def test_slow_transaction_is_delivered_before_a_later_one(team, project, engine)
     late_ids, _ = pull_survey_ids(team.manager, since)
 
     assert (early_ids, late_ids) == ([], [slow_survey["id"], fast_survey["id"]])
+
+
+def test_pull_reads_membership_and_records_from_one_snapshot(team, project, engine):
+    since = team.technician.pull()["nextSince"]
+    pending_records = [
+        build_survey(project, team.manager),
+        edit_record(project, memberIds=[team.manager.id]),
+    ]
+
+    def push_during_pull(statement, **_):
+        if "org_sync_state" in statement and pending_records:
+            team.manager.save(pending_records.pop(), pending_records.pop())
+
+    event.listen(engine, "before_cursor_execute", push_during_pull, named=True)
+    page = team.technician.pull(since=since)
+    event.remove(engine, "before_cursor_execute", push_during_pull)
+
+    assert (pending_records, page["records"], page["nextSince"]) == ([], [], since)
 
 
 def test_survey_is_delivered_after_the_server_clock_steps_back(team, project, engine):
