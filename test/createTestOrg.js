@@ -6,7 +6,12 @@ import { syncRecords } from '../src/Controller/SyncController';
 import { createId } from '../src/Utils/ids';
 import logins from '../dev/logins.json';
 import { createTestDevice } from './devices/createTestDevice';
-import { buildMember, buildProject, buildTemplate } from './factories';
+import {
+  buildMember,
+  buildProject,
+  buildSurvey,
+  buildTemplate,
+} from './factories';
 import { createFakeServer } from './fakeServer/createFakeServer';
 
 /** Returns a fake server that has a user of each role, one template, and one project of them all. */
@@ -31,6 +36,18 @@ export const createTestOrg = ({
   const addRecords = (...records) =>
     records.forEach(record => server.store.putRecord(record));
   addRecords(...Object.values(users), template, project);
+
+  /** Adds a survey by the technician to the server's project, and returns it. */
+  const addSurvey = overrides => {
+    const survey = buildSurvey({
+      project,
+      template,
+      author: users.technician,
+      ...overrides,
+    });
+    addRecords(survey);
+    return survey;
+  };
 
   /** Returns a new phone on which user has signed in. */
   const createPhone = async user => {
@@ -61,6 +78,7 @@ export const createTestOrg = ({
     template,
     project,
     addRecords,
+    addSurvey,
     createPhone,
     createSession,
   };

@@ -1,24 +1,47 @@
-import { documentTable } from '../Database/documentTable';
-import { mapLayerTable } from '../Database/mapLayerTable';
+import { memberTable } from '../Database/memberTable';
 import {
-  restartBackfill,
-  selectLostProjectIds,
-} from '../Database/projectAccessTable';
-import { hasLocalChildren, purgeProjectRows } from '../Database/projectRows';
+  selectConflictRows,
+  selectNewestConflictId,
+} from '../Database/reviewQueries';
 import { surveyConflictTable } from '../Database/surveyConflictTable';
 import { surveyTable } from '../Database/surveyTable';
-import {
-  ATTACHMENT_TABLES,
-  selectAttachments,
-  TABLES_BY_TYPE,
-} from '../Database/syncedTables';
-import { replaceDeviceId, writePullCursor } from '../Database/syncState';
+import { selectAttachments } from '../Database/syncedTables';
 import { canManage } from '../Domain/Account/roles';
-import { copyToProject } from '../Domain/Sync/copyToProject';
-import { toSyncedRecord } from '../Domain/Sync/push';
-import { EPOCH } from '../Domain/Sync/timestamps';
+import { compareVersions } from '../Domain/Survey/compareVersions';
+import { indexById } from '../Utils/collections';
 import { UserError } from '../Utils/errors';
-import { requireProject } from './ProjectController';
+import { requireTemplate } from './TemplateController';
+
+export const listConflicts = ({ database }, projectId) =>
+  selectConflictRows(database, projectId);
+
+export const findConflictId = ({ database }, surveyId) =>
+  selectNewestConflictId(database, surveyId);
+
+/** Returns a conflict compared with its survey, or null once it has been resolved. */
+export const loadConflict = async ({ database }, conflictId) => {
+  const conflict = await surveyConflictTable.findRecord(database, conflictId);
+  if (!conflict) {
+    return null;
+  }
+  const [{ values, ...survey }] = await surveyTable.selectByIds(database, [
+    conflict.surveyId,
+  ]);
+  const author = await memberTable.findRecord(database, survey.authorId);
+  const attachments = await selectAttachments(database, survey.id);
+  return {
+    id: conflict.id,
+    editedAt: conflict.editedAt,
+    survey,
+    authorName: author?.displayName,
+    attachments: indexById(attachments),
+    sections: compareVersions(
+      await requireTemplate(database, survey.templateId),
+      { name: survey.name, values: survey.deleted ? {} : values, attachments },
+      { ...conflict, attachments: [...conflict.points, ...conflict.photos] },
+    ),
+  };
+};
 
 /**
  * Closes a conflict, also offline. resolution is 'dismissed' or 'savedAsDraft'; for the latter,
@@ -44,111 +67,4 @@ export const resolveConflict = (
       resolution,
       deleted: true,
     });
-  });
-
-/** Returns the user's surveys, documents and layers in a project, and the surveys' attachments. */
-const selectAuthoredRecords = async (transaction, user, projectId) => {
-  const records = [];
-  for (const table of [documentTable, mapLayerTable, surveyTable]) {
-    const tableRecords = await table.selectRecords(
-      transaction,
-      'projectId = ? AND deleted = 0',
-      [projectId],
-    );
-    for (const record of tableRecords.filter(
-      ({ authorId }) => authorId === user.id,
-    )) {
-      records.push(
-        record,
-        ...(await selectAttachments(transaction, record.id)),
-      );
-    }
-  }
-  return records;
-};
-
-/**
- * Moves the user's unsynced surveys, documents and layers out of a project that was deleted or
- * that they were removed from, and removes that project from the phone. Returns { surveyCount }.
- */
-export const moveUnsyncedWork = (
-  { database, user },
-  { sourceProjectId, targetProjectId },
-) =>
-  database.transact(async transaction => {
-    const lostIds = await selectLostProjectIds(transaction);
-    if (!lostIds.includes(sourceProjectId)) {
-      throw new UserError(
-        'You have access to this project again, so its work will sync.',
-      );
-    }
-    if (lostIds.includes(targetProjectId)) {
-      throw new UserError('Choose a project that you are a member of.');
-    }
-    await requireProject(transaction, targetProjectId);
-    const copies = copyToProject(
-      await selectAuthoredRecords(transaction, user, sourceProjectId),
-      targetProjectId,
-    );
-    for (const copy of copies) {
-      await TABLES_BY_TYPE[copy.type].saveEdit(transaction, copy);
-    }
-    await purgeProjectRows(transaction, sourceProjectId);
-    await replaceDeviceId(transaction);
-    return {
-      surveyCount: copies.filter(({ type }) => type === 'survey').length,
-    };
-  });
-
-const checkTemplateUnused = async (transaction, templateId) => {
-  const [survey] = await surveyTable.selectRecords(
-    transaction,
-    'templateId = ? AND deleted = 0 LIMIT 1',
-    [templateId],
-  );
-  if (survey) {
-    throw new UserError(
-      `${survey.name} uses this form, so it cannot be discarded.`,
-    );
-  }
-};
-
-const removeLocalRecord = async (transaction, record) => {
-  const { type, id } = record;
-  const table = TABLES_BY_TYPE[type];
-  if (type === 'template') {
-    await checkTemplateUnused(transaction, id);
-  }
-  if (type === 'project' && (await hasLocalChildren(transaction, id))) {
-    // The row keeps the project's work reachable until a pull replaces it or marks it as lost.
-    await table.putRecords(transaction, [toSyncedRecord(record)]);
-    return;
-  }
-  await table.purgeRecords(transaction, 'id = ?', [id]);
-  for (const attachmentTable of ATTACHMENT_TABLES) {
-    await attachmentTable.purgeRecords(transaction, 'surveyId = ?', [id]);
-  }
-};
-
-/**
- * Drops a change that the server rejected; a survey takes its points and photos with it. The next
- * sync downloads the server's version, if there is one.
- */
-export const discardRejectedChange = ({ database }, { type, id }) =>
-  database.transact(async transaction => {
-    const [record] = await TABLES_BY_TYPE[type].selectByIds(transaction, [id]);
-    if (!record?.syncError) {
-      throw new UserError(
-        'Only a change that the server did not accept can be discarded.',
-      );
-    }
-    await removeLocalRecord(transaction, record);
-    const projectId = type === 'project' ? id : record.projectId;
-    if (projectId) {
-      await restartBackfill(transaction, projectId);
-    } else {
-      await writePullCursor(transaction, EPOCH);
-    }
-    await replaceDeviceId(transaction);
-    transaction.markLocalEdit();
   });

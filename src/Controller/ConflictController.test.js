@@ -1,43 +1,84 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildProject, buildTemplate } from '../../test/factories';
 import {
   createDraft,
   listPhoneRecords,
-  savePointAndPhoto,
   saveValues,
-  setMembers,
   syncInOrder,
 } from '../../test/syncSupport';
-import { brandingProfileTable } from '../Database/brandingProfileTable';
-import { insertMedia } from '../Database/mediaTable';
-import { templateTable } from '../Database/templateTable';
 import {
-  discardRejectedChange,
-  moveUnsyncedWork,
+  listConflicts,
+  loadConflict,
   resolveConflict,
 } from './ConflictController';
-import { createProject, listProjects } from './ProjectController';
-import { countUnsyncedRecords, syncRecords } from './SyncController';
-import { listUploads } from './UploadController';
+import { syncRecords } from './SyncController';
 
 let org;
-let phone;
-let survey;
 
-const saveEdit = (table, record) =>
-  phone.database.transact(transaction => table.saveEdit(transaction, record));
-
-beforeEach(async () => {
+beforeEach(() => {
   org = createTestOrg();
-  phone = await org.createSession(org.technician);
-  survey = await createDraft(org, phone);
-  await syncRecords(phone);
+});
+
+const addConflict = ({ id: surveyId, projectId, name, updatedAt }) =>
+  org.addRecords({
+    type: 'surveyConflict',
+    id: 'conflict',
+    surveyId,
+    projectId,
+    name,
+    values: { site: 'South swale' },
+    points: [],
+    photos: [],
+    editedAt: updatedAt,
+    updatedAt,
+    deleted: false,
+  });
+
+test('lists a conflict whose survey was deleted', async () => {
+  addConflict(org.addSurvey({ deleted: true }));
+
+  const conflicts = await listConflicts(
+    await org.createSession(org.manager),
+    org.project.id,
+  );
+
+  expect(conflicts).toMatchObject([
+    { name: 'SV-JM-01', authorName: 'Jordan Mendez', isSurveyDeleted: true },
+  ]);
+});
+
+test('compares a conflict with no answers when its survey was deleted', async () => {
+  addConflict(org.addSurvey({ deleted: true }));
+
+  const { sections } = await loadConflict(
+    await org.createSession(org.manager),
+    'conflict',
+  );
+
+  expect(sections[1].rows).toMatchObject([
+    { labels: ['Site'], keptText: '', conflictingText: 'South swale' },
+  ]);
+});
+
+test('loads a resolved conflict as null', async () => {
+  addConflict(org.addSurvey());
+  const session = await org.createSession(org.manager);
+
+  await resolveConflict(session, {
+    conflictId: 'conflict',
+    resolution: 'dismissed',
+  });
+
+  expect(await loadConflict(session, 'conflict')).toBeNull();
 });
 
 describe('resolveConflict', () => {
+  let phone;
   let conflictId;
 
   beforeEach(async () => {
+    phone = await org.createSession(org.technician);
+    const survey = await createDraft(org, phone);
+    await syncRecords(phone);
     org.addRecords({ ...survey, status: 'approved' });
     await saveValues(phone, survey, { site: 'East' });
     await syncRecords(phone);
@@ -73,174 +114,5 @@ describe('resolveConflict', () => {
     await expect(
       resolveConflict(phone, { conflictId, resolution: 'dismissed' }),
     ).rejects.toThrow('Only a manager can resolve a conflict.');
-  });
-});
-
-describe('moveUnsyncedWork', () => {
-  let projectIds;
-
-  const revokeAndMove = async () => {
-    setMembers(org, []);
-    await syncRecords(phone);
-    await moveUnsyncedWork(phone, projectIds);
-    await syncRecords(phone);
-  };
-  const listMoved = type =>
-    org.server.store
-      .listRecords(type)
-      .filter(record => record.projectId === projectIds.targetProjectId);
-
-  beforeEach(() => {
-    const target = buildProject({ memberIds: [org.technician.id] });
-    org.addRecords(target);
-    projectIds = {
-      sourceProjectId: org.project.id,
-      targetProjectId: target.id,
-    };
-  });
-
-  test('syncs an edited survey to the target project with the point and photo it already had', async () => {
-    const { point, photo } = await savePointAndPhoto(phone, survey);
-    await syncRecords(phone);
-    await saveValues(phone, survey, {
-      site: 'East',
-      location: point.id,
-      photos: [photo.id],
-    });
-
-    await revokeAndMove();
-
-    const [{ id, values }] = listMoved('survey');
-    expect(values.site).toBe('East');
-    expect(listMoved('point')).toMatchObject([
-      { id: values.location, surveyId: id, lat: point.lat },
-    ]);
-    expect(listMoved('photo')).toMatchObject([
-      { id: values.photos[0], surveyId: id, mediaId: photo.mediaId },
-    ]);
-  });
-
-  test('moves a synced survey whose photo file has not been uploaded', async () => {
-    const { photo } = await savePointAndPhoto(phone, survey);
-    const media = {
-      id: photo.mediaId,
-      kind: 'photo',
-      name: 'Photo',
-      path: 'photo.jpg',
-      sizeBytes: 1,
-      uploadState: 'pending',
-    };
-    await phone.database.transact(transaction =>
-      insertMedia(transaction, media),
-    );
-    await syncRecords(phone);
-
-    await revokeAndMove();
-
-    expect(await listUploads(phone)).toMatchObject([
-      { id: photo.mediaId, projectId: projectIds.targetProjectId },
-    ]);
-  });
-
-  test('keeps a link between two moved surveys', async () => {
-    const linked = await createDraft(org, phone);
-    await saveValues(phone, survey, { pair: { surveyId: linked.id } });
-
-    await revokeAndMove();
-
-    const findMoved = ({ name }) =>
-      listMoved('survey').find(moved => moved.name === name);
-    expect(findMoved(survey).values.pair.surveyId).toBe(findMoved(linked).id);
-  });
-
-  test('removes the source project from the phone', async () => {
-    await saveValues(phone, survey, { site: 'East' });
-
-    await revokeAndMove();
-
-    expect(await listProjects(phone)).toMatchObject([
-      { id: projectIds.targetProjectId },
-    ]);
-    expect((await countUnsyncedRecords(phone)).unsyncedCount).toBe(0);
-  });
-
-  test('refuses a source project that the user can access', async () => {
-    await expect(moveUnsyncedWork(phone, projectIds)).rejects.toThrow(
-      'You have access to this project',
-    );
-  });
-});
-
-describe('discardRejectedChange', () => {
-  test('brings back the server’s survey and photo', async () => {
-    const { photo } = await savePointAndPhoto(phone, survey);
-    await syncRecords(phone);
-    await saveValues(phone, survey, { site: 'a\0' });
-    await syncRecords(phone);
-
-    await discardRejectedChange(phone, survey);
-    await syncRecords(phone);
-
-    expect(await listPhoneRecords(phone, 'survey')).toMatchObject([
-      { values: { photos: [photo.id] }, syncState: 'synced' },
-    ]);
-    expect(await listPhoneRecords(phone, 'photo')).toMatchObject([
-      { id: photo.id },
-    ]);
-  });
-
-  test('brings back the server’s version of a record that has no project', async () => {
-    const profile = {
-      type: 'brandingProfile',
-      id: 'profile',
-      name: 'Alder',
-      updatedAt: survey.updatedAt,
-    };
-    org.addRecords(profile);
-    await syncRecords(phone);
-    await saveEdit(brandingProfileTable, { ...profile, name: 'Rush' });
-    await syncRecords(phone);
-
-    await discardRejectedChange(phone, profile);
-    await syncRecords(phone);
-
-    expect(
-      await brandingProfileTable.findRecord(phone.database, profile.id),
-    ).toMatchObject({ name: 'Alder' });
-  });
-
-  test('leaves the surveys of a discarded new project ready to move', async () => {
-    const project = await createProject(phone, {
-      ...org.project,
-      name: 'Zamora',
-    });
-    await createDraft({ ...org, project }, phone);
-    await syncRecords(phone);
-
-    await discardRejectedChange(phone, project);
-    await syncRecords(phone);
-
-    expect((await listProjects(phone))[1]).toMatchObject({
-      isAccessLost: true,
-      unsyncedCount: 1,
-    });
-  });
-
-  test('refuses to discard a template that a survey uses', async () => {
-    const template = await saveEdit(templateTable, buildTemplate());
-    await createDraft({ ...org, template }, phone);
-    await syncRecords(phone);
-
-    await expect(discardRejectedChange(phone, template)).rejects.toThrow(
-      'uses this form',
-    );
-  });
-
-  test('refuses a change that is only waiting to sync', async () => {
-    await saveValues(phone, survey, { site: 'East' });
-
-    await expect(discardRejectedChange(phone, survey)).rejects.toThrow(
-      'did not accept',
-    );
   });
 });

@@ -1,5 +1,5 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildPhoto, buildSurvey } from '../../test/factories';
+import { buildPhoto } from '../../test/factories';
 import { selectAttachments } from '../Database/syncedTables';
 import {
   createSurvey,
@@ -15,20 +15,9 @@ beforeEach(() => {
   org = createTestOrg();
 });
 
-const addSurvey = overrides => {
-  const survey = buildSurvey({
-    project: org.project,
-    template: org.template,
-    author: org.technician,
-    ...overrides,
-  });
-  org.addRecords(survey);
-  return survey;
-};
-
 test('names a new survey after the author’s highest counter', async () => {
-  addSurvey({ name: 'SV-JM-07' });
-  addSurvey({ name: 'SV-SO-12', author: org.secondTechnician });
+  org.addSurvey({ name: 'SV-JM-07' });
+  org.addSurvey({ name: 'SV-SO-12', author: org.secondTechnician });
   const session = await org.createSession(org.technician);
 
   const survey = await createSurvey(session, {
@@ -40,7 +29,7 @@ test('names a new survey after the author’s highest counter', async () => {
 });
 
 test('duplicates another user’s approved survey as the user’s own draft', async () => {
-  const survey = addSurvey({ status: 'approved' });
+  const survey = org.addSurvey({ status: 'approved' });
   const session = await org.createSession(org.secondTechnician);
 
   const copy = await duplicateSurvey(session, survey.id);
@@ -53,7 +42,7 @@ test('duplicates another user’s approved survey as the user’s own draft', as
 });
 
 test('deletes a draft’s photos with it', async () => {
-  const survey = addSurvey();
+  const survey = org.addSurvey();
   org.addRecords(buildPhoto({ survey }));
   const session = await org.createSession(org.technician);
 
@@ -66,7 +55,7 @@ test.each([
   ['technician', 'submitted'],
   ['manager', 'draft'],
 ])('the %s cannot delete the technician’s %s survey', async (role, status) => {
-  const survey = addSurvey({ status });
+  const survey = org.addSurvey({ status });
   const session = await org.createSession(org[role]);
 
   await expect(deleteSurvey(session, survey.id)).rejects.toThrow(
@@ -76,8 +65,8 @@ test.each([
 
 test('reviews none of the surveys when one is not submitted', async () => {
   const surveyIds = [
-    addSurvey({ status: 'submitted' }).id,
-    addSurvey({ name: 'SV-JM-02' }).id,
+    org.addSurvey({ status: 'submitted' }).id,
+    org.addSurvey({ name: 'SV-JM-02' }).id,
   ];
   const session = await org.createSession(org.manager);
 
@@ -100,9 +89,9 @@ test.each([
   ['100%', ['100% cover']],
   ["'; DROP", []],
 ])('a search for "%s" lists %j', async (query, expected) => {
-  addSurvey({ name: '100% cover' });
-  addSurvey({ name: '1000 ft' });
-  addSurvey({ name: 'T-2', author: org.secondTechnician });
+  org.addSurvey({ name: '100% cover' });
+  org.addSurvey({ name: '1000 ft' });
+  org.addSurvey({ name: 'T-2', author: org.secondTechnician });
   const session = await org.createSession(org.manager);
 
   const { rows } = await listSurveys(session, {

@@ -1,13 +1,13 @@
-import {
-  discardRejectedChange,
-  moveUnsyncedWork,
-  resolveConflict,
-} from '../../src/Controller/ConflictController';
+import { resolveConflict } from '../../src/Controller/ConflictController';
 import {
   requireProject,
   updateProject,
 } from '../../src/Controller/ProjectController';
 import { reviewSurveys } from '../../src/Controller/SurveyController';
+import {
+  discardRejectedChange,
+  moveUnsyncedWork,
+} from '../../src/Controller/UnsyncedController';
 import { selectLostProjectIds } from '../../src/Database/projectAccessTable';
 import { setIncluded } from '../../src/Utils/collections';
 import {

@@ -1,9 +1,11 @@
-import { resolveConflict } from '../../Controller/ConflictController';
 import {
   findConflictId,
   listConflicts,
-  listDuplicateNameIds,
   loadConflict,
+  resolveConflict,
+} from '../../Controller/ConflictController';
+import {
+  listDuplicateNameIds,
   loadSurveyHistory,
 } from '../../Controller/ReviewController';
 import { callController, localApi } from '../localApi';

@@ -1,14 +1,14 @@
-import {
-  discardRejectedChange,
-  moveUnsyncedWork,
-} from '../../Controller/ConflictController';
 import { MEDIA_TABLE_NAMES } from '../../Controller/MediaController';
 import { loadOfflineStatus } from '../../Controller/OfflineController';
 import {
   countUnsyncedRecords,
   SYNCED_TYPES,
 } from '../../Controller/SyncController';
-import { listUnsyncedItems } from '../../Controller/UnsyncedController';
+import {
+  discardRejectedChange,
+  listUnsyncedItems,
+  moveUnsyncedWork,
+} from '../../Controller/UnsyncedController';
 import { callController, localApi } from '../localApi';
 
 export const { endpoints: syncEndpoints } = localApi.injectEndpoints({
