@@ -32,8 +32,10 @@ export const setValueAt = (container, [key, rowId, ...rowPath], value) => {
   };
 };
 
-/** Returns the definition of the field at path. */
+/** Returns the definition of the field at path, or undefined for a key that is not a field. */
 export const findFieldAt = (fields, [key, , ...rowPath]) => {
   const field = fields.find(candidate => candidate.key === key);
-  return rowPath.length > 0 ? findFieldAt(field.columns, rowPath) : field;
+  return rowPath.length > 0
+    ? findFieldAt(field?.columns ?? [], rowPath)
+    : field;
 };

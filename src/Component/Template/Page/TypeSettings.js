@@ -157,20 +157,18 @@ const ChecklistSettings = ({ field, scope, errors, onChange }) => (
   </>
 );
 
-// An edit clears only the survey's own signatures, so a row cannot have one.
-const DrawingSettings = ({ field, scope, onChange }) =>
-  !scope.owner && (
-    <RowCard>
-      <FlagRow
-        isInset
-        field={field}
-        flagKey="isSignature"
-        label="Signature"
-        description="Records a name, title and time, and is cleared when an answer changes"
-        onChange={onChange}
-      />
-    </RowCard>
-  );
+const DrawingSettings = ({ field, onChange }) => (
+  <RowCard>
+    <FlagRow
+      isInset
+      field={field}
+      flagKey="isSignature"
+      label="Signature"
+      description="Records a name, title and time, and is cleared when an answer changes"
+      onChange={onChange}
+    />
+  </RowCard>
+);
 
 const GeometrySettings = ({ field, errors, onChange }) => (
   <Card>
