@@ -6,8 +6,10 @@ import { Touchable } from '../../../Control/Touchable';
 import { findChip } from '../../../Domain/Munsell/chips';
 import { formatNotation } from '../../../Domain/Munsell/notation';
 import { createStyles } from '../../../Themes/theme';
+import { groupBy } from '../../../Utils/collections';
 
 const MIN_LIGHT_VALUE = 6;
+const VALUE_COLUMN_WIDTH = 34;
 // Axis labels share their width with a chip, so they cannot grow as far as other text.
 const MAX_AXIS_FONT_SCALE = 1.2;
 
@@ -22,6 +24,35 @@ const AxisLabel = ({ style, children }) => {
     >
       {children}
     </AppText>
+  );
+};
+
+const getColumnKey = ({ hue, chroma }) => `${hue}/${chroma}`;
+
+/** A hue can be wider than one column, so its label spans all of its columns. */
+const ColumnLabels = ({ columns }) => {
+  const styles = useStyles();
+  const columnsByHue = groupBy(columns, column => column.hue);
+  return (
+    <>
+      <View style={styles.labelRow}>
+        {columns.map(column => (
+          <AxisLabel key={getColumnKey(column)} style={styles.cell}>
+            {column.chroma > 0 && `/${column.chroma}`}
+          </AxisLabel>
+        ))}
+      </View>
+      {columnsByHue.size > 1 && (
+        <View style={styles.labelRow}>
+          {[...columnsByHue].map(([hue, hueColumns]) => (
+            <View key={hue} style={{ flex: hueColumns.length }}>
+              <View style={styles.hueRule} />
+              <AxisLabel>{hue}</AxisLabel>
+            </View>
+          ))}
+        </View>
+      )}
+    </>
   );
 };
 
@@ -50,16 +81,11 @@ const ChipButton = ({ chip, isSelected, onSelect }) => {
 /** One page of the soil color book, laid out as it is printed. */
 export const ChipGrid = ({ page, selectedChip, onSelect }) => {
   const styles = useStyles();
-  const hasSeveralHues = page.columns.some(({ hue }) => hue !== page.label);
-  const getColumnLabel = ({ hue, chroma }) =>
-    [hasSeveralHues && hue, chroma > 0 && `/${chroma}`]
-      .filter(Boolean)
-      .join('\n');
 
   const renderCell = (column, value) => {
     const chip = findChip({ ...column, value });
     return (
-      <View key={getColumnLabel(column)} style={styles.cell}>
+      <View key={getColumnKey(column)} style={styles.cell}>
         {chip && (
           <ChipButton
             chip={chip}
@@ -83,14 +109,7 @@ export const ChipGrid = ({ page, selectedChip, onSelect }) => {
           {page.columns.map(column => renderCell(column, value))}
         </View>
       ))}
-      <View style={styles.labelRow}>
-        <View style={styles.valueColumn} />
-        {page.columns.map(getColumnLabel).map(label => (
-          <AxisLabel key={label} style={styles.cell}>
-            {label}
-          </AxisLabel>
-        ))}
-      </View>
+      <ColumnLabels columns={page.columns} />
       <AppText
         variant="secondary"
         color="secondaryText"
@@ -105,8 +124,17 @@ export const ChipGrid = ({ page, selectedChip, onSelect }) => {
 const useStyles = createStyles(colors => ({
   card: { gap: 0, paddingVertical: 10, paddingLeft: 2, paddingRight: 8 },
   chipRow: { flexDirection: 'row', alignItems: 'center' },
-  labelRow: { flexDirection: 'row', paddingVertical: 4 },
-  valueColumn: { width: 34 },
+  labelRow: {
+    flexDirection: 'row',
+    paddingVertical: 4,
+    paddingLeft: VALUE_COLUMN_WIDTH,
+  },
+  hueRule: {
+    height: 1,
+    marginHorizontal: 3,
+    backgroundColor: colors.inputBorder,
+  },
+  valueColumn: { width: VALUE_COLUMN_WIDTH },
   cell: { flex: 1 },
   centeredText: { textAlign: 'center' },
   target: {
