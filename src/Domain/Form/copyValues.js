@@ -1,6 +1,6 @@
 import { createId } from '../../Utils/ids';
 import { hasRows } from './fieldTypes';
-import { isEmptyValue, OTHER_SUFFIX } from './values';
+import { isEmptyValue, listStoredKeys, OTHER_SUFFIX } from './values';
 
 const EVIDENCE_TYPES = ['point', 'photo', 'drawing', 'geometry'];
 
@@ -26,15 +26,27 @@ const copyValues = (fields, values) => {
   return copy;
 };
 
-const copyRow = (field, row) =>
-  field.type === 'species'
-    ? row
-    : { id: row.id, ...copyValues(field.columns, row) };
+const omitColumns = (row, columns = []) => {
+  const columnKeys = columns.flatMap(listStoredKeys);
+  return Object.fromEntries(
+    Object.entries(row).filter(([key]) => !columnKeys.includes(key)),
+  );
+};
+
+/** columns are those of sourceColumns to copy. A species entry also keeps its name and cover. */
+const copyRow = ({ type, columns, sourceColumns }, row) => ({
+  ...(type === 'species' ? omitColumns(row, sourceColumns) : { id: row.id }),
+  ...copyValues(columns, row),
+});
 
 const listAnswerFields = (fields = []) =>
   fields
     .filter(field => !isEvidence(field))
-    .map(field => ({ ...field, columns: listAnswerFields(field.columns) }));
+    .map(field => ({
+      ...field,
+      columns: listAnswerFields(field.columns),
+      sourceColumns: field.columns,
+    }));
 
 /** Returns the carried-forward fields that have the same type in sourceFields, an older version. */
 const listCarriedFields = (fields = [], sourceFields = []) =>
@@ -47,6 +59,7 @@ const listCarriedFields = (fields = [], sourceFields = []) =>
           {
             ...field,
             columns: listCarriedFields(field.columns, sourceField.columns),
+            sourceColumns: sourceField.columns,
           },
         ]
       : [];

@@ -64,3 +64,30 @@ test('a copied point gets a new id, which the copied values list', () => {
   ]);
   expect(values.location).not.toBe('point-1');
 });
+
+describe('a species field with columns', () => {
+  const fields = [
+    {
+      key: 'plants',
+      type: 'species',
+      isCarriedForward: true,
+      columns: [
+        { key: 'tag', type: 'text', isCarriedForward: true },
+        { key: 'vigor', type: 'text' },
+        { key: 'photos', type: 'photo' },
+      ],
+    },
+  ];
+  const entry = { id: '1', scientificName: 'Salix exigua', tag: 'T-4' };
+  const values = { plants: [{ ...entry, vigor: 'Poor', photos: ['photo-1'] }] };
+
+  test('is duplicated without its photos', () => {
+    expect(copyAnswers(fields, values).plants).toEqual([
+      { ...entry, vigor: 'Poor' },
+    ]);
+  });
+
+  test('is carried forward with only its marked columns', () => {
+    expect(carryForward(fields, fields, values).plants).toEqual([entry]);
+  });
+});

@@ -18,3 +18,11 @@ export const isEmptyValue = value => {
 
 /** Returns a choice field's selected option values, whether it takes one or several. */
 export const toSelection = value => (isEmptyValue(value) ? [] : [value].flat());
+
+/** Returns every key under which a survey stores something for field. */
+export const listStoredKeys = ({ key, allowsOther, allowsOverride }) =>
+  [
+    key,
+    allowsOther && key + OTHER_SUFFIX,
+    allowsOverride && key + OVERRIDE_SUFFIX,
+  ].filter(Boolean);

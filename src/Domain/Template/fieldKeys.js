@@ -1,5 +1,5 @@
 import { foldText } from '../../Utils/text';
-import { OTHER_SUFFIX, OVERRIDE_SUFFIX } from '../Form/values';
+import { listStoredKeys } from '../Form/values';
 import {
   getRootScope,
   listFieldEntries,
@@ -12,14 +12,6 @@ import { listTemplateReferences, mapReferences } from './references';
 
 const KEY_PATTERN = /^[A-Za-z][A-Za-z0-9_]*$/;
 const MAX_KEY_WORD_COUNT = 4;
-
-/** Returns every key under which a survey stores something for field. */
-const listStoredKeys = ({ key, allowsOther, allowsOverride }) =>
-  [
-    key,
-    allowsOther && key + OTHER_SUFFIX,
-    allowsOverride && key + OVERRIDE_SUFFIX,
-  ].filter(Boolean);
 
 /** Returns why field, which is in scope, cannot have key, or null. */
 export const validateKey = ({ field, scope }, key = field.key) => {
