@@ -1,7 +1,7 @@
 import { createDefaultValues } from '../src/Domain/Form/defaults';
 import { isError } from '../src/Domain/Form/evaluateForm';
 import { editForm, prepareForm } from '../src/Domain/Form/formState';
-import { HIDDEN_KEY, isEmptyValue } from '../src/Domain/Form/values';
+import { isEmptyValue, isFieldHidden } from '../src/Domain/Form/values';
 import { summarizeSurvey } from '../src/Domain/Survey/summary';
 import { buildSurvey } from './factories';
 import { listSampleAnswers } from './sampleAnswers';
@@ -11,7 +11,7 @@ const SURVEY_TIME = '2026-06-30T09:30:00';
 /** Returns [{ field, path, value }] for the visible fields of values and of its rows. */
 export const listVisibleFields = (fields, values, parentPath = []) =>
   fields
-    .filter(field => !values[HIDDEN_KEY]?.includes(field.key))
+    .filter(field => !isFieldHidden(field, values))
     .flatMap(field => {
       const path = [...parentPath, field.key];
       const value = values[field.key];

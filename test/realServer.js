@@ -2,10 +2,9 @@ import { spawn } from 'child_process';
 import readline from 'readline';
 import axios from 'axios';
 import { PROJECT_ROOT, PYTHON_PATH } from '../dev/environment';
+import { MAX_BATCH_RECORD_COUNT } from '../src/Domain/Sync/push';
 import { splitIntoChunks } from '../src/Utils/collections';
 import { createId } from '../src/Utils/ids';
-
-const MAX_PUSH_RECORD_COUNT = 500;
 
 /** Starts a process that creates organizations in the database of env, each with a user of each role. */
 export const startTeamFactory = env => {
@@ -37,7 +36,7 @@ export const connectAs = async (serverUrl, { email, password }) => {
   const deviceId = createId();
 
   const pushRecords = async records => {
-    for (const chunk of splitIntoChunks(records, MAX_PUSH_RECORD_COUNT)) {
+    for (const chunk of splitIntoChunks(records, MAX_BATCH_RECORD_COUNT)) {
       const { results } = (
         await client.post('/sync/push', { deviceId, records: chunk })
       ).data;

@@ -1,6 +1,7 @@
 import { createRow } from '../src/Domain/Form/defaults';
 import { getOptions } from '../src/Domain/Form/options';
 import { createId } from '../src/Utils/ids';
+import { clampNumber } from '../src/Utils/numbers';
 import { buildPhoto, buildPoint } from './factories';
 import { buildSpeciesEntry } from './speciesFactories';
 
@@ -67,9 +68,7 @@ const buildLine = () => ({
 const ANSWER_BUILDERS = {
   text: field => answerWith(getSampleText(field)),
   number: ({ min, max }) =>
-    answerWith(
-      Math.min(Math.max(SAMPLE_NUMBER, min ?? -Infinity), max ?? Infinity),
-    ),
+    answerWith(clampNumber(SAMPLE_NUMBER, min ?? -Infinity, max ?? Infinity)),
   choice: ({ options, isMultiple }) =>
     isMultiple
       ? answerWith(listOptionValues(options))

@@ -7,6 +7,7 @@ import { nameLayerAfterFile, nameLayerAfterUrl } from '../Domain/Map/layerUrl';
 import { checkFileSize } from '../Domain/Media/kinds';
 import { createTemporaryPath } from '../Domain/Media/paths';
 import { describeError, isExpectedError } from '../Utils/errors';
+import { truncateText } from '../Utils/text';
 import { yieldToEvents } from '../Utils/timeSlices';
 import { inspectImagery } from './ImageryController';
 import {
@@ -18,9 +19,6 @@ import { deleteLayer, updateLayer } from './MapLayerController';
 import { addMedia } from './MediaController';
 
 const MAX_CAUSE_LENGTH = 400;
-
-const truncateText = (text, maxLength) =>
-  [...text].slice(0, maxLength).join('');
 
 const toLayerName = text => truncateText(text, MAX_LAYER_NAME_LENGTH);
 

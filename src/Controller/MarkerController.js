@@ -2,12 +2,11 @@ import {
   selectBoundarySurveys,
   selectSurveyPoints,
 } from '../Database/surveyLocations';
-import { templateTable } from '../Database/templateTable';
 import {
   findMarkerPosition,
   listBoundaries,
 } from '../Domain/Map/surveyMarkers';
-import { indexById } from '../Utils/collections';
+import { loadSurveyTemplates } from './TemplateController';
 
 const describeSurvey = ({ id, name, status, summary }) => ({
   surveyId: id,
@@ -29,10 +28,7 @@ const listPointMarkers = async (database, projectId) =>
 
 const listBoundaryMarkers = async (database, projectId) => {
   const surveys = await selectBoundarySurveys(database, projectId);
-  const templateIds = [...new Set(surveys.map(survey => survey.templateId))];
-  const templates = indexById(
-    await templateTable.selectByIds(database, templateIds),
-  );
+  const templates = await loadSurveyTemplates(database, surveys);
   return surveys.flatMap(survey =>
     listBoundaries(templates[survey.templateId].fields, survey.values).map(
       (boundary, index) => ({

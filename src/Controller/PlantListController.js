@@ -12,8 +12,9 @@ import {
   selectPlantList,
 } from '../Domain/Species/plantLists';
 import { UserError } from '../Utils/errors';
+import { BYTES_PER_MEGABYTE } from '../Utils/units';
 
-const MAX_WORKBOOK_BYTES = 10 * 1024 * 1024;
+const MAX_WORKBOOK_BYTES = 10 * BYTES_PER_MEGABYTE;
 
 /**
  * Returns the list that rates plants in region, as { edition, isStarter, species }. With

@@ -9,10 +9,11 @@ import { markRejected, selectUpdatedAts } from '../Database/unsyncedRows';
 import { serializeRow, toSyncedRecord } from '../Domain/Sync/push';
 import { createRequestSizer } from '../Domain/Sync/requestSize';
 import { groupBy } from '../Utils/collections';
+import { BYTES_PER_MEGABYTE } from '../Utils/units';
 import { createBatchReader } from './PushBatchController';
 
 // Far below the server's limit, so that a request finishes within its timeout on a slow link.
-const MAX_BATCH_BYTES = 2.5 * 1024 * 1024;
+const MAX_BATCH_BYTES = 2.5 * BYTES_PER_MEGABYTE;
 
 /** Makes the version sent the base of an edit that the user made while it was in flight. */
 const rebaseEdit = async (transaction, table, { sent, serverFields }) => {

@@ -28,6 +28,7 @@ import { indexById } from '../Utils/collections';
 import { listBrandingProfiles } from './BrandingController';
 import { getMediaPath } from './MediaController';
 import { requireProject } from './ProjectController';
+import { loadSurveyTemplates } from './TemplateController';
 
 /** Adds the keys by which the media store downloads and keeps a report's PDF. */
 const toMediaOwner = report => ({
@@ -56,8 +57,7 @@ export const listReports = async ({ database }, projectId) => {
 
 /** Returns the surveys' templates and their latest versions, which also decide confidentiality. */
 const selectTemplates = async (database, surveys) => {
-  const templateIds = [...new Set(surveys.map(survey => survey.templateId))];
-  const templates = await templateTable.selectByIds(database, templateIds);
+  const templates = Object.values(await loadSurveyTemplates(database, surveys));
   const latestIds = (await selectLatestTemplates(database))
     .filter(latest =>
       templates.some(({ familyId }) => familyId === latest.familyId),

@@ -3,15 +3,14 @@ import {
   selectFavoriteSpeciesIds,
 } from '../Database/favoriteTable';
 import { selectSurveysWithSpecies } from '../Database/speciesTable';
-import { templateTable } from '../Database/templateTable';
 import { refreshRating } from '../Domain/Species/ratings';
 import {
   listSpeciesEntries,
   mapSpeciesEntries,
 } from '../Domain/Species/speciesFields';
-import { indexById } from '../Utils/collections';
 import { createId } from '../Utils/ids';
 import { loadPlantList } from './PlantListController';
+import { loadSurveyTemplates } from './TemplateController';
 
 // Bounds the survey values that opening the species picker reads.
 const RECENT_SURVEY_COUNT = 100;
@@ -49,11 +48,7 @@ export const listProjectSpecies = async (
   const surveys = projectId
     ? await selectSurveysWithSpecies(database, projectId, RECENT_SURVEY_COUNT)
     : [];
-  const templates = indexById(
-    await templateTable.selectByIds(database, [
-      ...new Set(surveys.map(survey => survey.templateId)),
-    ]),
-  );
+  const templates = await loadSurveyTemplates(database, surveys);
   const entries = surveys
     .reverse()
     .flatMap(({ templateId, values }) =>

@@ -16,6 +16,7 @@ import {
   toDefinition,
 } from '../Domain/Template/drafts';
 import { validateTemplate } from '../Domain/Template/validateTemplate';
+import { indexById } from '../Utils/collections';
 import { UserError } from '../Utils/errors';
 import { createId } from '../Utils/ids';
 
@@ -39,6 +40,12 @@ export const requireTemplate = async (executor, templateId) => {
     );
   }
   return template;
+};
+
+/** Returns the template versions that surveys use, by id. */
+export const loadSurveyTemplates = async (executor, surveys) => {
+  const templateIds = [...new Set(surveys.map(survey => survey.templateId))];
+  return indexById(await templateTable.selectByIds(executor, templateIds));
 };
 
 /** Returns { template, versions } for one version and its family. */

@@ -5,6 +5,7 @@ import {
   selectUploads,
   updateMedia,
 } from '../Database/mediaTable';
+import { isAdmin } from '../Domain/Account/roles';
 import { calculateRemainingDelay, scheduleRetry } from '../Domain/Media/retry';
 import { describeError } from '../Utils/errors';
 
@@ -49,7 +50,7 @@ export const requeueUnlinkedMedia = async ({ database, user }, syncStartedAt) =>
   enqueueAgain(
     database,
     (await selectUnlinkedMedia(database, syncStartedAt)).filter(
-      media => media.kind !== 'logo' || user.role === 'admin',
+      media => media.kind !== 'logo' || isAdmin(user),
     ),
   );
 

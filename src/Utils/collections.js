@@ -30,3 +30,9 @@ export const setIncluded = (items, item, isIncluded) => {
   const otherItems = items.filter(other => other !== item);
   return isIncluded ? [...otherItems, item] : otherItems;
 };
+
+export const moveItem = (items, fromIndex, toIndex) => {
+  const moved = items.filter((item, index) => index !== fromIndex);
+  moved.splice(toIndex, 0, items[fromIndex]);
+  return moved;
+};

@@ -12,3 +12,11 @@ export const matchesQuery = (text, query) => {
     .split(/\s+/)
     .every(word => foldedText.includes(word));
 };
+
+/** Counts code points, so that no surrogate pair is split. */
+export const truncateText = (text, maxLength) =>
+  [...text].slice(0, maxLength).join('');
+
+/** Returns text if it fits in maxLength code points, or else its start and an ellipsis. */
+export const ellipsizeText = (text, maxLength) =>
+  [...text].length > maxLength ? `${truncateText(text, maxLength - 1)}…` : text;

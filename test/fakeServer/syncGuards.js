@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { canManage } from '../../src/Domain/Account/roles';
+import { canManage, isAdmin } from '../../src/Domain/Account/roles';
 
 const MAX_VALUES_LENGTH = 1024 * 1024;
 const NO_PROJECT_ACCESS =
@@ -168,7 +168,7 @@ const listFamily = (store, { familyId }) =>
 export const PUSH_RULES = {
   brandingProfile: {
     checkPermission: ({ user }, stored, { id, deleted }) => {
-      rejectIf(user.role !== 'admin', 'Only an admin can change branding.');
+      rejectIf(!isAdmin(user), 'Only an admin can change branding.');
       rejectIf(
         deleted && id === user.orgId,
         "The organization's own branding cannot be deleted.",
@@ -184,7 +184,7 @@ export const PUSH_RULES = {
   },
   template: {
     checkPermission: ({ store, user }, stored, incoming) => {
-      rejectIf(user.role !== 'admin', 'Only an admin can change a template.');
+      rejectIf(!isAdmin(user), 'Only an admin can change a template.');
       rejectIf(
         listFamily(store, incoming).some(template => template.builtIn),
         'A built-in template cannot be changed. Duplicate it first.',

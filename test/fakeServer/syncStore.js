@@ -1,3 +1,4 @@
+import { isAdmin } from '../../src/Domain/Account/roles';
 import { EPOCH } from '../../src/Domain/Sync/timestamps';
 import { applyPush } from './syncPush';
 
@@ -86,7 +87,7 @@ export const createSyncStore = (rows = []) => {
         .filter(
           project =>
             !project.deleted &&
-            (user.role === 'admin' || project.memberIds.includes(user.id)),
+            (isAdmin(user) || project.memberIds.includes(user.id)),
         )
         .map(project => project.id),
 

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../Utils/numbers';
+
 // A drawing is { width, height, strokes }, in units that are the same on every screen.
 export const EMPTY_SKETCH = { width: 900, height: 1200, strokes: [] };
 export const EMPTY_SIGNATURE = { width: 900, height: 450, strokes: [] };
@@ -6,8 +8,7 @@ export const EMPTY_SIGNATURE = { width: 900, height: 450, strokes: [] };
 export const MAX_POINT_COUNT = 20000;
 const MIN_POINT_DISTANCE = 3;
 
-const clampToInteger = (value, max) =>
-  Math.round(Math.min(Math.max(value, 0), max));
+const clampToInteger = (value, max) => Math.round(clampNumber(value, 0, max));
 
 /** Returns stroke with [x, y] added inside the drawing's edges, unless it has hardly moved. */
 export const extendStroke = (stroke, [x, y], { width, height }) => {

@@ -3,7 +3,7 @@ import { formatCount, formatDate, formatNumber } from '../../Utils/format';
 import { formatBoundary } from '../Map/boundary';
 import { TEMPORAL_FORMATS } from './fieldTypes';
 import { getOptionLabel } from './options';
-import { isEmptyValue, OTHER_VALUE, toSelection } from './values';
+import { isEmptyValue, OTHER_SUFFIX, OTHER_VALUE, toSelection } from './values';
 
 const UNSPACED_UNITS = ['%', '°'];
 
@@ -18,7 +18,7 @@ export const formatQuantity = ({ unit, decimals }, number) => {
   return UNSPACED_UNITS.includes(unit) ? text + unit : `${text} ${unit}`;
 };
 
-const formatYesNo = value => (value ? 'Yes' : 'No');
+export const formatYesNo = value => (value ? 'Yes' : 'No');
 
 /** Formats one output of a computed field. Returns '' for an undetermined one. */
 export const formatOutput = (output, value) => {
@@ -80,3 +80,7 @@ export const formatValue = (field, value, otherText) =>
   isEmptyValue(value)
     ? ''
     : FORMATTERS[field.type]?.(field, value, otherText) ?? '';
+
+/** Returns formatValue's text for field in values, a survey's or a row's, with any "Other" text. */
+export const formatAnswer = (field, values) =>
+  formatValue(field, values[field.key], values[field.key + OTHER_SUFFIX]);

@@ -2,13 +2,14 @@ import { isEmptyValue } from './values';
 
 const DEFAULT_SECTION = { key: 'form', label: 'Form' };
 
+/** A field that names none of sections belongs to the first. */
+export const getFieldSection = (sections, field) =>
+  sections.find(({ key }) => key === field.section) ?? sections[0];
+
 /** Returns the sections that have a visible field, each with those fields. */
 export const listSections = (template, hiddenKeys = []) => {
   const sections =
     template.sections?.length > 0 ? template.sections : [DEFAULT_SECTION];
-  const sectionKeys = sections.map(section => section.key);
-  const getSectionKey = field =>
-    sectionKeys.includes(field.section) ? field.section : sectionKeys[0];
   const visibleFields = template.fields.filter(
     field => !hiddenKeys.includes(field.key),
   );
@@ -16,7 +17,7 @@ export const listSections = (template, hiddenKeys = []) => {
     .map(section => ({
       ...section,
       fields: visibleFields.filter(
-        field => getSectionKey(field) === section.key,
+        field => getFieldSection(sections, field) === section,
       ),
     }))
     .filter(section => section.fields.length > 0);

@@ -1,6 +1,7 @@
 import { joinDetails } from '../../Utils/format';
-import { formatValue } from './formatValue';
-import { HIDDEN_KEY, OTHER_SUFFIX } from './values';
+import { ellipsizeText } from '../../Utils/text';
+import { formatAnswer } from './formatValue';
+import { isFieldHidden } from './values';
 
 const MAX_DETAIL_COUNT = 3;
 const MAX_DETAIL_LENGTH = 60;
@@ -8,15 +9,8 @@ const MAX_DETAIL_LENGTH = 60;
 const LABELED_TYPES = ['number', 'yesNo', 'computed'];
 
 const describeColumn = (column, row) => {
-  const text = formatValue(
-    column,
-    row[column.key],
-    row[column.key + OTHER_SUFFIX],
-  );
-  const shortText =
-    text.length > MAX_DETAIL_LENGTH
-      ? `${text.slice(0, MAX_DETAIL_LENGTH)}…`
-      : text;
+  const text = formatAnswer(column, row);
+  const shortText = ellipsizeText(text, MAX_DETAIL_LENGTH);
   return text && LABELED_TYPES.includes(column.type)
     ? `${column.label}: ${shortText}`
     : shortText;
@@ -31,7 +25,7 @@ export const getRowNoun = field =>
 /** Returns the first few answers of a table row as one line. */
 export const summarizeRow = (field, row) => {
   const details = field.columns
-    .filter(column => !row[HIDDEN_KEY]?.includes(column.key))
+    .filter(column => !isFieldHidden(column, row))
     .map(column => describeColumn(column, row));
   return joinDetails(...details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
 };

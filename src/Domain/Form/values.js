@@ -4,6 +4,10 @@ export const OTHER_VALUE = 'other';
 export const OTHER_SUFFIX = 'Other';
 export const OVERRIDE_SUFFIX = 'Override';
 
+/** Returns whether the last evaluation of values, a survey's or a row's, hid field. */
+export const isFieldHidden = (field, values) =>
+  Boolean(values[HIDDEN_KEY]?.includes(field.key));
+
 /** Returns whether value leaves a field unanswered. 0 and false are answers. */
 export const isEmptyValue = value => {
   if (typeof value === 'string') {

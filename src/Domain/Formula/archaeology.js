@@ -1,4 +1,6 @@
-import { calculateSum, SQUARE_METERS_PER_ACRE, toNumber } from './arithmetic';
+import { SQUARE_METERS_PER_ACRE } from '../../Utils/units';
+import { toWarning } from '../Form/issues';
+import { calculateSum, toNumber } from './arithmetic';
 import { roundOutput } from './rounding';
 
 const AREA_FACTORS = { ellipse: Math.PI / 4, rectangle: 1 };
@@ -30,12 +32,7 @@ const listLevelIssues = levels =>
       return [];
     }
     const problem = gapCm > 0 ? 'have a gap between them' : 'overlap';
-    return [
-      {
-        severity: 'warning',
-        message: `Levels ${index + 1} and ${index + 2} ${problem}.`,
-      },
-    ];
+    return [toWarning(`Levels ${index + 1} and ${index + 2} ${problem}.`)];
   });
 
 export const calculateShovelTestSummary = ({ levels = [] }) => {

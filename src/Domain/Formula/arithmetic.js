@@ -1,7 +1,5 @@
 import { sumBy } from '../../Utils/collections';
 
-export const SQUARE_METERS_PER_ACRE = 4046.8564224;
-
 /** Returns NaN for a missing number, so that it cannot count as 0 in a result. */
 export const toNumber = value => (Number.isFinite(value) ? value : NaN);
 

@@ -1,10 +1,10 @@
 import proj4 from 'proj4';
+import { COMPASS_DIRECTIONS, toCompassDirection } from '../Position/compass';
 import { roundOutput } from './rounding';
 
 const UTM_ZONE_COUNT = 60;
 const MIN_UTM_LATITUDE = -80;
 const MAX_UTM_LATITUDE = 84;
-const COMPASS_DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 const NO_UTM_COORDINATES = {
   coordinates: null,
@@ -38,11 +38,7 @@ export const calculateUtmCoordinates = ({ lat, lon, datum = null }) => {
 };
 
 export const calculateCompassDirection = ({ bearingDeg }) => ({
-  direction: Number.isFinite(bearingDeg)
-    ? COMPASS_DIRECTIONS.at(
-        Math.floor((bearingDeg + 22.5) / 45) % COMPASS_DIRECTIONS.length,
-      )
-    : null,
+  direction: toCompassDirection(bearingDeg),
 });
 
 export const POSITION_FORMULAS = {

@@ -1,9 +1,5 @@
-import {
-  calculateMean,
-  calculateSum,
-  SQUARE_METERS_PER_ACRE,
-  toNumber,
-} from './arithmetic';
+import { SQUARE_METERS_PER_ACRE } from '../../Utils/units';
+import { calculateMean, calculateSum, toNumber } from './arithmetic';
 import { roundOutput } from './rounding';
 
 // The Daubenmire classes, indexed by class number.

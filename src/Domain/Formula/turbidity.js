@@ -1,6 +1,7 @@
 import { groupBy } from '../../Utils/collections';
 import { formatDate } from '../../Utils/format';
 import { foldText } from '../../Utils/text';
+import { toWarning } from '../Form/issues';
 import { calculateMean } from './arithmetic';
 import { parseDay, toStoredDate } from './calendar';
 import { roundHalfUp } from './rounding';
@@ -91,12 +92,13 @@ export const calculateWeeklyTurbidityAverage = ({
     otherDischargePoints: [...otherDischargePoints],
     issues: weeks
       .filter(week => week.isExceeded)
-      .map(week => ({
-        severity: 'warning',
-        message: `The week of ${formatDate(
-          week.weekStartDate,
-        )} averages above ${benchmarkNtu} NTU. Take corrective action immediately.`,
-      })),
+      .map(week =>
+        toWarning(
+          `The week of ${formatDate(
+            week.weekStartDate,
+          )} averages above ${benchmarkNtu} NTU. Take corrective action immediately.`,
+        ),
+      ),
   };
 };
 

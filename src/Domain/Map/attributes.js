@@ -1,3 +1,4 @@
+import { formatYesNo } from '../Form/formatValue';
 import { isEmptyValue } from '../Form/values';
 
 const HTML_PATTERN = /<(br|p|div|table|html)\b[^>]*>|<\/\w+>/i;
@@ -24,7 +25,7 @@ const convertHtmlToText = html =>
 
 const formatAttribute = value => {
   if (typeof value === 'boolean') {
-    return value ? 'Yes' : 'No';
+    return formatYesNo(value);
   }
   const text =
     typeof value === 'object' ? JSON.stringify(value) : String(value);

@@ -2,9 +2,9 @@
 import { kinks } from '@turf/kinks';
 import { Geodesic } from 'geographiclib-geodesic';
 import { formatCount, formatNumber, joinDetails } from '../../Utils/format';
-import { METERS_PER_FOOT } from './distances';
+import { METERS_PER_FOOT, SQUARE_METERS_PER_ACRE } from '../../Utils/units';
+import { toWarning } from '../Form/issues';
 
-const SQUARE_METERS_PER_ACRE = 4046.8564224;
 // Four significant digits keep a displayed measure within 0.05% of the stored one.
 const MIN_SIGNIFICANT_DIGITS = 4;
 const MAX_DECIMALS = 7;
@@ -90,7 +90,7 @@ export const validateBoundary = (field, boundary) => {
   }
   // A stored area proves that no edges cross, which saves the search on each edit of the form.
   return !boundary.areaAcres && findCrossings(boundary).length > 0
-    ? [{ severity: 'warning', message: describeCrossing(boundary.shape) }]
+    ? [toWarning(describeCrossing(boundary.shape))]
     : [];
 };
 

@@ -4,6 +4,7 @@
  * height in points. Bounds are [west, south, east, north] in degrees.
  */
 import { pointToTileFraction, tileToBBOX } from '@mapbox/tilebelt';
+import { clampNumber } from '../../Utils/numbers';
 
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 2;
@@ -13,11 +14,6 @@ const MAX_LATITUDE = 85.05;
 // tilebelt wraps longitude 180 to the west edge.
 const MAX_LONGITUDE = 179.9999999;
 const EQUATOR_LENGTH_M = 40075016.686;
-
-export const clampNumber = (number, min, max) => {
-  'worklet';
-  return Math.min(Math.max(number, min), max);
-};
 
 /** Returns the width of the world in points. */
 export const getWorldSize = zoom => {

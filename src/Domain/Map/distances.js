@@ -4,8 +4,7 @@ import {
   getDistance,
 } from 'geolib';
 import { formatNumber } from '../../Utils/format';
-
-export const METERS_PER_FOOT = 0.3048;
+import { METERS_PER_FOOT } from '../../Utils/units';
 
 const FEET_PER_MILE = 5280;
 const MAX_SCALE_BAR_WIDTH = 110;

@@ -1,4 +1,4 @@
-import { clampNumber } from './camera';
+import { clampNumber } from '../../Utils/numbers';
 import { getPointCoordinates, TILE_FEATURE_TYPES } from './tilePaths';
 
 const listPoints = coordinates =>

@@ -1,5 +1,6 @@
 import { tileToBBOX } from '@mapbox/tilebelt';
-import { clampNumber, expandViewport } from './camera';
+import { clampNumber } from '../../Utils/numbers';
+import { expandViewport } from './camera';
 import { getTileRange } from './tiles';
 
 const VIEWPORT_MARGIN = 64;

@@ -1,3 +1,5 @@
+import { ellipsizeText } from '../../Utils/text';
+
 const LABEL_HEIGHT = 18;
 const CHARACTER_WIDTH = 8;
 const MAX_LABEL_LENGTH = 22;
@@ -20,13 +22,6 @@ const createSymbolBox = ({ x, y, marker }) => {
 
 const getHalfWidth = text => (text.length * CHARACTER_WIDTH) / 2;
 
-const shortenText = text => {
-  const characters = [...text];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
-    : text;
-};
-
 /** Adds box to occupiedBoxes and returns true, unless it overlaps one of them. */
 const reserveBox = (occupiedBoxes, box) => {
   const isFree = !occupiedBoxes.some(
@@ -43,7 +38,7 @@ const reserveBox = (occupiedBoxes, box) => {
 };
 
 const layOutMarkerLabel = (occupiedBoxes, { key, x, y, marker }) => {
-  const text = shortenText(marker.name);
+  const text = ellipsizeText(marker.name, MAX_LABEL_LENGTH);
   const halfWidth = getHalfWidth(text);
   const direction = [1, -1].find(sign =>
     reserveBox(

@@ -1,7 +1,10 @@
 import { UserError } from '../../Utils/errors';
 import { formatBytes, formatCount, formatNumber } from '../../Utils/format';
+import { BYTES_PER_MEGABYTE } from '../../Utils/units';
+import { MEDIA_KINDS } from '../Media/kinds';
 
-export const MAX_LAYER_BYTES = 50 * 1024 * 1024;
+export const MAX_LAYER_BYTES =
+  MEDIA_KINDS.layer.maxMegabytes * BYTES_PER_MEGABYTE;
 export const MAX_FEATURE_COUNT = 100000;
 
 export const checkLayerSize = byteCount => {

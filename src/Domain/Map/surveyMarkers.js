@@ -1,15 +1,13 @@
 import { getCenterOfBounds, isPointInPolygon } from 'geolib';
 import { hasRows } from '../Form/fieldTypes';
-import { HIDDEN_KEY } from '../Form/values';
+import { isFieldHidden } from '../Form/values';
 import { toBoundaryGeometry } from './boundary';
 import { createFeatureIndex } from './featureIndex';
 
 /** Returns the values of the visible geometry fields among fields and in their rows. */
 export const listBoundaries = (fields, values) =>
   fields
-    .filter(
-      field => values[field.key] && !values[HIDDEN_KEY]?.includes(field.key),
-    )
+    .filter(field => values[field.key] && !isFieldHidden(field, values))
     .flatMap(field => {
       const value = values[field.key];
       if (hasRows(field)) {

@@ -1,4 +1,5 @@
-import { clampNumber, getCorners } from './camera';
+import { clampNumber } from '../../Utils/numbers';
+import { getCorners } from './camera';
 
 /** The width of a vector tile in its own coordinates. */
 export const TILE_EXTENT = 2048;

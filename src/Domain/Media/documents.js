@@ -1,4 +1,5 @@
 import { formatBytes, joinDetails } from '../../Utils/format';
+import { truncateText } from '../../Utils/text';
 import { canManage } from '../Account/roles';
 import { JPEG, PDF, PNG } from './fileTypes';
 
@@ -19,8 +20,9 @@ export const canDeleteDocument = (user, document) =>
 /** Returns a name that the server accepts, with the extension of the stored type. */
 export const toDocumentName = (fileName, mime) => {
   const { extension } = [PDF, JPEG, PNG].find(type => type.mime === mime);
-  const stem = [...fileName.trim().replace(EXTENSION_PATTERN, '')]
-    .slice(0, MAX_DOCUMENT_NAME_LENGTH - extension.length - 1)
-    .join('');
+  const stem = truncateText(
+    fileName.trim().replace(EXTENSION_PATTERN, ''),
+    MAX_DOCUMENT_NAME_LENGTH - extension.length - 1,
+  );
   return `${stem || 'Untitled'}.${extension}`;
 };

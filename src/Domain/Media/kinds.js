@@ -1,6 +1,6 @@
 import { UserError } from '../../Utils/errors';
+import { BYTES_PER_MEGABYTE } from '../../Utils/units';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_MEGAPIXELS = 120;
 
 /** The server enforces the same limits. */

@@ -1,4 +1,5 @@
 import { createId } from '../../Utils/ids';
+import { truncateText } from '../../Utils/text';
 
 // Every path is relative to the app's documents directory, which moves when iOS updates the app.
 
@@ -27,6 +28,6 @@ export const sanitizeFileName = fileName => {
   const stem = fileName
     .replace(/\.\w{1,10}$/, '')
     .replace(/[^\p{L}\p{N} ._()-]+/gu, '_');
-  const shortStem = [...stem].slice(0, MAX_FILE_STEM_LENGTH).join('');
+  const shortStem = truncateText(stem, MAX_FILE_STEM_LENGTH);
   return `${shortStem}.${getExtension(fileName)}`;
 };

@@ -1,26 +1,29 @@
 import moment from 'moment';
+import { moveItem } from '../../Utils/collections';
+import { TEMPORAL_FORMATS } from '../Form/fieldTypes';
 import { validateNumber } from '../Form/validateField';
 import { isEmptyValue } from '../Form/values';
+import {
+  COMPASS_DIRECTIONS,
+  SECTOR_DEGREES,
+  toCompassDirection,
+} from '../Position/compass';
 import { formatCoordinates } from '../Position/coordinates';
 
 export const MAX_CAPTION_LENGTH = 1000;
 
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
-const SECTOR_DEGREES = 360 / COMPASS_POINTS.length;
 const BEARING_RULES = { label: 'Bearing', min: 0, max: 360, isInteger: true };
 
-export const DIRECTION_OPTIONS = COMPASS_POINTS.map((label, index) => ({
+export const DIRECTION_OPTIONS = COMPASS_DIRECTIONS.map((label, index) => ({
   label,
   value: index * SECTOR_DEGREES,
 }));
 
 /** Returns the option of DIRECTION_OPTIONS nearest to bearingDeg, or null for no bearing. */
 export const findDirection = bearingDeg =>
-  isEmptyValue(bearingDeg)
-    ? null
-    : DIRECTION_OPTIONS[
-        Math.round(bearingDeg / SECTOR_DEGREES) % COMPASS_POINTS.length
-      ];
+  DIRECTION_OPTIONS.find(
+    ({ label }) => label === toCompassDirection(bearingDeg),
+  ) ?? null;
 
 /** Returns { bearingDeg, error } for the value of a number input. 360 is stored as 0. */
 export const parseBearing = value => {
@@ -31,12 +34,12 @@ export const parseBearing = value => {
 export const formatDirection = ({ bearingDeg }) =>
   isEmptyValue(bearingDeg)
     ? null
-    : `Facing ${findDirection(bearingDeg).label} (${bearingDeg}°)`;
+    : `Facing ${toCompassDirection(bearingDeg)} (${bearingDeg}°)`;
 
 // parseZone keeps the clock time at which the photo was taken, wherever it is read.
 export const formatTakenAt = ({ takenAt }) =>
   takenAt
-    ? moment.parseZone(takenAt).format('MMM D, YYYY, h:mm A')
+    ? moment.parseZone(takenAt).format(TEMPORAL_FORMATS.dateTime.displayed)
     : 'No time recorded';
 
 export const formatPhotoPosition = photo =>
@@ -44,4 +47,4 @@ export const formatPhotoPosition = photo =>
 
 /** Returns ids with id moved by offset. */
 export const moveId = (ids, id, offset) =>
-  ids.filter(other => other !== id).toSpliced(ids.indexOf(id) + offset, 0, id);
+  moveItem(ids, ids.indexOf(id), ids.indexOf(id) + offset);

@@ -1,12 +1,9 @@
+import { clampNumber } from '../../Utils/numbers';
+
 // A transform is { scale, x, y }, with x and y measured from the center of the frame.
 
 export const FITTED_TRANSFORM = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 8;
-
-const clamp = (value, min, max) => {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-};
 
 /** Returns the largest size of content's aspect ratio that fits in frame. */
 export const fitSize = (content, frame) => {
@@ -26,15 +23,15 @@ export const panTransform = ({ scale, x, y }, offset, { image, frame }) => {
   const maxY = Math.max(0, (height * scale - frame.height) / 2);
   return {
     scale,
-    x: clamp(x + offset.x, -maxX, maxX),
-    y: clamp(y + offset.y, -maxY, maxY),
+    x: clampNumber(x + offset.x, -maxX, maxX),
+    y: clampNumber(y + offset.y, -maxY, maxY),
   };
 };
 
 /** Scales by factor, keeping still the part of the image under focus, a point in the frame. */
 export const zoomTransform = (transform, factor, focus, layout) => {
   'worklet';
-  const scale = clamp(transform.scale * factor, 1, MAX_SCALE);
+  const scale = clampNumber(transform.scale * factor, 1, MAX_SCALE);
   const growth = scale / transform.scale - 1;
   const offset = {
     x: (transform.x + layout.frame.width / 2 - focus.x) * growth,

@@ -1,5 +1,6 @@
 import { getDistance } from 'geolib';
 import { formatNumber } from '../../Utils/format';
+import { clampNumber } from '../../Utils/numbers';
 import { STATE_NAMES } from '../Project/states';
 import { unwrapLongitude } from './coordinates';
 import { STATE_BOUNDS } from './stateBounds';
@@ -7,12 +8,13 @@ import { STATE_BOUNDS } from './stateBounds';
 // A project can cross a state line.
 const MAX_DISTANCE_KM = 50;
 
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
-
 const calculateDistanceKm = ({ lat, lon }, [west, south, east, north]) => {
   const nearest = {
-    lat: clamp(lat, south, north),
-    lon: unwrapLongitude(clamp(unwrapLongitude(lon, west), west, east), 0),
+    lat: clampNumber(lat, south, north),
+    lon: unwrapLongitude(
+      clampNumber(unwrapLongitude(lon, west), west, east),
+      0,
+    ),
   };
   return Math.round(getDistance({ lat, lon }, nearest) / 1000);
 };

@@ -5,7 +5,7 @@ import { getOptionLabel } from '../Form/options';
 import { toPathKey } from '../Form/paths';
 import { listSections } from '../Form/sections';
 import { getRowLabel } from '../Form/summarizeRow';
-import { HIDDEN_KEY } from '../Form/values';
+import { isFieldHidden } from '../Form/values';
 import { describeAnswer, describeRow } from './describeAnswer';
 
 const ROOT_LOCATION = { path: [], labels: [] };
@@ -98,7 +98,7 @@ const compareFields = (fields, versions, parentLocation) =>
     .flatMap(field => {
       const location = extendLocation(parentLocation, field.key, field.label);
       const visibleVersions = versions.map(version =>
-        version.values[HIDDEN_KEY]?.includes(field.key)
+        isFieldHidden(field, version.values)
           ? { ...version, values: {} }
           : version,
       );

@@ -1,8 +1,8 @@
 // An answer is { text, data? }. data holds what text omits, so that two answers compare exactly.
 import { formatCount, joinDetails } from '../../Utils/format';
-import { formatOutput, formatValue } from '../Form/formatValue';
+import { formatAnswer, formatOutput, formatValue } from '../Form/formatValue';
 import { getOptionLabel } from '../Form/options';
-import { isEmptyValue, OTHER_SUFFIX, OVERRIDE_SUFFIX } from '../Form/values';
+import { isEmptyValue, OVERRIDE_SUFFIX } from '../Form/values';
 import { formatCoordinates } from '../Position/coordinates';
 import { describePoint } from '../Position/fixes';
 
@@ -70,9 +70,7 @@ export const describeAnswer = (field, values, attachments) => {
       return describeResult(field, value, values[field.key + OVERRIDE_SUFFIX]);
     default:
       return {
-        text:
-          formatValue(field, value, values[field.key + OTHER_SUFFIX]) ||
-          'Recorded',
+        text: formatAnswer(field, values) || 'Recorded',
         data: value,
       };
   }

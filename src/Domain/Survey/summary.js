@@ -1,5 +1,6 @@
-import { formatValue } from '../Form/formatValue';
-import { HIDDEN_KEY, OTHER_SUFFIX } from '../Form/values';
+import { truncateText } from '../../Utils/text';
+import { formatAnswer } from '../Form/formatValue';
+import { isFieldHidden } from '../Form/values';
 
 const MAX_SUMMARY_LENGTH = 80;
 
@@ -8,13 +9,8 @@ export const summarizeSurvey = (template, values) => {
   const field = template.fields.find(
     ({ key }) => key === template.properties.summaryField,
   );
-  if (!field || values[HIDDEN_KEY]?.includes(field.key)) {
+  if (!field || isFieldHidden(field, values)) {
     return '';
   }
-  const text = formatValue(
-    field,
-    values[field.key],
-    values[field.key + OTHER_SUFFIX],
-  );
-  return [...text].slice(0, MAX_SUMMARY_LENGTH).join('');
+  return truncateText(formatAnswer(field, values), MAX_SUMMARY_LENGTH);
 };

@@ -1,4 +1,5 @@
 import { createId } from '../../Utils/ids';
+import { getFieldSection } from '../Form/sections';
 import { mapFields } from './fieldScopes';
 
 // A draft is a template's definition, its familyId, the originalReportLayout that it started with,
@@ -24,15 +25,16 @@ const toDraft = ({
   fields,
 }) => {
   const sections = storedSections.length > 0 ? storedSections : [FIRST_SECTION];
-  const getSection = field =>
-    sections.find(({ key }) => key === field.section) ?? sections[0];
   return assignDraftIds({
     name,
     discipline,
     properties: { ...properties, isRetired: undefined },
     originalReportLayout: properties.reportLayout,
     sections,
-    fields: fields.map(field => ({ ...field, section: getSection(field).key })),
+    fields: fields.map(field => ({
+      ...field,
+      section: getFieldSection(sections, field).key,
+    })),
   });
 };
 

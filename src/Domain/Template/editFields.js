@@ -1,3 +1,4 @@
+import { moveItem } from '../../Utils/collections';
 import { createId } from '../../Utils/ids';
 import { assignDraftIds } from './drafts';
 import { deriveKey, renameKey, validateKey } from './fieldKeys';
@@ -30,12 +31,6 @@ const TYPE_DEFAULTS = {
   species: { strata: [] },
   geometry: { shapes: ['line', 'polygon'] },
   computed: { required: undefined, requiredWhen: undefined },
-};
-
-export const moveItem = (items, fromIndex, toIndex) => {
-  const moved = items.filter((item, index) => index !== fromIndex);
-  moved.splice(toIndex, 0, items[fromIndex]);
-  return moved;
 };
 
 /** Returns { field, scope }, or undefined if the field was deleted. */

@@ -1,5 +1,6 @@
+import { moveItem } from '../../Utils/collections';
 import { createStableKey } from './drafts';
-import { deleteField, moveItem, sortBySection } from './editFields';
+import { deleteField, sortBySection } from './editFields';
 
 export const listSectionFields = (draft, sectionKey) =>
   draft.fields.filter(field => field.section === sectionKey);

@@ -1,6 +1,7 @@
 import { hasRows } from '../Form/fieldTypes';
 import { getOptions } from '../Form/options';
 import { FORMULAS } from '../Formula/formulas';
+import { hasCover } from '../Species/speciesFields';
 import { findFieldEntry } from './fieldScopes';
 import { getFieldLabel } from './labels';
 
@@ -35,7 +36,7 @@ const toSource = definition => ({
 });
 
 const listCoverSources = field =>
-  field?.type === 'species' && field.hasCover !== false ? [COVER_SOURCE] : [];
+  field?.type === 'species' && hasCover(field) ? [COVER_SOURCE] : [];
 
 const listPartSources = field => {
   if (field.type === 'point') {

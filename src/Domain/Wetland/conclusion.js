@@ -1,4 +1,4 @@
-import { toWarning } from './site';
+import { toWarning } from '../Form/issues';
 
 const FACTOR_NAMES = {
   vegetation: 'Hydrophytic vegetation',

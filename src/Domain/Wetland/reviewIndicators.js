@@ -1,3 +1,4 @@
+import { toWarning } from '../Form/issues';
 import { OTHER_VALUE } from '../Form/values';
 import {
   filterCodes,
@@ -6,7 +7,6 @@ import {
   formatIndicator,
   getGroup,
 } from './indicatorTable';
-import { toWarning } from './site';
 
 /** A findings field stores the user's rejections, { suggestionId: remark }, under its key plus this. */
 export const REJECTIONS_SUFFIX = 'Rejections';

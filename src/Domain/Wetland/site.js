@@ -1,9 +1,8 @@
+import { toWarning } from '../Form/issues';
 import { findRegion } from './regions';
 
 // Matches the symbol in "149B", "MLRA 149 b", "004A" and "136 Southern Piedmont".
 const MLRA_PATTERN = /^\D*0*(\d{1,3})(?!\d)\s*([A-F]\b)?/;
-
-export const toWarning = message => ({ severity: 'warning', message });
 
 const parseMlra = text =>
   MLRA_PATTERN.exec(text.toUpperCase())?.slice(1).join('') ?? null;

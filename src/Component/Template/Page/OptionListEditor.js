@@ -5,12 +5,12 @@ import { IconButton } from '../../../Control/IconButton';
 import { PromptSheet } from '../../../Control/PromptSheet';
 import { TextBox } from '../../../Control/TextBox';
 import { getOptions } from '../../../Domain/Form/options';
-import { moveItem } from '../../../Domain/Template/editFields';
 import {
   createOption,
   parseOptionList,
   removeOption,
 } from '../../../Domain/Template/editOptions';
+import { moveItem } from '../../../Utils/collections';
 import { ButtonPair } from '../Item/ButtonPair';
 import { ErrorNotice } from '../Item/ErrorNotice';
 import { ListHeading } from '../Item/ListHeading';

@@ -1,16 +1,16 @@
 import { RowCard } from '../../../Control/Card';
 import { CheckRow } from '../../../Control/CheckRow';
 import { SectionLabel } from '../../../Control/SectionLabel';
+import { hasCover, isWetlandPlot } from '../../../Domain/Species/speciesFields';
 import { allowsColumns } from '../../../Domain/Template/fieldScopes';
 import { FlagRow } from '../Item/FlagRow';
 import { ColumnList } from './ColumnList';
 import { OptionListEditor } from './OptionListEditor';
 
 export const SpeciesSettings = ({ field, scope, errors, onChange }) => {
-  const hasCover = field.hasCover !== false;
   const isSingle = field.maxRows === 1;
-  const canUseWetlandStrata = hasCover && !isSingle && !field.isFreeText;
-  const hasWetlandStrata = canUseWetlandStrata && !field.strata;
+  const canUseWetlandStrata = isWetlandPlot({ ...field, strata: undefined });
+  const hasWetlandStrata = isWetlandPlot(field);
   return (
     <>
       <SectionLabel>Species</SectionLabel>
@@ -26,7 +26,7 @@ export const SpeciesSettings = ({ field, scope, errors, onChange }) => {
         <CheckRow
           isInset
           label="Ask for percent cover"
-          isChecked={hasCover}
+          isChecked={hasCover(field)}
           onChange={isChecked => onChange({ hasCover: isChecked })}
         />
         <FlagRow

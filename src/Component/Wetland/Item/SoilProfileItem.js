@@ -8,6 +8,7 @@ import { findFieldAt } from '../../../Domain/Form/paths';
 import { formatDepthRange } from '../../../Domain/Wetland/Soil/depths';
 import { useIssuesWithin } from '../../../Hooks/useOpenForm';
 import { joinDetails } from '../../../Utils/format';
+import { clampNumber } from '../../../Utils/numbers';
 import { FieldCard } from '../../Survey/Item/FieldCard';
 import { renderIssueBadge } from '../../Survey/Item/TableItem';
 import { useTableRows } from '../../Survey/useTableRows';
@@ -18,8 +19,9 @@ const MIN_LAYER_HEIGHT = 60;
 const MAX_LAYER_HEIGHT = 150;
 
 const getLayerHeight = ({ topIn, bottomIn }) =>
-  Math.min(
-    Math.max((bottomIn - topIn) * HEIGHT_PER_INCH || 0, MIN_LAYER_HEIGHT),
+  clampNumber(
+    (bottomIn - topIn) * HEIGHT_PER_INCH || 0,
+    MIN_LAYER_HEIGHT,
     MAX_LAYER_HEIGHT,
   );
 

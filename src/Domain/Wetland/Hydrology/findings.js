@@ -1,6 +1,6 @@
+import { toWarning } from '../../Form/issues';
 import { filterCodes } from '../indicatorTable';
 import { isPending, reviewIndicators } from '../reviewIndicators';
-import { toWarning } from '../site';
 import { deriveIndicators } from './derivedIndicators';
 import { listPromptedIndicators } from './promptedIndicators';
 

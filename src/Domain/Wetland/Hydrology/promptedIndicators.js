@@ -1,4 +1,4 @@
-import { isMuck, sumPercentages } from '../Soil/layerTests';
+import { isConcentration, isMuck, sumPercentages } from '../Soil/layerTests';
 import { listRuns, parseProfile } from '../Soil/profile';
 
 const MAX_REDOX_DEPTH_IN = 12;
@@ -7,7 +7,6 @@ const MAX_THIN_MUCK_IN = 1;
 const SPARSE_COVER_PCT = 5;
 const MAX_AQUITARD_DEPTH_IN = 24;
 
-const isConcentration = feature => feature.type === 'C';
 const isPoreLining = feature =>
   isConcentration(feature) && ['PL', 'PL/M'].includes(feature.location);
 

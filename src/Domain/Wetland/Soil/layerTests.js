@@ -27,13 +27,15 @@ export const isSandy = layer => layer.material === 'sandy';
 export const isLoamy = layer => layer.material === 'loamy';
 export const isMuck = layer => layer.texture === 'muck';
 
+export const isConcentration = feature => feature.type === 'C';
+
 export const sumPercentages = parts =>
   roundMeasurement(sumBy(parts, part => part.pct));
 
 /** Returns the concentrations that indicators count: the distinct and the prominent ones. */
 export const listConcentrations = layer =>
   layer.features.filter(
-    ({ type, contrast }) => type === 'C' && contrast !== 'faint',
+    feature => isConcentration(feature) && feature.contrast !== 'faint',
   );
 
 export const getConcentrationPct = layer =>

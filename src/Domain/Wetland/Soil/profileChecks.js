@@ -1,4 +1,4 @@
-import { toWarning } from '../site';
+import { toWarning } from '../../Form/issues';
 import { formatDepthRange } from './depths';
 import { sumPercentages } from './layerTests';
 import { parseProfile } from './profile';

@@ -1,0 +1,1 @@
+export const toWarning = message => ({ severity: 'warning', message });

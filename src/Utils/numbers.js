@@ -1,0 +1,4 @@
+export const clampNumber = (number, min, max) => {
+  'worklet';
+  return Math.min(Math.max(number, min), max);
+};

@@ -1,0 +1,3 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const METERS_PER_FOOT = 0.3048;
+export const SQUARE_METERS_PER_ACRE = 4046.8564224;
