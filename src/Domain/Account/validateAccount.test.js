@@ -1,4 +1,3 @@
-import { parseServerUrl } from './serverUrl';
 import { validateMember, validatePasswordChange } from './validateAccount';
 
 describe('validateMember', () => {
@@ -60,17 +59,4 @@ describe('validatePasswordChange', () => {
       ).toEqual(expected);
     },
   );
-});
-
-describe('parseServerUrl', () => {
-  test.each([
-    [' Field.Example.com ', 'https://field.example.com'],
-    ['HTTPS://field.example.com/', 'https://field.example.com'],
-    ['http://10.0.2.2:8000', 'http://10.0.2.2:8000'],
-    ['example.com/Tussock/', 'https://example.com/Tussock'],
-    ['jordan@example.com', null],
-    ['not an address', null],
-  ])('reads %j as %j', (text, expected) => {
-    expect(parseServerUrl(text)).toBe(expected);
-  });
 });

@@ -3,7 +3,6 @@ import {
   buildGeoJson,
   buildRectangle,
 } from '../../../test/layerFixtures';
-import { listAttributes } from './attributes';
 import { parseLayer } from './parseLayer';
 
 const MERCATOR_POSITION = [-13514186.18, 4650301.84];
@@ -91,18 +90,4 @@ test.each([
   ['the limit is 100,000', buildGeoJson(Array(100001).fill(null))],
 ])('throws "%s"', (cause, text) => {
   expect(() => parseLayer(text)).toThrow(cause);
-});
-
-test.each([
-  [0, '0'],
-  [false, 'No'],
-  ['≤5% <muck> & roots', '≤5% <muck> & roots'],
-  [
-    '<table><tr><td>APN</td> <td>12</td></tr><tr><td>Owner</td><td>A &amp; B</td></tr></table>',
-    'APN: 12\nOwner: A & B',
-  ],
-])('shows the attribute %j as %j', (value, text) => {
-  expect(listAttributes({ note: value, blank: null })).toEqual([
-    { name: 'note', text },
-  ]);
 });

@@ -1,0 +1,5 @@
+import { sanitizeFileName } from './paths';
+
+test('sanitizeFileName keeps letters and replaces path and URL syntax', () => {
+  expect(sanitizeFileName('Kāneʻohe 1/2 #4?.pdf')).toBe('Kāneʻohe 1_2 _4_.pdf');
+});
