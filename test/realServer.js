@@ -26,6 +26,18 @@ export const startTeamFactory = env => {
   };
 };
 
+/** Returns every record that changed after the cursor since, and the next cursor. */
+export const pullAllPages = async (client, since) => {
+  const records = [];
+  let page = { nextSince: since, hasMore: true };
+  while (page.hasMore) {
+    const params = { since: page.nextSince };
+    page = (await client.get('/sync/pull', { params })).data;
+    records.push(...page.records);
+  }
+  return { records, nextSince: page.nextSince };
+};
+
 /** Signs user in to the server at serverUrl, to arrange and inspect records without a phone. */
 export const connectAs = async (serverUrl, { email, password }) => {
   const client = axios.create({ baseURL: serverUrl, proxy: false });
@@ -49,17 +61,8 @@ export const connectAs = async (serverUrl, { email, password }) => {
     }
   };
 
-  const listRecords = async type => {
-    const records = [];
-    let page;
-    do {
-      page = (
-        await client.get('/sync/pull', { params: { since: page?.nextSince } })
-      ).data;
-      records.push(...page.records.filter(record => record.type === type));
-    } while (page.hasMore);
-    return records;
-  };
+  const listRecords = async type =>
+    (await pullAllPages(client)).records.filter(record => record.type === type);
 
   return { client, user, pushRecords, listRecords };
 };

@@ -5,7 +5,9 @@ import {
 } from './determinations';
 
 const REGION_BY_LRR = { A: 10, C: 3, D: 3, K: 9, M: 8, R: 9, T: 1, W: 2 };
-export const withRust = pct => ({ redox: [buildRedox('7.5YR 5/8', pct)] });
+export const withConcentrations = pct => ({
+  redox: [buildRedox('7.5YR 5/8', pct)],
+});
 
 /** Returns layers stacked from the surface. Each is [bottomIn, texture, matrixColor, overrides]. */
 export const stackLayers = (...rows) =>
@@ -29,6 +31,6 @@ export const listMessages = (...parameters) =>
 
 export const DEPLETED_PROFILE = stackLayers(
   [3, 'loam', '10YR 4/3'],
-  [18, 'clay', '10YR 4/2', withRust(3)],
+  [18, 'clay', '10YR 4/2', withConcentrations(3)],
 );
 export const UPLAND_PROFILE = stackLayers([18, 'loam', '10YR 4/4']);

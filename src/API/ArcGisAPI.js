@@ -3,7 +3,7 @@ import {
   isEsriJson,
   isPartialResponse,
   parseLayerJson,
-} from '../Domain/Map/parseLayer';
+} from '../Domain/Map/readGeoJson';
 import { UserError } from '../Utils/errors';
 import { fetchLayerContent } from './LayerAPI';
 

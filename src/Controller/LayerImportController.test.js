@@ -265,6 +265,15 @@ describe('an ArcGIS layer', () => {
 });
 
 describe('a file', () => {
+  test('counts a feature without a geometry as skipped', async () => {
+    const content = buildGeoJson([GATE, { type: 'Feature', geometry: null }]);
+
+    expect(await importFile('gate.geojson', content)).toMatchObject({
+      featureCount: 1,
+      properties: { skippedCount: 1 },
+    });
+  });
+
   test.each([
     [
       'comment.kml',

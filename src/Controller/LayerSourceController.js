@@ -8,7 +8,7 @@ import { convertFeatures } from '../Domain/Map/convertFeatures';
 import { createPositionConverter } from '../Domain/Map/coordinateSystems';
 import { createFeatureIndex } from '../Domain/Map/featureIndex';
 import { parseLayerUrl } from '../Domain/Map/layerUrl';
-import { readGeoJson } from '../Domain/Map/parseLayer';
+import { readGeoJson } from '../Domain/Map/readGeoJson';
 import {
   createKmzReader,
   isArchiveName,

@@ -1,7 +1,5 @@
 import { buildPhoto, buildPoint } from '../factories';
-import { editRecord } from './createContractContext';
-
-const LATER_MS = 60000;
+import { editRecord, LATER_MS } from './createContractContext';
 
 /** Returns [survey, point, photo], where survey is version with a new point and photo. */
 export const addAttachments = version => {

@@ -1,6 +1,9 @@
 import { createId } from '../../src/Utils/ids';
 import { buildProject, buildSurvey, buildTemplate } from '../factories';
 
+/** A delayMs for editRecord that makes an edit newer than any with the default delay. */
+export const LATER_MS = 60000;
+
 /** Returns the version that results from editing record delayMs later. */
 export const editRecord = (record, changes, delayMs = 1000) => ({
   ...record,

@@ -1,9 +1,8 @@
 import { createId } from '../../src/Utils/ids';
-import { editRecord } from './createContractContext';
+import { editRecord, LATER_MS } from './createContractContext';
 
 const EAST = { values: { site: 'East' } };
 const WEST = { values: { site: 'West' } };
-const LATER_MS = 60000;
 
 const saveApproved = async ({ author, manager, buildDraft }) => {
   const survey = await author.saveRecords(buildDraft({ status: 'submitted' }));

@@ -1,3 +1,4 @@
+import { canManage, isAdmin } from '../../src/Domain/Account/roles';
 import { HttpError } from './httpAdapter';
 
 export const normalizeEmail = email => email.trim().toLowerCase();
@@ -53,3 +54,21 @@ export const createAccounts = (store, initialPassword) => {
     },
   };
 };
+
+/** Returns a wrapper for route handlers that answers 403 with detail unless isAllowed(user). */
+const createRoleGuard = (isAllowed, detail) => handler => request => {
+  if (!isAllowed(request.user)) {
+    throw new HttpError(403, detail);
+  }
+  return handler(request);
+};
+
+export const restrictToManager = createRoleGuard(
+  canManage,
+  'Only a manager can do this.',
+);
+
+export const restrictToAdmin = createRoleGuard(
+  isAdmin,
+  'Only an admin can do this.',
+);

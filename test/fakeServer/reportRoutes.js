@@ -1,5 +1,5 @@
-import { canManage } from '../../src/Domain/Account/roles';
 import { createId } from '../../src/Utils/ids';
+import { restrictToManager } from './accounts';
 import { HttpError } from './httpAdapter';
 
 const NOTICE = 'The fake API does not build files. Use the real server.';
@@ -17,13 +17,6 @@ trailer <</Root 1 0 R>>
 
 const encodeText = text =>
   Uint8Array.from(text, character => character.charCodeAt(0));
-
-const requireManager = handler => request => {
-  if (!canManage(request.user)) {
-    throw new HttpError(403, 'Only a manager can do this.');
-  }
-  return handler(request);
-};
 
 /** Keeps report records as the real server does. Every file is a one-line placeholder. */
 export const createReportRoutes = store => {
@@ -75,15 +68,15 @@ export const createReportRoutes = store => {
   };
 
   return {
-    'POST /reports': requireManager(createReport),
-    'GET /reports/*': requireManager(downloadReport),
-    'DELETE /reports/*': requireManager(({ path }) =>
+    'POST /reports': restrictToManager(createReport),
+    'GET /reports/*': restrictToManager(downloadReport),
+    'DELETE /reports/*': restrictToManager(({ path }) =>
       saveReport({ ...requireReport(path), deleted: true }),
     ),
-    'POST /exports': requireManager(() => ({
+    'POST /exports': restrictToManager(() => ({
       downloadPath: `exports/${createId()}`,
       sizeBytes: NOTICE.length,
     })),
-    'GET /exports/*': requireManager(() => encodeText(NOTICE)),
+    'GET /exports/*': restrictToManager(() => encodeText(NOTICE)),
   };
 };

@@ -2,15 +2,8 @@ import { isAdmin } from '../../src/Domain/Account/roles';
 import { calculateUpdatedAt } from '../../src/Domain/Sync/timestamps';
 import { createId } from '../../src/Utils/ids';
 import { buildMember } from '../factories';
-import { normalizeEmail } from './accounts';
+import { normalizeEmail, restrictToAdmin } from './accounts';
 import { HttpError } from './httpAdapter';
-
-const restrictToAdmin = handler => request => {
-  if (!isAdmin(request.user)) {
-    throw new HttpError(403, 'Only an admin can do this.');
-  }
-  return handler(request);
-};
 
 export const createTeamRoutes = (store, accounts) => {
   const listOtherMembers = ({ id }) =>

@@ -98,7 +98,7 @@ const changeMembership = async (
   ledger.countEvent('membership changes');
 };
 
-export const moveStrandedWork = async (phone, { ledger, projects }) => {
+export const moveLostProjectWork = async (phone, { ledger, projects }) => {
   phone.openForm = null;
   for (const sourceProjectId of await selectLostProjectIds(
     phone.session.database,
@@ -135,7 +135,7 @@ const ACTION_WEIGHTS = [
   [resolveConflicts, 6],
   [changeMembership, 6],
   [changeClock, 2],
-  [moveStrandedWork, 2],
+  [moveLostProjectWork, 2],
   [discardRejectedReviews, 2],
   [deleteDraft, 1],
 ];

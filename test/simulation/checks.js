@@ -1,22 +1,21 @@
 import isEqual from 'fast-deep-equal';
 import { SYNCED_TABLES } from '../../src/Database/syncedTables';
 import { groupBy } from '../../src/Utils/collections';
+import { pullAllPages } from '../realServer';
 import { findTokens } from './ledger';
 
 const getKey = ({ type, id }) => `${type} ${id}`;
 
-/** Returns a copy of the records that client's user can pull. refresh returns those that changed. */
+/** Returns a copy of the records that client's user can pull. refreshRecords returns those that changed. */
 export const createServerMirror = client => {
   const records = new Map();
   let since;
   const refreshRecords = async () => {
-    const changedRecords = [];
-    let page;
-    do {
-      page = (await client.get('/sync/pull', { params: { since } })).data;
-      changedRecords.push(...page.records);
-      since = page.nextSince;
-    } while (page.hasMore);
+    const { records: changedRecords, nextSince } = await pullAllPages(
+      client,
+      since,
+    );
+    since = nextSince;
     changedRecords.forEach(record => records.set(getKey(record), record));
     return changedRecords;
   };

@@ -6,7 +6,7 @@ import {
 import { syncRecords } from '../../src/Controller/SyncController';
 import { buildProject, buildTemplate } from '../factories';
 import { connectAs, startTeamFactory } from '../realServer';
-import { ACTIONS, moveStrandedWork } from './actions';
+import { ACTIONS, moveLostProjectWork } from './actions';
 import {
   checkPhone,
   checkServer,
@@ -78,7 +78,8 @@ const createWorld = async () => {
 const runPhase = async (world, editCount) => {
   const { cluster, ledger, network, random } = world;
   const targetCount = ledger.savedTokens.size + editCount;
-  const restartCount = ledger.savedTokens.size + random.drawInteger(editCount);
+  const restartEditCount =
+    ledger.savedTokens.size + random.drawInteger(editCount);
   const isRunning = () => ledger.savedTokens.size < targetCount;
   const checkApprovals = createApprovalCheck(
     await world.openMirror(world.team.admin),
@@ -99,7 +100,7 @@ const runPhase = async (world, editCount) => {
     }
   };
   const restartServer = async () => {
-    while (ledger.savedTokens.size < restartCount) {
+    while (ledger.savedTokens.size < restartEditCount) {
       await sleep(10);
     }
     // The checks use the first process, so the second is the one that is killed.
@@ -124,7 +125,7 @@ const checkConvergence = async world => {
   await syncAllPhones(world);
   await syncAllPhones(world);
   for (const phone of world.phones) {
-    await moveStrandedWork(phone, world);
+    await moveLostProjectWork(phone, world);
   }
   await syncAllPhones(world);
   await syncAllPhones(world);

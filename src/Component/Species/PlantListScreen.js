@@ -19,14 +19,14 @@ import { plantListEndpoints } from '../../Redux/Endpoints/plantListEndpoints';
 import { PlantListImport } from './Page/PlantListImport';
 
 const DownloadNotice = () => {
-  const [download, { error }] = usePlantListDownload();
+  const [downloadLists, { error }] = usePlantListDownload();
   return error ? (
     <Notice
       tone="error"
       title="The new list did not download."
       message={error.message}
       actionLabel="Retry"
-      onPress={() => download()}
+      onPress={() => downloadLists()}
     />
   ) : (
     <Notice icon="download-outline" message="Downloading the new list…" />

@@ -26,14 +26,14 @@ export const validateKey = ({ field, scope }, key = field.key) => {
     return `The key “${key}” is reserved`;
   }
   const storedKeys = listStoredKeys({ ...field, key });
-  const rival = scope.fields.find(
+  const conflictingField = scope.fields.find(
     other =>
       other !== field &&
       (other.key.startsWith(key) || key.startsWith(other.key)) &&
       listStoredKeys(other).some(otherKey => storedKeys.includes(otherKey)),
   );
-  return rival
-    ? `The key “${key}” is also used by “${getFieldLabel(rival)}”`
+  return conflictingField
+    ? `The key “${key}” is also used by “${getFieldLabel(conflictingField)}”`
     : null;
 };
 

@@ -1,4 +1,8 @@
-import { isConcentration, isMuck, sumPercentages } from '../Soil/layerTests';
+import {
+  isConcentration,
+  isMuck,
+  sumPercentages,
+} from '../Soil/layerPredicates';
 import { listRuns, parseProfile } from '../Soil/profile';
 
 const MAX_REDOX_DEPTH_IN = 12;

@@ -3,7 +3,7 @@ import {
   getConcentrationPct,
   getDepletionPct,
   listConcentrations,
-} from './layerTests';
+} from './layerPredicates';
 import { getThickness } from './profile';
 
 const describeColors = layer => {

@@ -6,7 +6,7 @@ import {
   listMessages,
   stackLayers,
   UPLAND_PROFILE,
-  withRust,
+  withConcentrations,
 } from '../../../../test/soilProfiles';
 
 describe('hydric soil', () => {
@@ -92,7 +92,7 @@ describe('inconsistencies', () => {
     ],
     [
       buildLayer(18, 24, 'loam', '10YR 4/4', {
-        ...withRust(10),
+        ...withConcentrations(10),
         matrixPct: 100,
       }),
       'The colors of the 18–24 in layer total 110%, not 100%.',

@@ -13,7 +13,7 @@ import {
   isMuck,
   isOrganic,
   isSandy,
-} from './layerTests';
+} from './layerPredicates';
 import { findLayerAt, listRuns } from './profile';
 
 const isOverLowChromaMineral = (run, layers) => {

@@ -2,7 +2,7 @@ import { sumBy } from '../../../Utils/collections';
 import { roundMeasurement } from './depths';
 import { describeRequirement, describeRun } from './describeRuns';
 import { RUN_RULES } from './indicatorRules';
-import { isMineral, isMuck, isOrganic } from './layerTests';
+import { isMineral, isMuck, isOrganic } from './layerPredicates';
 import { getThickness, listRuns } from './profile';
 
 const HISTOSOL_DEPTH_IN = 32;

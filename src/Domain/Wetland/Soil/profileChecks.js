@@ -1,6 +1,6 @@
 import { toWarning } from '../../Form/issues';
 import { formatDepthRange } from './depths';
-import { sumPercentages } from './layerTests';
+import { sumPercentages } from './layerPredicates';
 import { parseProfile } from './profile';
 import { suggestSoilIndicators } from './suggestIndicators';
 

@@ -7,7 +7,7 @@ import {
   listSuggestedIds,
   listSuggestions,
   stackLayers,
-  withRust,
+  withConcentrations,
 } from '../../../../test/soilProfiles';
 
 // Each row is a code, an LRR, a measurement at the limit, one just past it, and the profile.
@@ -107,7 +107,7 @@ describe.each([
     'M',
     'loamyFineSand',
     'sandyLoam',
-    texture => [[10, texture, '10YR 5/2', withRust(2)]],
+    texture => [[10, texture, '10YR 5/2', withConcentrations(2)]],
   ],
   [
     'S7',
@@ -144,7 +144,7 @@ describe.each([
     'M',
     '10YR 5/2',
     '10YR 5/2+',
-    color => [[18, 'clay', color, withRust(2)]],
+    color => [[18, 'clay', color, withConcentrations(2)]],
   ],
   [
     'F3',
@@ -156,7 +156,7 @@ describe.each([
       [18, 'clay', '10YR 6/1'],
     ],
   ],
-  ['F6', 'M', 5, 4, pct => [[8, 'loam', '10YR 3/2', withRust(pct)]]],
+  ['F6', 'M', 5, 4, pct => [[8, 'loam', '10YR 3/2', withConcentrations(pct)]]],
   [
     'F7',
     'M',
@@ -164,7 +164,7 @@ describe.each([
     '10YR 4/2',
     color => [[8, 'loam', '10YR 3/1', { redox: [buildRedox(color, 10, 'D')] }]],
   ],
-  ['F8', 'M', 5, 4, pct => [[2, 'loam', '10YR 4/3', withRust(pct)]]],
+  ['F8', 'M', 5, 4, pct => [[2, 'loam', '10YR 4/3', withConcentrations(pct)]]],
 ])('%s in LRR %s', (code, lrr, metValue, unmetValue, listRows) => {
   test(`is suggested at ${metValue}`, () => {
     expect(
@@ -223,7 +223,7 @@ describe('suggestions', () => {
     [[18, 'clay', '10YR 6/1'], 'A, E or calcic'],
     [[18, 'sand', '10YR 2/1'], 'masked'],
     [[18, 'peat', '5YR 3/3'], 'saturated for long periods'],
-    [[18, 'loam', '10YR 4/3', withRust(5)], 'closed depression'],
+    [[18, 'loam', '10YR 4/3', withConcentrations(5)], 'closed depression'],
   ])('names the unanswered fact that %j depends on', (row, expectedText) => {
     expect(listSuggestions(stackLayers(row))[0].condition).toContain(
       expectedText,
@@ -232,8 +232,8 @@ describe('suggestions', () => {
 
   test('names both codes of a confirmed combination in the remarks', () => {
     const layers = stackLayers(
-      [3, 'loam', '10YR 3/1', withRust(3)],
-      [5, 'sand', '10YR 4/1', withRust(3)],
+      [3, 'loam', '10YR 3/1', withConcentrations(3)],
+      [5, 'sand', '10YR 4/1', withConcentrations(3)],
     );
 
     const { values } = evaluateSoil(layers, {
@@ -266,7 +266,7 @@ describe('suggestions', () => {
         '10YR 4/4',
         'N 5/',
       ),
-      fc.constantFrom({}, withRust(2), withRust(10)),
+      fc.constantFrom({}, withConcentrations(2), withConcentrations(10)),
     );
     const summarizeSoil = layers => [
       listSuggestedIds(layers),

@@ -1,6 +1,5 @@
 import { UserError } from '../../Utils/errors';
-import { convertFeatures, isGeometryType } from './convertFeatures';
-import { createPositionConverter } from './coordinateSystems';
+import { isGeometryType } from './convertFeatures';
 import { checkFeatureCount, checkLayerSize } from './layerLimits';
 
 const WEB_PAGE_PATTERN = /^(<!doctype html|<html)/i;
@@ -71,17 +70,4 @@ export const readGeoJson = text => {
   const sourceFeatures = listSourceFeatures(json);
   checkFeatureCount(sourceFeatures.length);
   return { sourceFeatures, crs: json.crs, isPartial: isPartialResponse(json) };
-};
-
-/**
- * Returns { features, skippedCount } for GeoJSON text, in longitude and latitude. skippedCount is
- * the number of features without a valid geometry. Throws UserError with the cause of a failure.
- */
-export const parseLayer = text => {
-  const { sourceFeatures, crs } = readGeoJson(text);
-  const features = convertFeatures(
-    sourceFeatures,
-    createPositionConverter(crs),
-  );
-  return { features, skippedCount: sourceFeatures.length - features.length };
 };

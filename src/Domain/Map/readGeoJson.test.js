@@ -3,10 +3,17 @@ import {
   buildGeoJson,
   buildRectangle,
 } from '../../../test/layerFixtures';
-import { parseLayer } from './parseLayer';
+import { convertFeatures } from './convertFeatures';
+import { createPositionConverter } from './coordinateSystems';
+import { readGeoJson } from './readGeoJson';
 
 const MERCATOR_POSITION = [-13514186.18, 4650301.84];
 const GATE = buildFeature('Point', [-121.4, 38.5]);
+
+const convertText = text => {
+  const { sourceFeatures, crs } = readGeoJson(text);
+  return convertFeatures(sourceFeatures, createPositionConverter(crs));
+};
 
 const buildPointText = (position, crsName) =>
   buildGeoJson([buildFeature('Point', position)], {
@@ -22,23 +29,7 @@ test.each([
   ['urn:ogc:def:crs:OGC:1.3:CRS84', [-121.4, 38.5]],
   ['EPSG:4269', [-121.4, 38.5]],
 ])('converts a point in %s to 38.5, -121.4', (crsName, position) => {
-  expect(parseLayer(buildPointText(position, crsName))).toEqual({
-    features: [GATE],
-    skippedCount: 0,
-  });
-});
-
-test('skips a null geometry, drops Z and keeps the hole of a MultiPolygon', () => {
-  const pond = buildFeature('MultiPolygon', [
-    [buildRectangle(0, 0, 3, 3), buildRectangle(1, 1, 2, 2)],
-  ]);
-  const text = buildGeoJson([
-    { type: 'Feature', geometry: null },
-    buildFeature('Point', [-121.4, 38.5, 12]),
-    pond,
-  ]);
-
-  expect(parseLayer(text)).toEqual({ features: [GATE, pond], skippedCount: 1 });
+  expect(convertText(buildPointText(position, crsName))).toEqual([GATE]);
 });
 
 test.each([
@@ -46,15 +37,24 @@ test.each([
   ['a single feature', JSON.stringify(GATE)],
   ['a bare geometry', JSON.stringify(GATE.geometry)],
   ['null properties', buildGeoJson([{ ...GATE, properties: null }])],
+  ['a position with Z', buildPointText([-121.4, 38.5, 12])],
   ['coordinates as strings', buildPointText(['-121.4', '38.5'])],
 ])('reads %s', (_, text) => {
-  expect(parseLayer(text).features).toEqual([GATE]);
+  expect(convertText(text)).toEqual([GATE]);
+});
+
+test('keeps the hole of a MultiPolygon', () => {
+  const pond = buildFeature('MultiPolygon', [
+    [buildRectangle(0, 0, 3, 3), buildRectangle(1, 1, 2, 2)],
+  ]);
+
+  expect(convertText(buildGeoJson([pond]))).toEqual([pond]);
 });
 
 test('closes an open ring', () => {
   const ring = buildRectangle(0, 0, 1, 1);
 
-  const { features } = parseLayer(
+  const features = convertText(
     buildGeoJson([buildFeature('Polygon', [ring.slice(0, -1)])]),
   );
 
@@ -63,12 +63,13 @@ test('closes an open ring', () => {
 
 test.each([
   ['null', null],
+  ['a null geometry', { type: 'Feature', geometry: null }],
   ['a point of nulls', buildFeature('Point', [null, null])],
   ['a point of empty strings', buildFeature('Point', ['', ''])],
   ['a line of one vertex', buildFeature('LineString', [[0, 0]])],
   ['an unknown type', buildFeature('constructor', [0, 0])],
-])('counts %s as skipped', (_, feature) => {
-  expect(parseLayer(buildGeoJson([GATE, feature])).skippedCount).toBe(1);
+])('skips %s', (_, feature) => {
+  expect(convertText(buildGeoJson([GATE, feature]))).toEqual([GATE]);
 });
 
 test.each([
@@ -89,5 +90,5 @@ test.each([
   ['It is Esri JSON', '{"geometryType":"esriGeometryPoint","features":[]}'],
   ['the limit is 100,000', buildGeoJson(Array(100001).fill(null))],
 ])('throws "%s"', (cause, text) => {
-  expect(() => parseLayer(text)).toThrow(cause);
+  expect(() => convertText(text)).toThrow(cause);
 });

@@ -1,4 +1,4 @@
-// The terms of the Field Indicators of Hydric Soils, as tests of one layer of parseProfile.
+// The terms of the Field Indicators of Hydric Soils, as predicates of one layer of parseProfile.
 
 import { sumBy } from '../../../Utils/collections';
 import { getHueIndex, NEUTRAL_HUE } from '../../Munsell/notation';
