@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
@@ -22,8 +23,8 @@ const toReading = ({ coords, timestamp, mocked }) => ({
   accuracyM: coords.accuracy || null,
   altitudeM: coords.altitude || null,
   timestamp,
-  // A receiver's app feeds Android as a mock provider. iOS does not report the source.
-  isFromReceiver: mocked ?? null,
+  // A receiver's app feeds Android as a mock provider. On iOS mocked is false for a receiver too.
+  isFromReceiver: Platform.OS === 'android' ? mocked : null,
 });
 
 // Subscribers share one watch, because the library's watch ids collide after a clearWatch.

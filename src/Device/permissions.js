@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkLocationAccuracy,
   checkMultiple,
   openSettings,
   PERMISSIONS,
@@ -20,12 +21,19 @@ const PERMISSIONS_BY_NAME = {
 
 const listPermissions = name => PERMISSIONS_BY_NAME[name][Platform.OS];
 
-/** name is 'camera' or 'location'. On Android, approximate location counts as not granted. */
+const isGranted = async name => {
+  const results = Object.values(await checkMultiple(listPermissions(name)));
+  if (results.some(result => result !== RESULTS.GRANTED)) {
+    return false;
+  }
+  // iOS has one location permission, and a separate Precise Location switch.
+  const hasAccuracySwitch = name === 'location' && Platform.OS === 'ios';
+  return !hasAccuracySwitch || (await checkLocationAccuracy()) === 'full';
+};
+
+/** name is 'camera' or 'location'. Approximate location counts as not granted. */
 export const permissions = {
   request: name => requestMultiple(listPermissions(name)),
-  isGranted: async name =>
-    Object.values(await checkMultiple(listPermissions(name))).every(
-      result => result === RESULTS.GRANTED,
-    ),
+  isGranted,
   openSettings: () => openSettings('application'),
 };

@@ -3,7 +3,7 @@ import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { Images } from 'react-native-nitro-image';
-import { checkMultiple } from 'react-native-permissions';
+import { checkLocationAccuracy, checkMultiple } from 'react-native-permissions';
 import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 import { CameraView } from './CameraView';
 import { images } from './images';
@@ -58,12 +58,21 @@ describe('location', () => {
     [{ mocked: true, coords: { accuracy: 0.02 } }, true, 0.02],
     [{ mocked: false, coords: { accuracy: 4.8 } }, false, 4.8],
     [{ mocked: true, coords: { accuracy: 0 } }, true, null],
-    [{ coords: { accuracy: 3 } }, null, 3],
   ])('translates the position %j', (position, isFromReceiver, accuracyM) => {
     emitPosition(position);
 
     expect(subscriber.onReading.mock.calls).toMatchObject([
       [{ isFromReceiver, accuracyM }],
+    ]);
+  });
+
+  test('reports an unknown source on iOS, where a receiver is not a mock provider', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    emitPosition({ mocked: false, coords: { accuracy: 0.02 } });
+
+    expect(subscriber.onReading.mock.calls).toMatchObject([
+      [{ isFromReceiver: null }],
     ]);
   });
 
@@ -106,6 +115,17 @@ test.each([
     [precise]: result,
     [approximate]: 'granted',
   }));
+
+  expect(await permissions.isGranted('location')).toBe(expected);
+});
+
+test.each([
+  ['full', true],
+  ['reduced', false],
+])('with %s accuracy on iOS, isGranted is %s', async (accuracy, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  checkMultiple.mockImplementation(async ([name]) => ({ [name]: 'granted' }));
+  checkLocationAccuracy.mockResolvedValue(accuracy);
 
   expect(await permissions.isGranted('location')).toBe(expected);
 });
