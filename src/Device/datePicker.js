@@ -1,7 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 const openSingleDialog = ({ mode, value }) =>
   new Promise((resolve, reject) =>
@@ -27,8 +27,10 @@ const InlinePicker = ({ mode, value, colorMode, onChange }) => (
   <DateTimePicker
     mode={mode}
     value={value}
-    display={mode === 'time' ? 'spinner' : 'inline'}
+    // The sheet's pan gesture would take a spinner's drags. 'compact' opens its wheels in a popover.
+    display={mode === 'time' ? 'compact' : 'inline'}
     themeVariant={colorMode}
+    style={styles.picker}
     onValueChange={(event, date) => onChange(date)}
   />
 );
@@ -36,3 +38,5 @@ const InlinePicker = ({ mode, value, colorMode, onChange }) => (
 /** Android presents its own dialog. iOS supplies a view, which the app shows in a sheet. */
 export const datePicker =
   Platform.OS === 'android' ? { openDialog } : { InlinePicker };
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

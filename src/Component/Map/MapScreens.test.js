@@ -5,6 +5,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
 import { createTestOrg } from '../../../test/createTestOrg';
 import { buildSurvey } from '../../../test/factories';
 import {
@@ -33,6 +34,20 @@ const layOutMap = async () => {
     }),
   );
 };
+
+test('disables the swipe-back gesture only while the Map tab is selected', async () => {
+  const isSwipeBackEnabled = () =>
+    screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
+  const org = createTestOrg();
+  await renderProject(org, org.technician);
+
+  await pressByRole('tab', 'Map');
+  await layOutMap();
+  expect(isSwipeBackEnabled()).toBe(false);
+
+  await pressByRole('tab', 'Surveys');
+  expect(isSwipeBackEnabled()).toBe(true);
+});
 
 describe('layer list', () => {
   const renderLayers = async (org, user) => {

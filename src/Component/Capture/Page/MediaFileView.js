@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../../Control/AppText';
 import { EmptyState, ErrorState } from '../../../Control/EmptyState';
 import { ProgressBar } from '../../../Control/ProgressBar';
+import { useDisableSwipeBack } from '../../../Hooks/useDisableSwipeBack';
 import { useMediaFile, useTransferProgress } from '../../../Hooks/useMediaFile';
 import { selectIsOnline } from '../../../Redux/syncSlice';
 import { useColors } from '../../../Themes/theme';
@@ -34,6 +35,7 @@ const LoadingState = ({ owner }) => {
 export const MediaFileView = ({ owner, children }) => {
   const { uri, error, refetch } = useMediaFile(owner);
   const isOnline = useSelector(selectIsOnline);
+  useDisableSwipeBack();
   if (uri) {
     return children(uri);
   }

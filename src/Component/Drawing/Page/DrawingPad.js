@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { addStroke, extendStroke } from '../../../Domain/Drawing/strokes';
 import { fitSize } from '../../../Domain/Media/zoom';
+import { useDisableSwipeBack } from '../../../Hooks/useDisableSwipeBack';
 import { DrawingView } from '../Item/DrawingView';
 
 /** Fits drawing in the area that style gives it, and calls onChange(strokes) as each stroke ends. */
@@ -14,18 +14,12 @@ export const DrawingPad = ({
   onChange,
   ...viewProps
 }) => {
-  const navigation = useNavigation();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const size = fitSize(drawing, frame);
   // Several touch events can arrive between two renders, so the ref holds the latest stroke.
   const strokeRef = useRef([]);
   const [activeStroke, setActiveStroke] = useState([]);
-
-  // On iOS a stroke from the left edge would otherwise close the screen.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
+  useDisableSwipeBack();
 
   const setStroke = stroke => {
     strokeRef.current = stroke;

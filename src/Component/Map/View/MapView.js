@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDevice } from '../../../Context/DeviceContext';
 import { buildScene } from '../../../Domain/Map/scene';
+import { useDisableSwipeBack } from '../../../Hooks/useDisableSwipeBack';
 import { useMapColors } from '../../../Themes/mapColors';
 import { ImageryTiles } from './ImageryTiles';
 import { OwnPosition } from './OwnPosition';
@@ -72,6 +73,7 @@ const MapSurface = ({
 export const MapView = ({ children, ...surfaceProps }) => {
   const { viewport, handleLayout } = surfaceProps.map;
   const backgroundColor = useMapColors().land;
+  useDisableSwipeBack();
   return (
     <View
       testID="map"
