@@ -6,8 +6,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
@@ -15,6 +16,7 @@ import { AppText } from './AppText';
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
 const RELAYOUT_DELAY_MS = 150;
+const MODAL_DISMISSAL_DELAY_MS = 100;
 
 const CloseSheetContext = createContext(null);
 
@@ -44,6 +46,23 @@ const RelayoutSpacer = () => {
   return <View style={{ height: layout.height }} />;
 };
 
+/**
+ * The library's own ScrollView passes simultaneousHandlers to gesture-handler 3's ScrollView, which
+ * ignores that prop. The sheet's pan gesture would then cancel every scroll.
+ */
+const SheetScrollView = ({ children }) => {
+  const scrollHandlers = useScrollHandlers();
+  return (
+    <LegacyScrollView
+      {...scrollHandlers}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </LegacyScrollView>
+  );
+};
+
 /** A bottom sheet that opens when it mounts. Its parent unmounts it in onClose. */
 export const Sheet = ({
   title,
@@ -71,7 +90,12 @@ export const Sheet = ({
     const afterClose = afterCloseRef.current;
     afterCloseRef.current = null;
     onClose();
-    afterClose?.();
+    // The native modal is still presented here, and is dismissed after React commits.
+    if (afterClose && Platform.OS === 'ios') {
+      setTimeout(afterClose, MODAL_DISMISSAL_DELAY_MS);
+    } else {
+      afterClose?.();
+    }
   };
 
   return (
@@ -87,7 +111,7 @@ export const Sheet = ({
       onClose={handleClose}
     >
       <CloseSheetContext value={closeSheet}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <SheetScrollView>
           {Boolean(title) && (
             <View style={styles.titleRow}>
               <AppText
@@ -102,7 +126,7 @@ export const Sheet = ({
             </View>
           )}
           <View style={hasRows ? styles.rows : styles.content}>{children}</View>
-        </ScrollView>
+        </SheetScrollView>
       </CloseSheetContext>
       <RelayoutSpacer />
     </ActionSheet>
