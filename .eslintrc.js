@@ -71,6 +71,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: ['out/', 'coverage/', 'server/', '*.d.ts'],
   overrides: [
     ...LAYERS.map(createLayerOverride),

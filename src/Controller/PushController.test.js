@@ -102,9 +102,11 @@ test('keeps the 1 of 9 surveys that is rejected, with its reason, through later 
 });
 
 test('pushes the other surveys when one is too large to send', async () => {
-  await saveValues(phone, await createDraft(org, phone), {
-    site: 'a'.repeat(2e6),
-  });
+  const draft = await createDraft(org, phone);
+  const values = { site: 'a'.repeat(2e6) };
+  await phone.database.transact(transaction =>
+    surveyTable.saveEdit(transaction, { ...draft, values }),
+  );
 
   await syncRecords(phone);
 

@@ -8,6 +8,7 @@ import {
 } from '../Database/surveyTable';
 import { evaluateForm, isError } from '../Domain/Form/evaluateForm';
 import { readsOtherSurveys } from '../Domain/Form/scope';
+import { checkValuesSize } from '../Domain/Survey/limits';
 import { canEditSurvey } from '../Domain/Survey/permissions';
 import { summarizeSurvey } from '../Domain/Survey/summary';
 import { indexById } from '../Utils/collections';
@@ -79,6 +80,7 @@ export const saveSurveyForm = (
   { survey, template, values, attachments = [] },
 ) =>
   database.transact(async transaction => {
+    checkValuesSize(values);
     await saveAttachments(transaction, { survey, values, attachments });
     const saved = await surveyTable.saveEdit(transaction, {
       ...survey,

@@ -1,6 +1,11 @@
 import { createTestOrg } from '../../test/createTestOrg';
 import { buildSurvey } from '../../test/factories';
-import { loadSurveyForm, submitSurveyForm } from './SurveyFormController';
+import { MAX_VALUES_BYTES } from '../Domain/Survey/limits';
+import {
+  loadSurveyForm,
+  saveSurveyForm,
+  submitSurveyForm,
+} from './SurveyFormController';
 
 const loadForm = async (...surveyOverrides) => {
   const org = createTestOrg({
@@ -37,6 +42,15 @@ test.each([
   const { form } = await loadForm({ name: 'SP-1' }, { name });
 
   expect(form.hasDuplicateName).toBe(expected);
+});
+
+test('refuses to save values above MAX_VALUES_BYTES of UTF-8', async () => {
+  const { session, form } = await loadForm({});
+  const values = { site: 'é'.repeat(MAX_VALUES_BYTES / 2) };
+
+  await expect(saveSurveyForm(session, { ...form, values })).rejects.toThrow(
+    'at most 1 MB',
+  );
 });
 
 test('refuses to submit a survey with an error', async () => {
