@@ -30,7 +30,7 @@ export const readPdf = async bytes => {
 };
 
 /** Downloads and reads the PDF of a report record. api is a manager's connectAs result. */
-export const readReport = async (api, report) => {
+const readReport = async (api, report) => {
   const response = await api.client.get(`/${report.pdfPath}`, {
     responseType: 'arraybuffer',
   });

@@ -9,7 +9,7 @@ const SAMPLE_NUMBER = 5;
 const MAX_CANDIDATE_COUNT = 4;
 const CHECKED_ITEM_COUNT = 2;
 
-export const getSampleText = field => `Sample ${field.key} text`;
+const getSampleText = field => `Sample ${field.key} text`;
 
 const answerWith = (...values) =>
   values.map(value => ({ value, attachments: [] }));

@@ -2,7 +2,7 @@ import { ApiError } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-export const LOGIN_TIMEOUT_MS = 10000;
+const LOGIN_TIMEOUT_MS = 10000;
 
 // The statuses with which another web server answers an unknown POST.
 const UNKNOWN_ROUTE_STATUSES = [404, 405];

@@ -45,7 +45,7 @@ const storeFile = async (session, file) => {
 };
 
 /** file is a picker's { path, name, sizeBytes }. */
-export const addDocument = async (session, { projectId, file }) => {
+const addDocument = async (session, { projectId, file }) => {
   const { mediaId, mime, sizeBytes } = await storeFile(session, file);
   return session.database.transact(transaction =>
     documentTable.saveEdit(transaction, {

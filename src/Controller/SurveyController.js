@@ -39,7 +39,7 @@ export const requireSurvey = async (executor, surveyId) => {
 };
 
 /** Saves a new draft by user: the template's defaults, then initialValues and their attachments. */
-export const insertDraft = async (
+const insertDraft = async (
   transaction,
   { user, projectId, template, initialValues, attachments = [] },
 ) => {

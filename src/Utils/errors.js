@@ -1,7 +1,7 @@
 /** An expected failure. Its message is written for the user, and it is not a crash. */
 export class UserError extends Error {}
 
-export const STORAGE_FULL_MESSAGE = 'Storage full, not saved';
+const STORAGE_FULL_MESSAGE = 'Storage full, not saved';
 
 // SQLite, Android and iOS each word this failure differently.
 const STORAGE_FULL_PATTERN =

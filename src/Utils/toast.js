@@ -26,5 +26,3 @@ export const showErrorToast = message =>
     props: {},
     visibilityTime: LONG_VISIBILITY_MS,
   });
-
-export const hideToast = () => Toast.hide();

@@ -1,6 +1,6 @@
 const TOKEN_PATTERN = /#\d+;/g;
 
-export const FAILURE_KINDS = [
+const FAILURE_KINDS = [
   'edits lost',
   'duplicates',
   'approved surveys altered',

@@ -5,7 +5,7 @@ export const EMPTY_SKETCH = { width: 900, height: 1200, strokes: [] };
 export const EMPTY_SIGNATURE = { width: 900, height: 450, strokes: [] };
 
 // About 200 KB of the 1 MB that a survey's values may hold.
-export const MAX_POINT_COUNT = 20000;
+const MAX_POINT_COUNT = 20000;
 const MIN_POINT_DISTANCE = 3;
 
 const clampToInteger = (value, max) => Math.round(clampNumber(value, 0, max));

@@ -8,7 +8,7 @@ import { isEmptyValue, OTHER_SUFFIX, OTHER_VALUE, toSelection } from './values';
 const UNSPACED_UNITS = ['%', '°'];
 
 /** Formats a number by the unit and decimals of a field or formula output. */
-export const formatQuantity = ({ unit, decimals }, number) => {
+const formatQuantity = ({ unit, decimals }, number) => {
   // A number without a unit may be a year or a code, which takes no thousands separator.
   const plainText = unit ? formatNumber(number) : String(number);
   const text = decimals ? number.toFixed(decimals) : plainText;

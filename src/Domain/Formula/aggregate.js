@@ -10,7 +10,7 @@ const OPERATIONS = {
 };
 
 /** Skips empty cells. With none filled, sum and count are 0 and the other operations are null. */
-export const calculateColumnAggregate = ({ values = [], operation }) => ({
+const calculateColumnAggregate = ({ values = [], operation }) => ({
   value: roundOutput(
     OPERATIONS[operation]?.(values.filter(Number.isFinite)),
     2,

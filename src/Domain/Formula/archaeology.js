@@ -5,7 +5,7 @@ import { roundOutput } from './rounding';
 
 const AREA_FACTORS = { ellipse: Math.PI / 4, rectangle: 1 };
 
-export const calculateSiteArea = ({ lengthM, widthM, shape }) => {
+const calculateSiteArea = ({ lengthM, widthM, shape }) => {
   const areaSqM = toNumber(lengthM) * toNumber(widthM) * AREA_FACTORS[shape];
   return {
     areaSqM: roundOutput(areaSqM),
@@ -35,7 +35,7 @@ const listLevelIssues = levels =>
     return [toWarning(`Levels ${index + 1} and ${index + 2} ${problem}.`)];
   });
 
-export const calculateShovelTestSummary = ({ levels = [] }) => {
+const calculateShovelTestSummary = ({ levels = [] }) => {
   const artifactCounts = levels.map(level => level.artifactCount);
   const depthsCm = levels.map(level => toNumber(level.bottomCm));
   return {

@@ -24,7 +24,7 @@ const parseTime = time =>
   moment.utc(time ?? '', TEMPORAL_FORMATS.time.stored, true);
 
 /** An endTime before startTime is on the next day. */
-export const calculateDurationHours = ({ startTime, endTime }) => {
+const calculateDurationHours = ({ startTime, endTime }) => {
   const minuteCount = parseTime(endTime).diff(parseTime(startTime), 'minutes');
   return {
     hours: roundOutput(
@@ -34,7 +34,7 @@ export const calculateDurationHours = ({ startTime, endTime }) => {
   };
 };
 
-export const calculateExpirationDate = ({ startDate, validDays }) => ({
+const calculateExpirationDate = ({ startDate, validDays }) => ({
   expirationDate: Number.isInteger(validDays)
     ? addToDate(startDate, { days: validDays })
     : null,

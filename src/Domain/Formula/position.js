@@ -16,7 +16,7 @@ const NO_UTM_COORDINATES = {
 };
 
 /** Projects without a datum shift, so the result is in the datum of lat and lon. */
-export const calculateUtmCoordinates = ({ lat, lon, datum = null }) => {
+const calculateUtmCoordinates = ({ lat, lon, datum = null }) => {
   if (
     ![lat, lon].every(Number.isFinite) ||
     lat < MIN_UTM_LATITUDE ||
@@ -37,7 +37,7 @@ export const calculateUtmCoordinates = ({ lat, lon, datum = null }) => {
   return { coordinates, zone, hemisphere, eastingM, northingM, datum };
 };
 
-export const calculateCompassDirection = ({ bearingDeg }) => ({
+const calculateCompassDirection = ({ bearingDeg }) => ({
   direction: toCompassDirection(bearingDeg),
 });
 

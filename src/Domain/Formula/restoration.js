@@ -15,7 +15,7 @@ const COVER_CLASSES = [
 
 const UNITS_PER_ACRE = { sqM: SQUARE_METERS_PER_ACRE, sqFt: 43560, acre: 1 };
 
-export const calculateCoverClassMean = ({ coverClasses = [] }) => {
+const calculateCoverClassMean = ({ coverClasses = [] }) => {
   const midpoints = coverClasses.map(
     coverClass => COVER_CLASSES[coverClass]?.midpointPct,
   );
@@ -29,7 +29,7 @@ export const calculateCoverClassMean = ({ coverClasses = [] }) => {
 const sumCover = entries => calculateSum(entries.map(entry => entry.coverPct));
 
 /** The results by origin are null until every entry has its origin and cover. */
-export const calculateVegetationCoverSummary = ({ entries = [] }) => {
+const calculateVegetationCoverSummary = ({ entries = [] }) => {
   const totalPct = sumCover(entries);
   const isComplete =
     Number.isFinite(totalPct) && entries.every(entry => entry.origin);
@@ -51,7 +51,7 @@ export const calculateVegetationCoverSummary = ({ entries = [] }) => {
   };
 };
 
-export const calculateStemSummary = ({ plotArea, areaUnit, rows = [] }) => {
+const calculateStemSummary = ({ plotArea, areaUnit, rows = [] }) => {
   const acres = toNumber(plotArea) / UNITS_PER_ACRE[areaUnit];
   const plantedCount = calculateSum(rows.map(row => row.plantedCount));
   const liveCount = calculateSum(rows.map(row => row.liveCount));

@@ -17,7 +17,7 @@ const WENTWORTH_CLASSES = [
   { value: 'clay', label: 'Clay', minDiameterMm: 0 },
 ];
 
-export const calculateWentworthClass = ({ diameterMm }) => ({
+const calculateWentworthClass = ({ diameterMm }) => ({
   sizeClass:
     WENTWORTH_CLASSES.find(
       ({ minDiameterMm }) => toNumber(diameterMm) >= minDiameterMm,

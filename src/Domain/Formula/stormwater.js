@@ -19,7 +19,7 @@ const REPAIR_DURATIONS = {
   dewatering: { days: 0 },
 };
 
-export const calculateStormInspectionTrigger = ({
+const calculateStormInspectionTrigger = ({
   rainIn,
   snowIn = 0,
   hasSnowmeltDischarge = false,
@@ -35,7 +35,7 @@ export const calculateStormInspectionTrigger = ({
 };
 
 /** interval is one value or several, of which the shortest applies. */
-export const calculateNextInspectionDate = ({ inspectionDate, interval }) => {
+const calculateNextInspectionDate = ({ inspectionDate, interval }) => {
   const shortest = INTERVALS.find(({ value }) =>
     toSelection(interval).includes(value),
   );
@@ -53,7 +53,7 @@ const findNextBusinessDay = (date, holidays) => {
   return toStoredDate(day);
 };
 
-export const calculateCorrectiveActionDeadline = ({
+const calculateCorrectiveActionDeadline = ({
   discoveryDate,
   repairType,
   holidays = [],
@@ -64,7 +64,7 @@ export const calculateCorrectiveActionDeadline = ({
       : addToDate(discoveryDate, REPAIR_DURATIONS[repairType]),
 });
 
-export const calculateStabilizationDeadline = ({
+const calculateStabilizationDeadline = ({
   initiationDate,
   disturbedAcres,
   isSensitiveWater,

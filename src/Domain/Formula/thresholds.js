@@ -5,17 +5,13 @@ const COMPARATORS = {
 
 const areNumbers = (...values) => values.every(Number.isFinite);
 
-export const calculateNestBufferStatus = ({ distanceFt, bufferFt }) => ({
+const calculateNestBufferStatus = ({ distanceFt, bufferFt }) => ({
   isInsideBuffer: areNumbers(distanceFt, bufferFt)
     ? distanceFt < bufferFt
     : null,
 });
 
-export const calculatePerformanceStandardResult = ({
-  value,
-  comparator,
-  target,
-}) => {
+const calculatePerformanceStandardResult = ({ value, comparator, target }) => {
   const compare = COMPARATORS[comparator];
   return {
     value: value ?? null,

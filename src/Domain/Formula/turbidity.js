@@ -58,7 +58,7 @@ const summarizeWeek = (weekStartDate, samples, benchmarkNtu) => {
  * describe the last of them. surveys, if given, is [{ dischargePoint, samples }] with the open
  * survey first; the others add their samples from the same discharge point and weeks.
  */
-export const calculateWeeklyTurbidityAverage = ({
+const calculateWeeklyTurbidityAverage = ({
   samples = [],
   benchmarkNtu = DEFAULT_BENCHMARK_NTU,
   dischargePoint,

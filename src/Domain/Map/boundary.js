@@ -9,7 +9,7 @@ import { toWarning } from '../Form/issues';
 const MIN_SIGNIFICANT_DIGITS = 4;
 const MAX_DECIMALS = 7;
 
-export const SHAPES = {
+const SHAPES = {
   polygon: { label: 'Area', minFlagCount: 3 },
   line: { label: 'Line', minFlagCount: 2 },
 };

@@ -5,7 +5,7 @@ import { MEDIA_KINDS } from '../Media/kinds';
 
 export const MAX_LAYER_BYTES =
   MEDIA_KINDS.layer.maxMegabytes * BYTES_PER_MEGABYTE;
-export const MAX_FEATURE_COUNT = 100000;
+const MAX_FEATURE_COUNT = 100000;
 
 export const checkLayerSize = byteCount => {
   if (byteCount > MAX_LAYER_BYTES) {

@@ -8,7 +8,7 @@ const MAX_PHOTO_ACCURACY_M = 50;
 
 export const POOR_ACCURACY_MESSAGE = `Accuracy is worse than ${MAX_ACCURACY_M} m.`;
 
-export const isLocationOff = ({ status }) =>
+const isLocationOff = ({ status }) =>
   status === 'denied' || status === 'unavailable';
 
 /** Returns the fix if it may be recorded as the present position, or else null. */

@@ -10,7 +10,7 @@ export const selectPlantList = (plantLists, region) =>
     .filter(plantList => !region || plantList.regions.includes(region))
     .sort((first, second) => second.speciesCount - first.speciesCount)[0];
 
-export const getPlantListName = ({ isStarter, edition }) =>
+const getPlantListName = ({ isStarter, edition }) =>
   isStarter ? 'Starter list' : `${edition} edition`;
 
 export const describePlantList = plantList =>

@@ -13,7 +13,7 @@ const isScalar = source =>
 const isAnswerable = source => source.type !== 'computed' && !source.isList;
 
 /** The comparisons that the builder offers. One with fixedOperand asks for no value. */
-export const OPERATORS = [
+const OPERATORS = [
   { label: 'is', comparison: 'equals', appliesTo: isScalar },
   {
     label: 'is not',

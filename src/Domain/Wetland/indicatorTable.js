@@ -14,7 +14,7 @@ const listRegionListings = ({ listings = [] }, site) =>
   listings.filter(listing => listing.regions.includes(site.regionCode));
 
 /** Returns the first of item's listings that applies at site. */
-export const findListing = (item, site) =>
+const findListing = (item, site) =>
   listRegionListings(item, site).find(
     listing =>
       (!listing.siteFlag || site[listing.siteFlag]) && isInArea(listing, site),
