@@ -14,6 +14,7 @@ import { getSectionLabel } from '../../Domain/Template/labels';
 import { listLockedFields } from '../../Domain/Template/lockedFields';
 import { groupMessages } from '../../Domain/Template/validateTemplate';
 import { formatCount } from '../../Utils/format';
+import { OptionalTextField } from './Item/OptionalTextField';
 import { PositionField } from './Item/PositionField';
 import { EditorFrame } from './Page/EditorFrame';
 import { VisibilitySettings } from './Page/RuleSettings';
@@ -82,12 +83,13 @@ export const SectionEditorScreen = ({ navigation, route }) => {
           error={errors.label}
           onChangeText={label => changeSection({ label })}
         />
-        <TextField
+        <OptionalTextField
           multiline
+          field={section}
+          textKey="help"
           label="Instructions"
           help="Shown at the top of the section."
-          value={section.help ?? ''}
-          onChangeText={help => changeSection({ help: help || undefined })}
+          onChange={changeSection}
         />
         <PositionField
           labels={draft.sections.map(getSectionLabel)}

@@ -10,7 +10,7 @@ import { describeVersion } from '../../Domain/Template/labels';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { useUser } from '../../Hooks/useUser';
 import { templateEndpoints } from '../../Redux/Endpoints/templateEndpoints';
-import { ButtonPair } from './Item/ButtonPair';
+import { ButtonPair } from '../Shared/ButtonPair';
 import { FormPreview } from './Page/FormPreview';
 import { PreviewSheets } from './Page/PreviewSheets';
 import { TemplateSummary } from './Page/TemplateSummary';

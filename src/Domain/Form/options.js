@@ -1,6 +1,11 @@
 import { setIncluded } from '../../Utils/collections';
 import { OTHER_VALUE } from './values';
 
+export const YES_NO_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
 /** Returns field's options as [{ value, label }]. A string option is both value and label. */
 export const getOptions = ({ options = [], allowsOther }) => [
   ...options.map(option =>

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
-import { Button } from '../../../Control/Button';
 import { ConfirmSheet } from '../../../Control/ConfirmSheet';
 import { Footer } from '../../../Control/Footer';
 import { canManage } from '../../../Domain/Account/roles';
@@ -9,6 +7,7 @@ import { useCommand } from '../../../Hooks/useCommand';
 import { useUser } from '../../../Hooks/useUser';
 import { reviewEndpoints } from '../../../Redux/Endpoints/reviewEndpoints';
 import { showToast } from '../../../Utils/toast';
+import { ButtonPair } from '../../Shared/ButtonPair';
 
 /** A manager's two ways to close a conflict. Anyone else reads what will happen to it. */
 export const ResolutionBar = ({
@@ -38,19 +37,16 @@ export const ResolutionBar = ({
   return (
     <>
       <Footer>
-        <View style={styles.buttons}>
-          <Button
-            variant="tonal"
-            label="Dismiss copy"
-            style={styles.button}
-            onPress={() => setOpenSheet('dismiss')}
-          />
-          <Button
-            label="Save as draft"
-            style={styles.button}
-            onPress={() => setOpenSheet('save')}
-          />
-        </View>
+        <ButtonPair
+          secondary={{
+            label: 'Dismiss copy',
+            onPress: () => setOpenSheet('dismiss'),
+          }}
+          primary={{
+            label: 'Save as draft',
+            onPress: () => setOpenSheet('save'),
+          }}
+        />
       </Footer>
       {openSheet === 'dismiss' && (
         <ConfirmSheet
@@ -81,8 +77,3 @@ export const ResolutionBar = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 12 },
-  button: { flex: 1, paddingHorizontal: 8 },
-});

@@ -1,27 +1,19 @@
 import { View } from 'react-native';
 import { CheckRow } from '../../../Control/CheckRow';
-import { setIncluded } from '../../../Utils/collections';
+import { toggleOption } from '../../../Domain/Form/options';
 
 /** Checks any of options, [{ value, label }]. onChange receives the checked values in option order. */
-export const OptionChecklist = ({ label, options, values, onChange }) => {
-  const setChecked = (value, isChecked) => {
-    const checkedValues = setIncluded(values, value, isChecked);
-    onChange(
-      options
-        .map(option => option.value)
-        .filter(candidate => checkedValues.includes(candidate)),
-    );
-  };
-  return (
-    <View role="group" aria-label={label}>
-      {options.map(option => (
-        <CheckRow
-          key={option.value}
-          label={option.label}
-          isChecked={values.includes(option.value)}
-          onChange={isChecked => setChecked(option.value, isChecked)}
-        />
-      ))}
-    </View>
-  );
-};
+export const OptionChecklist = ({ label, options, values, onChange }) => (
+  <View role="group" aria-label={label}>
+    {options.map(option => (
+      <CheckRow
+        key={option.value}
+        label={option.label}
+        isChecked={values.includes(option.value)}
+        onChange={isChecked =>
+          onChange(toggleOption({ options }, values, option, isChecked))
+        }
+      />
+    ))}
+  </View>
+);

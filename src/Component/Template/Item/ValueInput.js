@@ -2,12 +2,7 @@ import { NumberBox } from '../../../Control/NumberBox';
 import { OptionButtons } from '../../../Control/OptionButtons';
 import { SelectBox } from '../../../Control/SelectBox';
 import { TextBox } from '../../../Control/TextBox';
-import { getOptions } from '../../../Domain/Form/options';
-
-const YES_NO_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+import { getOptions, YES_NO_OPTIONS } from '../../../Domain/Form/options';
 
 export const VALUE_INPUT_TYPES = ['text', 'number', 'choice', 'yesNo'];
 

@@ -11,7 +11,7 @@ import {
   removeOption,
 } from '../../../Domain/Template/editOptions';
 import { moveItem } from '../../../Utils/collections';
-import { ButtonPair } from '../Item/ButtonPair';
+import { ButtonPair } from '../../Shared/ButtonPair';
 import { ErrorNotice } from '../Item/ErrorNotice';
 import { ListHeading } from '../Item/ListHeading';
 import { MoveButtons } from '../Item/MoveButtons';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../Control/Button';
+import { Button } from '../../Control/Button';
 
 /** Two buttons of equal width. Each argument is that Button's props. */
 export const ButtonPair = ({ secondary, primary }) => (
