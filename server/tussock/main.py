@@ -16,12 +16,13 @@ from tussock.exports.router import router as exports_router
 from tussock.health import handle_database_outage
 from tussock.health import router as health_router
 from tussock.media.router import router as media_router
-from tussock.middleware import MEGABYTE, BodyLimitMiddleware, RequestLogMiddleware
+from tussock.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from tussock.plants.router import router as plants_router
 from tussock.plants.workbook import MAX_WORKBOOK_BYTES
 from tussock.reports.router import router as reports_router
 from tussock.sync.body import MAX_PUSH_BYTES
 from tussock.sync.router import router as sync_router
+from tussock.units import BYTES_PER_MEGABYTE
 from tussock.validation_errors import handle_validation_error
 
 ROUTERS = [
@@ -36,7 +37,7 @@ ROUTERS = [
 MAX_BODY_BYTES_BY_PATH = {
     "/sync/push": MAX_PUSH_BYTES,
     # The multipart body is larger than its file, whose exact limit the route enforces.
-    "/plant-lists": MAX_WORKBOOK_BYTES + MEGABYTE,
+    "/plant-lists": MAX_WORKBOOK_BYTES + BYTES_PER_MEGABYTE,
     "/media": None,
 }
 COMPRESSED_CONTENT_TYPES = (

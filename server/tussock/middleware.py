@@ -8,15 +8,16 @@ from fastapi import HTTPException, status
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-MEGABYTE = 1024 * 1024
-DEFAULT_MAX_BODY_BYTES = MEGABYTE
+from tussock.units import BYTES_PER_MEGABYTE
+
+DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE
 
 request_logger = logging.getLogger("tussock.requests")
 
 
 class BodyTooLargeError(HTTPException):
     def __init__(self, max_bytes: int) -> None:
-        message = f"A request can hold at most {max_bytes // MEGABYTE} MB."
+        message = f"A request can hold at most {max_bytes // BYTES_PER_MEGABYTE} MB."
         super().__init__(status.HTTP_413_CONTENT_TOO_LARGE, message)
 
 

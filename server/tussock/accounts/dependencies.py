@@ -47,7 +47,7 @@ async def require_manager(user: CurrentUser) -> User:
 
 
 async def require_admin(user: CurrentUser) -> User:
-    if user.role != "admin":
+    if not user.is_admin:
         raise HTTPException(status.HTTP_403_FORBIDDEN, "Only an admin can do this.")
     return user
 

@@ -25,6 +25,10 @@ class User(SyncedRow, table=True):
     has_temporary_password: bool = False
 
     @property
+    def is_admin(self) -> bool:
+        return self.role == "admin"
+
+    @property
     def can_manage(self) -> bool:
         return self.role in ("manager", "admin")
 

@@ -7,8 +7,7 @@ from typing import Literal
 from fastapi import HTTPException, status
 
 from tussock.media.file_types import JPEG, JSON, MBTILES, PDF, PNG, FileType, detect_file_type
-
-BYTES_PER_MEGABYTE = 1024 * 1024
+from tussock.units import BYTES_PER_MEGABYTE
 
 MediaKind = Literal["photo", "drawing", "document", "layer", "imagery", "logo"]
 

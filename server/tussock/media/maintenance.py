@@ -41,12 +41,12 @@ def list_purge_candidates(session: Session) -> list[MediaFile]:
 
 
 def unregister_deleted_files(session: Session, deleted_before: datetime) -> list[str]:
-    """Unregister the files whose owners were all deleted in time, and return their remote paths."""
+    """Unregister the files whose last owner was deleted by deleted_before; return their paths."""
     remote_paths = []
     for file in list_purge_candidates(session):
         lock_org(session, file.org_id)
-        deleted_at = [owner.synced_at for owner in list_owners(session, file)]
-        if is_file_deleted(session, file) and max(deleted_at) < deleted_before:
+        deletion_times = [owner.synced_at for owner in list_owners(session, file)]
+        if is_file_deleted(session, file) and max(deletion_times) < deleted_before:
             remote_paths.append(file.remote_path)
             unregister_file(session, file)
     return remote_paths

@@ -26,7 +26,7 @@ def check_upload_access(session: Session, user: User, fields: UploadFields) -> N
         )
     if fields.project_id:
         get_accessible_project(session, user, fields.project_id)
-    elif user.role != "admin":
+    elif not user.is_admin:
         raise HTTPException(status.HTTP_403_FORBIDDEN, "Only an admin can change branding.")
 
 

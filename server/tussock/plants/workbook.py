@@ -8,12 +8,14 @@ from zipfile import ZipFile
 
 from openpyxl import load_workbook
 
+from tussock.units import BYTES_PER_MEGABYTE
+
 # In the order of Project.wetland_region, which starts at 1.
 REGION_CODES = ("AGCP", "AK", "AW", "CB", "EMP", "GP", "HI", "MW", "NCNE", "WMVC")
 SCIENTIFIC_NAME_HEADER = "SCIENTIFIC NAME"
 COMMON_NAME_HEADER = "COMMON NAME"
-MAX_WORKBOOK_BYTES = 10 * 1024 * 1024
-MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
+MAX_WORKBOOK_BYTES = 10 * BYTES_PER_MEGABYTE
+MAX_UNCOMPRESSED_BYTES = 50 * BYTES_PER_MEGABYTE
 MAX_COLUMN_COUNT = 64
 
 

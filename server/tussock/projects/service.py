@@ -12,7 +12,7 @@ from tussock.projects.models import Project
 
 def build_access_filter(user: User) -> ColumnElement[bool]:
     is_in_org = (col(Project.org_id) == user.org_id) & ~col(Project.deleted)
-    if user.role == "admin":
+    if user.is_admin:
         return is_in_org
     return is_in_org & col(Project.member_ids).contains([user.id])
 

@@ -9,6 +9,7 @@ from pydantic_core import to_jsonable_python
 from sqlmodel import Session
 
 from tussock.media.links import find_remote_paths
+from tussock.schemas import MAX_NAME_LENGTH
 from tussock.surveys.attachments import ATTACHMENT_TYPES, list_attachments
 from tussock.surveys.models import Photo, Survey, SurveyConflict
 from tussock.surveys.schemas import SurveyConflictPush, SurveyPush
@@ -17,7 +18,6 @@ from tussock.sync.receipts import save_with_receipts
 from tussock.sync.schemas import list_content_fields
 
 DRAFT_NAME_SUFFIX = " (conflict copy)"
-MAX_NAME_LENGTH = 200
 
 
 def save_conflict(

@@ -15,6 +15,7 @@ from tussock.templates.models import Template
 
 EDITABLE_STATUSES = ("draft", "returned")
 REVIEW_STATUSES = ("approved", "returned")
+NOT_AUTHOR = "Only its author can change a survey."
 
 
 def is_review(stored: Survey, incoming: SurveyPush) -> bool:
@@ -37,7 +38,7 @@ def check_survey(context: PushContext, stored: Survey | None, incoming: SurveyPu
     if incoming.status == "approved" and not is_reviewer:
         raise RecordRejectedError("Only a manager can approve a survey.")
     if stored.author_id != context.user.id and not is_reviewer:
-        raise RecordRejectedError("Only its author can change a survey.")
+        raise RecordRejectedError(NOT_AUTHOR)
 
 
 def check_new_survey(context: PushContext, incoming: SurveyPush) -> None:
@@ -127,7 +128,7 @@ def check_attachment(
     if survey_state is None or survey_state.project_id != incoming.project_id:
         raise RecordRejectedError("Its survey is not on the server.")
     if survey_state.author_id != context.user.id:
-        raise RecordRejectedError("Only its author can change a survey.")
+        raise RecordRejectedError(NOT_AUTHOR)
     if stored and stored.survey_id != incoming.survey_id:
         raise RecordRejectedError("A point or photo cannot move to another survey.")
 

@@ -9,9 +9,10 @@ from pydantic import ValidationError
 from tussock.middleware import BodyTooLargeError
 from tussock.sync.parsing import describe_validation_error
 from tussock.sync.schemas import PushRequest
+from tussock.units import BYTES_PER_MEGABYTE
 
 MAX_PUSH_RECORD_COUNT = 500
-MAX_PUSH_BYTES = 20 * 1024 * 1024
+MAX_PUSH_BYTES = 20 * BYTES_PER_MEGABYTE
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 

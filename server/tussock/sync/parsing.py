@@ -10,8 +10,9 @@ from tussock.surveys.schemas import SurveyPush
 from tussock.sync.context import RecordRejectedError
 from tussock.sync.record_types import PUSH_RULES
 from tussock.sync.schemas import PushResult, RecordPush
+from tussock.units import BYTES_PER_MEGABYTE
 
-MAX_VALUES_BYTES = 1024 * 1024
+MAX_VALUES_BYTES = BYTES_PER_MEGABYTE
 # Android cannot read a SQLite row above 2 MB, so a larger record would break every phone's pull.
 MAX_RECORD_BYTES = 1792 * 1024
 # The nesting limit of pydantic_core.from_json, which reads stored records.

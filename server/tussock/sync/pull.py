@@ -32,8 +32,9 @@ from tussock.sync.models import ProjectRow, SyncedRow
 from tussock.sync.record_types import TABLES
 from tussock.sync.schemas import PullQuery, PullResponse
 from tussock.sync.serialization import build_record_json
+from tussock.units import BYTES_PER_MEGABYTE
 
-MAX_PAGE_BYTES = 5 * 1024 * 1024
+MAX_PAGE_BYTES = 5 * BYTES_PER_MEGABYTE
 
 
 def build_visibility_filter(table: type[SyncedRow]) -> ColumnElement[bool]:

@@ -9,7 +9,7 @@ from tussock.templates.service import find_latest_version
 
 
 def check_template(context: PushContext, stored: Template | None, incoming: TemplatePush) -> None:
-    if context.user.role != "admin":
+    if not context.user.is_admin:
         raise RecordRejectedError("Only an admin can change a template.")
     latest = find_latest_version(context.session, context.user.org_id, incoming.family_id)
     if latest and latest.built_in:
