@@ -3,15 +3,14 @@ import { saveSurveyForm } from '../src/Controller/SurveyFormController';
 import { surveyTable } from '../src/Database/surveyTable';
 import { createTestOrg } from './createTestOrg';
 import { importBytes } from './devices/createVirtualFiles';
-import { buildPhoto, buildSurvey } from './factories';
+import { buildPhoto } from './factories';
 import { JPEG_BYTES } from './mediaFiles';
 
 /** Returns an org, its technician's session and draft survey, and functions that edit its photos. */
 export const createMediaFixture = async () => {
   const org = createTestOrg();
-  const { project, template, technician } = org;
-  const survey = buildSurvey({ project, template, author: technician });
-  org.addRecords(survey);
+  const { template, technician } = org;
+  const survey = org.addSurvey();
   const session = await org.createSession(technician);
 
   const savePhotoIds = async (updateIds, attachments) => {

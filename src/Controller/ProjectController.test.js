@@ -1,5 +1,4 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildSurvey } from '../../test/factories';
 import {
   createProject,
   deleteProject,
@@ -31,13 +30,7 @@ test('makes its creator a member of a new project', async () => {
 });
 
 test('counts a project’s surveys and unsynced records', async () => {
-  org.addRecords(
-    buildSurvey({
-      project: org.project,
-      template: org.template,
-      author: org.technician,
-    }),
-  );
+  org.addSurvey();
   const session = await org.createSession(org.technician);
   await startSurvey(session);
 
@@ -47,14 +40,7 @@ test('counts a project’s surveys and unsynced records', async () => {
 });
 
 test('refuses to delete a project that has an approved survey', async () => {
-  org.addRecords(
-    buildSurvey({
-      project: org.project,
-      template: org.template,
-      author: org.technician,
-      status: 'approved',
-    }),
-  );
+  org.addSurvey({ status: 'approved' });
   const session = await org.createSession(org.manager);
 
   await expect(deleteProject(session, org.project.id)).rejects.toThrow(

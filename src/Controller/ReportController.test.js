@@ -1,5 +1,5 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildPhoto, buildSurvey } from '../../test/factories';
+import { buildPhoto } from '../../test/factories';
 import {
   listSyncWarnings,
   validateSurveyCount,
@@ -18,14 +18,8 @@ import { syncRecords } from './SyncController';
 
 const createFixture = async orgOptions => {
   const org = createTestOrg(orgOptions);
-  const { project, template } = org;
-  const survey = buildSurvey({
-    project,
-    template,
-    author: org.technician,
-    status: 'submitted',
-  });
-  org.addRecords(survey);
+  const { project } = org;
+  const survey = org.addSurvey({ status: 'submitted' });
   const session = await org.createSession(org.manager);
   const request = { projectId: project.id, surveyIds: [survey.id] };
   const loadSelection = async (surveyIds = request.surveyIds) =>

@@ -1,5 +1,4 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildSurvey } from '../../test/factories';
 import { MAX_VALUES_BYTES } from '../Domain/Survey/limits';
 import {
   loadSurveyForm,
@@ -11,15 +10,7 @@ const loadForm = async (...surveyOverrides) => {
   const org = createTestOrg({
     template: { properties: { summaryField: 'site' } },
   });
-  const surveys = surveyOverrides.map(overrides =>
-    buildSurvey({
-      project: org.project,
-      template: org.template,
-      author: org.technician,
-      ...overrides,
-    }),
-  );
-  org.addRecords(...surveys);
+  const surveys = surveyOverrides.map(org.addSurvey);
   const session = await org.createSession(org.technician);
   return { session, form: await loadSurveyForm(session, surveys[0].id) };
 };

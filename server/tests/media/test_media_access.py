@@ -78,10 +78,15 @@ def test_download_returns_404_once_the_survey_is_deleted(team, survey, photo_url
     assert team.manager.get(photo_url).status_code == 404
 
 
+def test_download_returns_404_for_a_deleted_photo(team, survey, photo, photo_url):
+    team.technician.save(edit_record(survey, values={}), edit_record(photo, deleted=True))
+
+    assert team.manager.get(photo_url).status_code == 404
+
+
 def test_deleted_photo_is_readable_again_after_undo(team, survey, photo, photo_url):
     edited_survey, deleted_photo = edit_record(survey, values={}), edit_record(photo, deleted=True)
     team.technician.save(edited_survey, deleted_photo)
-    assert team.manager.get(photo_url).status_code == 404
 
     team.technician.save(
         edit_record(edited_survey, values=survey["values"]),

@@ -3,18 +3,13 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from tests.media_support import PDF_BYTES, build_jpeg, encode_image, upload_media
-
-# By EXIF orientation, the change from an upright image to the pixels that a camera stores.
-STORED_TRANSPOSITIONS = {
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_90,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_270,
-}
+from tests.media_support import (
+    PDF_BYTES,
+    build_jpeg,
+    encode_image,
+    encode_oriented_jpeg,
+    upload_media,
+)
 
 
 def fetch_rendition(caller, remote_path, rendition="print"):
@@ -36,11 +31,7 @@ def test_rendition_size(team, project, rendition, size):
 def test_rendition_is_upright_for_each_exif_orientation(team, project, orientation):
     image = Image.new("L", (80, 40))
     image.paste(255, (0, 0, 40, 20))
-    if orientation in STORED_TRANSPOSITIONS:
-        image = image.transpose(STORED_TRANSPOSITIONS[orientation])
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
-    remote_path = upload_media(team.technician, project, encode_image(image, exif=exif))
+    remote_path = upload_media(team.technician, project, encode_oriented_jpeg(image, orientation))
 
     rendition = fetch_rendition(team.manager, remote_path).convert("L")
 
