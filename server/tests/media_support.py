@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image
+from PIL import ExifTags, Image
 
 from tests.factories import create_id
 
