@@ -1,16 +1,27 @@
+import { joinDetails } from '../../Utils/format';
 import { truncateText } from '../../Utils/text';
 import { formatAnswer } from '../Form/formatValue';
 import { isFieldHidden } from '../Form/values';
 
 const MAX_SUMMARY_LENGTH = 80;
+// A calculated result of these types is unclear without its label.
+const LABELED_OUTPUT_TYPES = ['date', 'number'];
 
-/** Returns the headline result that lists and reports show, such as "Wetland". */
-export const summarizeSurvey = (template, values) => {
-  const field = template.fields.find(
-    ({ key }) => key === template.properties.summaryField,
-  );
-  if (!field || isFieldHidden(field, values)) {
-    return '';
-  }
-  return truncateText(formatAnswer(field, values), MAX_SUMMARY_LENGTH);
+const describeField = (field, values) => {
+  const text = formatAnswer(field, values);
+  const output = field.outputs?.[0];
+  return text && LABELED_OUTPUT_TYPES.includes(output?.type)
+    ? `${output.label}: ${text}`
+    : text;
+};
+
+/** Returns the identifier and headline result that lists show, such as "W-1 · 0.42 acres". */
+export const summarizeSurvey = ({ fields, properties }, values) => {
+  const texts = fields
+    .filter(
+      field => field.isIdentifier || field.key === properties.summaryField,
+    )
+    .filter(field => !isFieldHidden(field, values))
+    .map(field => describeField(field, values));
+  return truncateText(joinDetails(...texts), MAX_SUMMARY_LENGTH);
 };
