@@ -99,15 +99,17 @@ export const createReport = async ({ client, database }, request) => {
 export const deleteReport = async ({ client, database }, reportId) =>
   storeReport(database, await requestReportDeletion(client, reportId));
 
-export const shareReport = async (session, report) =>
-  session.device.sharing.shareFile({
+export const shareReport = async (session, report) => {
+  const project = await requireProject(session.database, report.projectId);
+  return session.device.sharing.shareFile({
     path: await getMediaPath(session, report),
     ...describeSharedFile({
-      title: report.title,
+      title: `${project.name} - ${report.title}`,
       format: PDF_FORMAT,
       isConfidential: report.options.includesConfidentialLocations,
     }),
   });
+};
 
 /** Returns the downloaded export as a temporary file: { path, name, mime, sizeBytes }. */
 export const createExport = async (session, { onProgress, ...request }) => {

@@ -136,7 +136,7 @@ test('keeps a downloaded report through cleanup, and shares it without the serve
   await shareReport(session, report);
 
   expect(session.device.sharing.sharedFiles[1]).toMatchObject({
-    name: 'Delineation.pdf',
+    name: 'Laguna Creek Delineation - Delineation.pdf',
     mime: 'application/pdf',
   });
 });
