@@ -8,14 +8,15 @@ const MIN_SEARCHABLE_SURVEY_COUNT = 20;
 const FILTER_LABELS = {
   all: 'All',
   draft: 'Drafts',
-  submitted: 'To review',
+  submitted: 'Submitted',
   returned: 'Returned',
   approved: 'Approved',
   conflict: 'Conflicts',
 };
+const REVIEWER_FILTER_LABELS = { ...FILTER_LABELS, submitted: 'To review' };
 
-const buildChips = counts =>
-  Object.entries(FILTER_LABELS)
+const buildChips = (counts, isReviewer) =>
+  Object.entries(isReviewer ? REVIEWER_FILTER_LABELS : FILTER_LABELS)
     .filter(([filter]) => counts[filter] > 0)
     .map(([filter, label]) => ({
       value: filter,
@@ -25,6 +26,7 @@ const buildChips = counts =>
 /** The status chips and search box above a list of surveys. counts comes from listSurveys. */
 export const SurveyFilters = ({
   counts,
+  isReviewer,
   filter,
   query,
   onFilterChange,
@@ -32,7 +34,7 @@ export const SurveyFilters = ({
 }) => (
   <>
     <ChipBar
-      chips={buildChips(counts)}
+      chips={buildChips(counts, isReviewer)}
       value={filter}
       onChange={onFilterChange}
     />

@@ -93,6 +93,7 @@ export const SurveysTab = ({ project }) => {
       {counts.all + counts.conflict > 0 && (
         <SurveyFilters
           counts={counts}
+          isReviewer={canManage(user)}
           filter={filter}
           query={query}
           onFilterChange={setFilter}
