@@ -18,6 +18,7 @@ from tests.factories import (
     create_id,
     edit_record,
 )
+from tests.media_support import encode_image
 
 
 @dataclass
@@ -107,12 +108,6 @@ def build_boundary(*coordinates, **overrides):
     return {"shape": "polygon", "flags": flags, "lengthFt": 1200.4, "areaAcres": 1.25} | overrides
 
 
-def encode_image(image, image_format="JPEG", **options):
-    file = BytesIO()
-    image.save(file, image_format, **options)
-    return file.getvalue()
-
-
 def create_jpeg(orientation=1, **options):
     """Return a 64 by 48 JPEG whose EXIF has orientation and a position."""
     exif = Image.Exif()
@@ -148,7 +143,8 @@ def save_layer(team, project, name, *geometries):
         "kind": "layer",
         "url": "",
         "name": name,
-        "status": "ready", "featureCount": len(features),
+        "status": "ready",
+        "featureCount": len(features),
         "color": "#B45309",
     }
     team.manager.save(build_record("mapLayer", fields))

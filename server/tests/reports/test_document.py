@@ -3,11 +3,11 @@ from PIL import Image
 from reportlab.lib.colors import HexColor, white
 
 from tests.factories import build_record, create_id
+from tests.media_support import encode_image
 from tests.reports.support import (
     approve_survey,
     build_field,
     create_pdf,
-    encode_image,
     save_survey,
     save_template,
     upload_file,

@@ -1,21 +1,11 @@
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 
 from tests.factories import build_photo, create_id
-from tests.reports.support import build_field, create_pdf, encode_image, save_photo
+from tests.media_support import encode_image, encode_oriented_jpeg
+from tests.reports.support import build_field, create_pdf, save_photo
 
 PHOTO_FIELD = build_field("photos", "photo")
-# The transposition that gives the stored pixels of an upright picture, by EXIF orientation.
-STORED_TRANSPOSITIONS = {
-    1: None,
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_90,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_270,
-}
 
 
 @pytest.fixture
@@ -96,16 +86,13 @@ def test_takes_the_caption_and_bearing_from_the_row_that_holds_the_photo(team, a
     assert "Photo 1 · SV-JM-01 · View 1 Outfall Facing E (90°)" in page
 
 
-@pytest.mark.parametrize("orientation", STORED_TRANSPOSITIONS)
+@pytest.mark.parametrize("orientation", range(1, 9))
 def test_photo_is_upright_and_unstretched(team, add_photo_survey, orientation):
     image = Image.new("RGB", (80, 40))
     image.paste("white", (0, 0, 40, 20))
-    if orientation != 1:
-        image = image.transpose(STORED_TRANSPOSITIONS[orientation])
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
+    jpeg = encode_oriented_jpeg(image, orientation)
 
-    pdf = create_pdf(team.manager, add_photo_survey(1, content=encode_image(image, exif=exif)))
+    pdf = create_pdf(team.manager, add_photo_survey(1, content=jpeg))
 
     [(width, height)] = pdf.list_drawn_sizes(-1)
     assert width / height == pytest.approx(2)

@@ -6,7 +6,7 @@ from tussock.sync.context import PushContext, RecordRejectedError
 def check_branding_profile(
     context: PushContext, stored: BrandingProfile | None, incoming: BrandingProfilePush
 ) -> None:
-    if context.user.role != "admin":
+    if not context.user.is_admin:
         raise RecordRejectedError("Only an admin can change branding.")
     if incoming.deleted and incoming.id == context.user.org_id:
         raise RecordRejectedError("The organization's own branding cannot be deleted.")

@@ -1,9 +1,5 @@
 import { OptionButtons } from '../../../Control/OptionButtons';
-
-const YES_NO_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+import { YES_NO_OPTIONS } from '../../../Domain/Form/options';
 
 /** Pressing the selected answer again returns the field to unanswered. */
 export const YesNoItem = ({ field, value, hasError, onChange }) => (

@@ -1,4 +1,5 @@
 import { sumBy } from '../../../Utils/collections';
+import { clampNumber } from '../../../Utils/numbers';
 
 // The rules compare covers as integer thousandths of a percent, so that 0.1 + 0.2 equals 0.3.
 const THOUSANDTHS_PER_PERCENT = 1000;
@@ -22,5 +23,5 @@ export const stepCover = (coverPct, direction) => {
   const step = current + direction > 10 ? 5 : 1;
   const round = direction > 0 ? Math.floor : Math.ceil;
   const next = (round(current / step) + direction) * step;
-  return Math.min(100, Math.max(0, next));
+  return clampNumber(next, 0, 100);
 };
