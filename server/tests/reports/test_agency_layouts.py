@@ -43,7 +43,7 @@ def test_each_dpr_form_has_its_own_page_with_the_resource_numbers(team, project)
 
     assert "· DPR 523A" in pdf.find_page_text("Primary Record")
     assert "· DPR 523C" in pdf.find_page_text("A1a. Length 40 m")
-    assert all("Mill site · Primary number: P-34-001234" in page for page in pdf.page_texts[3:])
+    assert all("Mill site · Primary number: P-34-001234" in page for page in pdf.page_texts[2:])
 
 
 def test_cram_scoring_sheet_has_the_stored_scores_and_numbered_metrics(team, project):

@@ -24,7 +24,7 @@ def test_report_record_syncs_with_its_page_count_and_size(team, survey):
 
     [pulled] = team.admin.list_records("report")
     assert pulled.items() >= pdf.record.items()
-    assert (pdf.record["pageCount"], pdf.record["sizeBytes"]) == (4, len(pdf.content))
+    assert (pdf.record["pageCount"], pdf.record["sizeBytes"]) == (3, len(pdf.content))
 
 
 @pytest.mark.parametrize(("role", "status_code"), [("technician", 403), ("non_member", 404)])

@@ -34,9 +34,9 @@ def test_pages_after_the_cover_have_the_header_text_and_page_number(team, survey
 
     pdf = create_pdf(team.manager, survey, brandingProfileId=profile["id"])
 
-    for number in (2, 3, 4):
+    for number in (2, 3):
         assert "12 Levee Rd <Suite 4>" in pdf.page_texts[number - 1]
-        assert f"Page {number} of 4" in pdf.page_texts[number - 1]
+        assert f"Page {number} of 3" in pdf.page_texts[number - 1]
 
 
 def test_contents_give_the_page_of_each_survey_in_natural_order(team, project, template):
@@ -44,7 +44,7 @@ def test_contents_give_the_page_of_each_survey_in_natural_order(team, project, t
 
     contents = create_pdf(team.manager, *surveys).page_texts[1]
 
-    assert "Contents Summary 3 Site visit 4 SP-2 4 SP-10 5" in contents
+    assert "Contents Summary 2 Site visit 3 SP-2 3 SP-10 4" in contents
 
 
 def test_bookmarks_lead_to_each_part(team, survey):
@@ -53,7 +53,7 @@ def test_bookmarks_lead_to_each_part(team, survey):
     *sections, [survey_bookmark] = reader.outline
 
     assert [bookmark.title for bookmark in sections] == ["Contents", "Summary", "Site visit"]
-    assert reader.get_destination_page_number(survey_bookmark) == 3
+    assert reader.get_destination_page_number(survey_bookmark) == 2
 
 
 def test_summary_has_the_local_date_and_result(team, add_survey):
@@ -63,16 +63,29 @@ def test_summary_has_the_local_date_and_result(team, add_survey):
         fields, values, {"summaryField": "condition"}, createdAt="2026-07-01T01:30:00.000Z"
     )
 
-    summary = create_pdf(team.manager, approve_survey(team, survey)).page_texts[2]
+    summary = create_pdf(team.manager, approve_survey(team, survey)).page_texts[1]
 
     assert "SV-JM-01 Site visit Jun 30, 2026 Jordan Mendez Poor Approved" in summary
+
+
+def test_summary_labels_a_calculated_date(team, add_survey):
+    fields = [build_field("repair", "computed", outputs=[build_field("due", "date")])]
+    survey = add_survey(fields, {"repair": {"due": "2026-05-01"}}, {"summaryField": "repair"})
+
+    assert "Jordan Mendez Due: May 1, 2026" in create_pdf(team.manager, survey).page_texts[1]
+
+
+def test_summary_starts_a_page_after_long_contents(team, project, template):
+    surveys = [save_survey(team, project, template, {}) for _ in range(24)]
+
+    assert "Contents Summary 3" in create_pdf(team.manager, *surveys).page_texts[1]
 
 
 def test_marks_only_the_pages_of_a_survey_that_is_not_approved(team, project, template):
     draft = save_survey(team, project, template, {"site": "swale " * 1500}, name="A")
     approved = approve_survey(team, save_survey(team, project, template, {}, name="B"))
 
-    pages = create_pdf(team.manager, draft, approved).page_texts[3:]
+    pages = create_pdf(team.manager, draft, approved).page_texts[2:]
 
     assert ["NOT APPROVED (DRAFT)" in page for page in pages] == [True, True, False]
     assert "Approved by Dana Whitfield" in pages[-1]
@@ -114,7 +127,7 @@ def test_no_page_ends_with_a_heading_or_starts_with_a_signature(team, project):
         for line_count in range(38, 52)
     ]
 
-    pages = create_pdf(team.manager, *surveys).page_texts[3:]
+    pages = create_pdf(team.manager, *surveys).page_texts[2:]
 
     parts = ("Certification", "I certify", "printed name")
     assert {tuple(part in page for part in parts) for page in pages} == {(True,) * 3, (False,) * 3}

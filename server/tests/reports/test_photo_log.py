@@ -64,7 +64,7 @@ def test_fills_each_page_with_the_chosen_number_of_photos(
 
     pdf = create_pdf(team.manager, survey, photosPerPage=per_page)
 
-    assert [len(page.images) for page in pdf.reader.pages[4:]] == expected
+    assert [len(page.images) for page in pdf.reader.pages[3:]] == expected
 
 
 def test_keeps_a_caption_longer_than_a_page(team, add_photo_survey):

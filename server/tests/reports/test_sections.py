@@ -45,7 +45,7 @@ def test_plant_list_has_each_species_once_with_its_survey_count(team, add_survey
         add_survey(fields, {"plants": [rush]}),
     ]
 
-    page = create_pdf(team.manager, *surveys).page_texts[2]
+    page = create_pdf(team.manager, *surveys).page_texts[1]
 
     assert "Avena fatua UPL 1 Juncus balticus Baltic rush FACW 2" in page
 
@@ -84,6 +84,21 @@ def test_site_map_has_labels_a_scale_bar_north_and_the_layers_in_view(team, proj
     page = create_pdf(team.manager, pit).find_page_text("Site map")
 
     assert "SV-JM-01 0 100 ft N Site visit Streams Grid in decimal degrees" in page
+
+
+@pytest.mark.parametrize(
+    ("is_confidential", "expected_label"), [(False, "SV-JM-01 W-1"), (True, "SV-JM-01")]
+)
+def test_site_map_label_has_the_identifier_unless_withheld(
+    team, add_survey, is_confidential, expected_label
+):
+    fields = [
+        build_field("name", "text", isIdentifier=True, isConfidential=is_confidential),
+        build_field("edge", "geometry"),
+    ]
+    survey = add_survey(fields, {"name": "W-1", "edge": build_boundary(*TRIANGLE)})
+
+    assert f"{expected_label} 0 " in create_pdf(team.manager, survey).find_page_text("Site map")
 
 
 def test_site_map_names_a_layer_that_it_cannot_read(team, project, pit):

@@ -89,7 +89,7 @@ def build_photo_record(entry: PhotoEntry) -> Record:
     return identify_survey(entry.survey) | build_record(
         {
             "Photo": photo.number,
-            "In": entry.row.label,
+            "In": entry.row.identifier,
             "Field": entry.answer.field.label,
             "Caption": entry.caption,
             "Bearing (°)": entry.bearing_deg,
@@ -137,7 +137,7 @@ def write_sheets(path: Path, sheets: list[Sheet], page_header: str) -> None:
                 worksheet.set_column(column, column, min(width + COLUMN_PADDING, MAX_COLUMN_WIDTH))
             worksheet.freeze_panes(1, 0)
             worksheet.autofilter(0, 0, len(rows), len(headers) - 1)
-            worksheet.set_header(page_header)
+            worksheet.set_header(page_header and f"&C{page_header}")
 
 
 def write_workbook(path: Path, selection: Selection) -> None:

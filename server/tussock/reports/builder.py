@@ -3,7 +3,7 @@
 from itertools import groupby
 from pathlib import Path
 
-from reportlab.platypus import Flowable, PageBreak
+from reportlab.platypus import CondPageBreak, Flowable, PageBreak
 
 from tussock.reports.content.answers import SurveyContent
 from tussock.reports.content.formatting import format_answer, format_status, join_details
@@ -12,7 +12,7 @@ from tussock.reports.layouts.registry import build_survey_layout
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part, PartStart, ReportDocument
 from tussock.reports.pdf.pagination import keep_headings_with_content
-from tussock.reports.pdf.style import Brand
+from tussock.reports.pdf.style import CONTENT_HEIGHT, Brand
 from tussock.reports.schemas import ReportCreate
 from tussock.reports.sections.aquatic_resources import build_aquatic_resources
 from tussock.reports.sections.contents import build_contents
@@ -63,8 +63,10 @@ def build_story(request: ReportCreate, selection: Selection, brand: Brand) -> li
     ]
     parts = [flowable.part for flowable in body if isinstance(flowable, PartStart)]
     cover = build_cover(request, selection, brand)
+    contents = build_contents(parts, brand)
+    # The summary shares a page with contents that fill less than half of it.
     return keep_headings_with_content(
-        [cover, PageBreak(), *build_contents(parts, brand), PageBreak(), *body]
+        [cover, PageBreak(), *contents, CondPageBreak(CONTENT_HEIGHT / 2), *body]
     )
 
 

@@ -69,6 +69,14 @@ class Row:
     label: str = ""
     species: Species | None = None
 
+    @property
+    def identifier(self) -> str:
+        """The crew's own name for the survey or row, such as "W-1", or else label."""
+        for answer in self.answers.values():
+            if answer.field.is_identifier and isinstance(answer.value, str):
+                return answer.value.strip()
+        return self.label
+
     def get_value(self, key: str) -> Any:
         return self.answers[key].value if key in self.answers else None
 

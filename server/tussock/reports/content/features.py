@@ -36,7 +36,7 @@ class Feature:
 
     @property
     def name(self) -> str:
-        return f"{self.survey.name} {self.row.label}".strip()
+        return f"{self.survey.name} {self.row.identifier}".strip()
 
 
 @dataclass(frozen=True)

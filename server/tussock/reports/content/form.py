@@ -75,6 +75,7 @@ class FormField(Quantity):
     required: bool = False
     is_confidential: bool = False
     is_location: bool = False
+    is_identifier: bool = False
     is_multiline: bool = False
     is_multiple: bool = False
     allows_other: bool = False

@@ -202,8 +202,15 @@ def format_key(row: Row, key: str) -> str:
 
 
 def format_summary(survey: SurveyContent) -> str:
+    """Return the headline result. A calculated date or number is unclear without its label."""
     # The survey's summary column is not used, because it may repeat a withheld value.
-    return format_key(survey.values, survey.form.properties.summary_field)
+    answer = survey.values.answers.get(survey.form.properties.summary_field)
+    if answer is None:
+        return ""
+    text, outputs = format_answer(answer), answer.field.outputs
+    if text and outputs and outputs[0].type in ("date", "number"):
+        return f"{outputs[0].label}: {text}"
+    return text
 
 
 def format_direction(bearing_deg: int | None) -> str:

@@ -5,9 +5,10 @@ from reportlab.platypus import Flowable, Paragraph
 from tussock.reports.pdf import style
 from tussock.reports.pdf.document import Part, PartStart
 from tussock.reports.pdf.style import Brand
-from tussock.reports.pdf.text import escape_text
+from tussock.reports.pdf.text import build_text, escape_text
 
 BAND_PADDING = 3
+SECTION_NOTE = style.NOTE.clone("sectionNote", spaceBefore=0, spaceAfter=4)
 
 
 class Heading(Paragraph):  # type: ignore[misc]
@@ -21,9 +22,16 @@ def build_title(text: str, brand: Brand) -> Heading:
     return Heading(escape_text(text), title_style)
 
 
-def start_section(title: str, brand: Brand) -> list[Flowable]:
-    """Return a title that the contents and bookmarks also list."""
-    return [build_title(title, brand), PartStart(Part(title))]
+def start_section(title: str, brand: Brand, *notes: str) -> list[Flowable]:
+    """Return a title that the contents and bookmarks also list, and the section's notes.
+
+    The notes precede the content, because one that follows a table can be alone on a page.
+    """
+    return [
+        build_title(title, brand),
+        PartStart(Part(title)),
+        *(build_text(note, SECTION_NOTE) for note in notes),
+    ]
 
 
 def build_section_heading(text: str, brand: Brand) -> Heading:

@@ -12,7 +12,6 @@ from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
-from tussock.reports.pdf.text import build_text
 
 # These keys identify the Aquatic resource form and any copy of it.
 REQUIRED_KEYS = {"cowardinClass", "boundary"}
@@ -76,7 +75,6 @@ def build_aquatic_resources(selection: Selection, brand: Brand) -> list[Flowable
     if unmeasured_count := measures.count((None, None)):
         note += f" They exclude {unmeasured_count} not measured."
     return [
-        *start_section("Aquatic resources", brand),
+        *start_section("Aquatic resources", brand, note),
         build_data_table(HEADERS, [*map(build_resource_row, surveys), total_row]),
-        build_text(note, style.NOTE),
     ]

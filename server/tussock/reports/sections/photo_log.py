@@ -40,7 +40,7 @@ def build_caption(entry: PhotoEntry) -> list[Flowable]:
     title = join_details(
         f"Photo {photo.number}",
         survey.name,
-        entry.row.label,
+        entry.row.identifier,
         "" if field_label in ("Photo", "Photos") else field_label,
     )
     details = join_details(

@@ -12,7 +12,6 @@ from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
-from tussock.reports.pdf.text import build_text
 
 HEADERS = ["Scientific name", "Common name", "Indicator status", "Surveys"]
 STATUS_LEGEND = (
@@ -47,8 +46,4 @@ def build_plant_list(selection: Selection, brand: Brand) -> list[Flowable]:
     ]
     editions = join_distinct(record.edition for group in records.values() for record in group)
     note = f"{STATUS_LEGEND} Plant list edition: {editions}." if editions else STATUS_LEGEND
-    return [
-        *start_section("Plant list", brand),
-        build_data_table(HEADERS, rows),
-        build_text(note, style.NOTE),
-    ]
+    return [*start_section("Plant list", brand, note), build_data_table(HEADERS, rows)]

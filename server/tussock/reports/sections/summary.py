@@ -2,14 +2,18 @@
 
 from reportlab.platypus import Flowable
 
-from tussock.reports.content.formatting import format_date, format_status, format_summary
+from tussock.reports.content.formatting import (
+    format_date,
+    format_status,
+    format_summary,
+    join_details,
+)
 from tussock.reports.content.notes import list_selection_notes
 from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import Cell, build_data_table
-from tussock.reports.pdf.text import build_text
 
 HEADERS = ["Survey", "Form", "Date", "Recorded by", "Result", "Status"]
 
@@ -17,7 +21,7 @@ HEADERS = ["Survey", "Form", "Date", "Recorded by", "Result", "Status"]
 def build_summary(selection: Selection, brand: Brand) -> list[Flowable]:
     rows = [
         [
-            Cell(survey.name, style.CELL_BOLD),
+            Cell(join_details(survey.name, survey.values.identifier), style.CELL_BOLD),
             Cell(survey.form.name),
             Cell(format_date(survey.field_date)),
             Cell(survey.author_name),
@@ -27,7 +31,6 @@ def build_summary(selection: Selection, brand: Brand) -> list[Flowable]:
         for survey in selection.surveys
     ]
     return [
-        *start_section("Summary", brand),
+        *start_section("Summary", brand, *list_selection_notes(selection)),
         build_data_table(HEADERS, rows),
-        *(build_text(note, style.NOTE) for note in list_selection_notes(selection)),
     ]
