@@ -1,0 +1,16 @@
+import fs from 'fs/promises';
+import path from 'path';
+import { PROJECT_ROOT } from '../../dev/environment';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'out/job');
+const RENDER_DELAY_MS = 600;
+
+export const saveScreenshot = async ({ page }, name) => {
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+};
+
+export const saveDeliverable = async ({ name, bytes }) => {
+  await fs.mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await fs.writeFile(path.join(OUTPUT_DIRECTORY, name), bytes);
+};
