@@ -1,90 +1,7 @@
 import { createAndReadReport } from '../test/readPdf';
+import { fillUplandPoint, fillWetlandPoint } from './determinationSupport';
 import { expect, test } from './fixtures';
-import { Determination } from './pages/Determination';
 import { PointField } from './pages/PointField';
-import { SpeciesField } from './pages/SpeciesField';
-
-const fillWetlandPoint = async phone => {
-  const determination = new Determination(phone);
-  await new PointField(phone, 'Sample point').recordPoint({
-    lat: 38.4127,
-    lon: -121.3845,
-  });
-  await phone.chooseOption('Landform', 'Swale');
-  await determination.answerQuestion('Local relief', 'Concave');
-  await phone.chooseOption(
-    'Land resource region (LRR)',
-    'D: Western Range and Irrigated',
-  );
-  await phone.scrollTo(phone.getTextBox('Soil map unit name'));
-  await phone.enterText('Soil map unit name', 'Voltaire clay loam');
-  await determination.answerQuestion(/^Are climate/, 'Yes');
-  await determination.answerQuestion(/^Are normal/, 'Yes');
-
-  await phone.selectTab('Vegetation');
-  await new SpeciesField(phone).addSpecies('Herb', [
-    { name: 'Juncus balticus', coverPct: 60 },
-    { name: 'Distichlis spicata', coverPct: 20 },
-  ]);
-
-  await phone.selectTab('Soil');
-  await determination.addLayer({
-    bottomIn: 4,
-    texture: 'Silt loam',
-    color: '10YR 3/3',
-  });
-  await determination.addLayer({
-    bottomIn: 16,
-    texture: 'Clay loam',
-    color: '10YR 4/2',
-    concentration: { color: '7.5YR 5/8', pct: 10 },
-  });
-  await expect(
-    phone.getByRole('button', 'Soil, suggestion to confirm'),
-  ).toBeVisible();
-  await phone.pressButton('Confirm F3 Depleted Matrix');
-
-  await phone.selectTab('Hydrology');
-  await determination.answerQuestion('Surface water present?', 'No');
-  await determination.answerQuestion('Water table present?', 'Yes');
-  await phone.enterText('Depth to water table', '10');
-  await determination.answerQuestion('Saturation present?', 'Yes');
-  await phone.enterText('Depth to saturation', '0');
-  await determination.toggleIndicator('B10 Drainage Patterns');
-  await expect(determination.getConclusion()).toHaveText('Conclusion: Wetland');
-};
-
-const fillUplandPoint = async phone => {
-  const determination = new Determination(phone);
-  await expect(determination.getConclusion()).toHaveText(
-    'Conclusion: Undetermined',
-  );
-  await new PointField(phone, 'Sample point').enterCoordinates(
-    '38.4128',
-    '-121.3846',
-  );
-  await phone.chooseOption('Landform', 'Terrace');
-  await determination.answerQuestion('Local relief', 'Convex');
-  await determination.answerQuestion(/^Are normal/, 'Yes');
-
-  await phone.selectTab('Vegetation');
-  await new SpeciesField(phone).addSpecies('Herb', [
-    { name: 'Bromus hordeaceus', coverPct: 80 },
-  ]);
-
-  await phone.selectTab('Soil');
-  await determination.addLayer({
-    bottomIn: 18,
-    texture: 'Silt loam',
-    color: '10YR 4/4',
-  });
-
-  await phone.selectTab('Hydrology');
-  for (const observation of ['Surface water', 'Water table', 'Saturation']) {
-    await determination.answerQuestion(`${observation} present?`, 'No');
-  }
-  await expect(determination.getConclusion()).toHaveText('Conclusion: Upland');
-};
 
 test('prints a wetland point and its upland pair on the Arid West data sheet', async ({
   org,
@@ -97,12 +14,25 @@ test('prints a wetland point and its upland pair on the Arid West data sheet', a
   await phone.openProject(project.name);
 
   await phone.startSurvey(template.name);
-  await fillWetlandPoint(phone);
+  const pointField = new PointField(phone, 'Sample point');
+  await pointField.recordPoint({ lat: 38.4127, lon: -121.3845 });
+  await fillWetlandPoint(phone, {
+    lrr: 'D: Western Range and Irrigated',
+    soilMapUnit: 'Voltaire clay loam',
+    herbs: [
+      { name: 'Juncus balticus', coverPct: 60 },
+      { name: 'Distichlis spicata', coverPct: 20 },
+    ],
+  });
   await phone.submitSurvey();
   await phone.openSurvey('SP-JM-01');
   await phone.pressButton('Survey menu');
   await phone.pressButton(/^Add paired point/);
-  await fillUplandPoint(phone);
+  await expect(phone.getByRole('heading', 'SP-JM-02')).toBeVisible();
+  await pointField.enterCoordinates('38.4128', '-121.3846');
+  await fillUplandPoint(phone, {
+    herbs: [{ name: 'Bromus hordeaceus', coverPct: 80 }],
+  });
   await phone.submitSurvey();
 
   const api = await org.connectAs(org.manager);

@@ -1,29 +1,8 @@
 import { pickColor } from './MunsellPicker';
+import { SurveyForm } from './SurveyForm';
 
 /** The open wetland determination. */
-export class Determination {
-  constructor(phone) {
-    this.phone = phone;
-  }
-
-  async pressControl(locator) {
-    await this.phone.scrollTo(locator);
-    await locator.click();
-  }
-
-  /** Chooses answer for the yes-or-no or button field named question. */
-  answerQuestion(question, answer) {
-    return this.pressControl(
-      this.phone
-        .getByRole('radiogroup', question)
-        .getByRole('radio', { name: answer, exact: true }),
-    );
-  }
-
-  toggleIndicator(name) {
-    return this.pressControl(this.phone.getByRole('checkbox', name));
-  }
-
+export class Determination extends SurveyForm {
   /** Adds a layer under the last one. */
   async addLayer({ bottomIn, texture, color, concentration }) {
     const { phone } = this;

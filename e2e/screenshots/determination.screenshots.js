@@ -70,7 +70,7 @@ test('indicators and inconsistencies', async ({ org, openPhone }) => {
   const determination = new Determination(phone);
   await captureScreen(phone, 'determination-site');
   await phone.selectTab('Soil');
-  await determination.toggleIndicator('F6 Redox Dark Surface');
+  await determination.toggleCheckbox('F6 Redox Dark Surface');
   await scrollToTop(phone, phone.getByRole('checkbox', 'F3 Depleted Matrix'));
   await phone.enterText(
     'Remark',
@@ -79,7 +79,7 @@ test('indicators and inconsistencies', async ({ org, openPhone }) => {
   await captureScreen(phone, 'determination-soil-checklist');
   await phone.selectTab('Hydrology');
   await captureScreen(phone, 'determination-hydrology');
-  await determination.toggleIndicator('A3 Saturation');
+  await determination.toggleCheckbox('A3 Saturation');
   await phone.enterText('Remark', 'Heavy rain the night before.');
   await captureScreen(phone, 'determination-reject');
   await phone.pressButton('Reject indicator');
