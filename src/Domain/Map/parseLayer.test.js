@@ -3,17 +3,12 @@ import {
   buildGeoJson,
   buildRectangle,
 } from '../../../test/layerFixtures';
-import { convertFeatures } from './convertFeatures';
-import { createPositionConverter } from './coordinateSystems';
-import { readGeoJson } from './readGeoJson';
+import { parseLayer } from './parseLayer';
 
 const MERCATOR_POSITION = [-13514186.18, 4650301.84];
 const GATE = buildFeature('Point', [-121.4, 38.5]);
 
-const convertText = text => {
-  const { sourceFeatures, crs } = readGeoJson(text);
-  return convertFeatures(sourceFeatures, createPositionConverter(crs));
-};
+const convertText = text => parseLayer(text).features;
 
 const buildPointText = (position, crsName) =>
   buildGeoJson([buildFeature('Point', position)], {
@@ -91,4 +86,10 @@ test.each([
   ['the limit is 100,000', buildGeoJson(Array(100001).fill(null))],
 ])('throws "%s"', (cause, text) => {
   expect(() => convertText(text)).toThrow(cause);
+});
+
+test('counts a feature without a geometry as skipped', () => {
+  const text = buildGeoJson([GATE, { type: 'Feature', geometry: null }]);
+
+  expect(parseLayer(text).skippedCount).toBe(1);
 });
