@@ -4,7 +4,7 @@ import {
   selectUsedMediaIds,
 } from '../Database/mediaTable';
 import {
-  buildThumbnailPath,
+  getThumbnailMediaId,
   getThumbnailDirectory,
   TEMPORARY_DIRECTORY,
 } from '../Domain/Media/paths';
@@ -36,13 +36,11 @@ const deleteUnusedThumbnails = async ({
   user,
 }) => {
   const paths = await files.listDirectory(getThumbnailDirectory(user));
-  const usedPaths = new Set(
-    (await selectUsedMediaIds(database)).map(id =>
-      buildThumbnailPath(user, id),
-    ),
+  const usedIds = new Set(
+    await selectUsedMediaIds(database, paths.map(getThumbnailMediaId)),
   );
   for (const path of paths) {
-    if (!usedPaths.has(path)) {
+    if (!usedIds.has(getThumbnailMediaId(path))) {
       await files.deleteFile(path);
     }
   }

@@ -3,7 +3,7 @@ import { photoTable } from '../Database/photoTable';
 import { pointTable } from '../Database/pointTable';
 import {
   selectFamilySurveys,
-  selectSurveyNames,
+  hasDuplicateName,
   surveyTable,
 } from '../Database/surveyTable';
 import { evaluateForm, isError } from '../Domain/Form/evaluateForm';
@@ -30,11 +30,6 @@ const loadOtherSurveyValues = async (executor, survey, template) => {
   return surveys
     .filter(other => other.id !== survey.id)
     .map(other => other.values);
-};
-
-const hasDuplicateName = async (executor, { projectId, name }) => {
-  const names = await selectSurveyNames(executor, projectId, name);
-  return names.filter(other => other.length === name.length).length > 1;
 };
 
 /** Loads what the survey form shows. It writes nothing, even when ratings have changed. */

@@ -79,16 +79,12 @@ export const selectUnpushedProjectIds = async executor =>
   ).map(row => row.id);
 
 /** Returns the files transferred before timestamp that a synced owner says the server lacks. */
-export const selectUnlinkedMedia = (executor, timestamp) => {
-  const unlinkedIds = OWNER_TYPES.map(
-    type => `SELECT mediaId FROM ${type} WHERE ${IS_UNLINKED}`,
-  ).join(' UNION ALL ');
-  return executor.execute(
-    `SELECT * FROM media WHERE id IN (${unlinkedIds})
-     AND uploadState = 'done' AND transferredAt < CAST(? AS INTEGER)`,
+export const selectUnlinkedMedia = (executor, timestamp) =>
+  executor.execute(
+    `SELECT * FROM media WHERE uploadState = 'done' AND transferredAt < CAST(? AS INTEGER)
+       AND EXISTS (${UNLINKED_OWNERS})`,
     [String(timestamp)],
   );
-};
 
 /** Sets orphanedAt on each file whose owners are all gone or deleted on the server too, and returns those. */
 export const markOrphanedMedia = async (transaction, now) => {
@@ -107,13 +103,20 @@ export const markOrphanedMedia = async (transaction, now) => {
   );
 };
 
-/** Returns the id of each file that is on this phone or has an owner. */
-export const selectUsedMediaIds = async executor => {
-  const queries = OWNER_TYPES.map(
-    type => `SELECT mediaId FROM ${type} WHERE deleted = 0`,
-  );
-  const sql = ['SELECT id FROM media', ...queries].join(' UNION ');
-  return (await executor.execute(sql)).map(row => row.id);
+/** Returns those of mediaIds whose file is on this phone or has an owner. */
+export const selectUsedMediaIds = async (executor, mediaIds) => {
+  let rows = await selectMediaByIds(executor, mediaIds);
+  for (const type of OWNER_TYPES) {
+    rows = rows.concat(
+      await executeForIds(
+        executor,
+        mediaIds,
+        placeholders =>
+          `SELECT mediaId AS id FROM ${type} WHERE deleted = 0 AND mediaId IN (${placeholders})`,
+      ),
+    );
+  }
+  return rows.map(row => row.id);
 };
 
 /** Returns the project's records whose file is on the server and not on this phone. */

@@ -59,7 +59,7 @@ export const MIGRATIONS = [
     ...buildRecordTable('report', 'createdAt TEXT'),
     'CREATE INDEX surveyCreated ON survey (projectId, deleted, createdAt)',
     'CREATE INDEX surveyStatus ON survey (projectId, deleted, status, createdAt)',
-    'CREATE INDEX surveyName ON survey (projectId, deleted, name)',
+    'CREATE INDEX surveyName ON survey (projectId, deleted, name COLLATE NOCASE)',
     'CREATE INDEX pointSurvey ON point (surveyId)',
     'CREATE INDEX photoSurvey ON photo (surveyId, deleted)',
     'CREATE INDEX photoMedia ON photo (mediaId)',

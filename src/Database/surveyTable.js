@@ -91,6 +91,15 @@ export const selectSurveyNames = async (executor, projectId, prefix) => {
   return rows.map(row => row.name);
 };
 
+/** Returns whether two surveys of the project have name, ignoring case. */
+export const hasDuplicateName = async (executor, { projectId, name }) => {
+  const rows = await executor.execute(
+    'SELECT 1 FROM survey WHERE projectId = ? AND deleted = 0 AND name = ? COLLATE NOCASE',
+    [projectId, name],
+  );
+  return rows.length > 1;
+};
+
 /** Returns the project's surveys of any version of a template, newest first. */
 export const selectFamilySurveys = (
   executor,

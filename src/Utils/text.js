@@ -7,6 +7,9 @@ export const foldText = text =>
 
 /** Returns whether every word of query occurs in text, ignoring case and accents. */
 export const matchesQuery = (text, query) => {
+  if (query === '') {
+    return true;
+  }
   const foldedText = foldText(text);
   return foldText(query)
     .split(/\s+/)

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { NoResults } from '../../Control/EmptyState';
 import { FloatingButton } from '../../Control/FloatingButton';
 import { Header } from '../../Control/Header';
@@ -32,11 +32,16 @@ export const ProjectListScreen = ({ navigation }) => {
     project => project.wetlandRegion,
   );
 
-  const renderProject = ({ item: project }) => (
-    <ProjectCard
-      project={project}
-      onPress={() => navigation.navigate('Project', { projectId: project.id })}
-    />
+  const renderProject = useCallback(
+    ({ item: project }) => (
+      <ProjectCard
+        project={project}
+        onPress={() =>
+          navigation.navigate('Project', { projectId: project.id })
+        }
+      />
+    ),
+    [navigation],
   );
 
   const renderProjects = projects => {

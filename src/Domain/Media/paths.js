@@ -21,6 +21,12 @@ export const getThumbnailDirectory = user => `media/${user.id}/thumbnails`;
 export const buildThumbnailPath = (user, mediaId) =>
   `${getThumbnailDirectory(user)}/${mediaId}.jpg`;
 
+export const getThumbnailMediaId = path =>
+  path
+    .split('/')
+    .at(-1)
+    .replace(/\.jpg$/, '');
+
 const MAX_FILE_STEM_LENGTH = 80;
 
 /** Returns fileName without the characters that a file system or a file URL would misread. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
@@ -23,11 +24,11 @@ const describeSurvey = (survey, user) => {
   );
 };
 
-/** survey is a row of listSurveys. */
-export const SurveyRow = ({ survey, style, onPress }) => {
+/** survey is a row of listSurveys, which onPress receives. */
+export const SurveyRow = memo(({ survey, style, onPress }) => {
   const user = useUser();
   return (
-    <Touchable style={[styles.row, style]} onPress={onPress}>
+    <Touchable style={[styles.row, style]} onPress={() => onPress(survey)}>
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {survey.name}
@@ -52,7 +53,7 @@ export const SurveyRow = ({ survey, style, onPress }) => {
       </View>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -15,7 +15,7 @@ export const SurveyList = ({ surveys, onSelect, ...listProps }) => {
   const refreshProps = usePullToRefresh();
   const groups = useMemo(() => groupByDay(surveys), [surveys]);
   const renderSurvey = survey => (
-    <SurveyRow survey={survey} onPress={() => onSelect(survey)} />
+    <SurveyRow survey={survey} onPress={onSelect} />
   );
   return (
     <GroupedList

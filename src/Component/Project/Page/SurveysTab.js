@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { EmptyState, NoResults } from '../../../Control/EmptyState';
 import { FloatingButton } from '../../../Control/FloatingButton';
 import { QueryView } from '../../../Control/QueryView';
@@ -35,8 +35,10 @@ export const SurveysTab = ({ project }) => {
   const [createSurvey] = useCommand(surveyEndpoints.createSurvey);
 
   const counts = { ...surveysQuery.data?.counts, conflict: conflicts.length };
-  const openSurvey = survey =>
-    navigation.navigate('Survey', { surveyId: survey.id });
+  const openSurvey = useCallback(
+    survey => navigation.navigate('Survey', { surveyId: survey.id }),
+    [navigation],
+  );
   const acceptsSurveys = project.status === 'active' && !project.isAccessLost;
   const newSurveyAction = acceptsSurveys
     ? {

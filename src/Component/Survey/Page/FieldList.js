@@ -88,7 +88,7 @@ export const FieldList = ({ fields, parentPath, header, scrollTarget }) => {
       renderItem={renderField}
       renderScrollComponent={renderScrollView}
       removeClippedSubviews={false}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={11}
       ListHeaderComponent={header}
