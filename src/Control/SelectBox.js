@@ -62,6 +62,8 @@ export const SelectBox = ({
         searchPlaceholder="Search"
         searchPlaceholderTextColor={colors.secondaryText}
         autoScroll={false}
+        // An enclosing list drops its later items while a list inside it has unrendered ones.
+        flatListProps={{ initialNumToRender: items.length }}
         activeColor={colors.successFill}
         backgroundColor={colors.scrim}
         style={styles.dropdown}
