@@ -6,7 +6,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
 from tests.factories import build_project, build_template
-from tests.support import create_team
+from tests.support import add_library, create_team
 from tussock.config import Settings
 from tussock.database import create_database_engine, migrate_database
 from tussock.main import create_app
@@ -54,6 +54,11 @@ def engine(client):
 def team(client):
     """A new organization. Tests are isolated from each other by organization."""
     return create_team(client)
+
+
+@pytest.fixture
+def library(team):
+    add_library(team)
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field, replace
 from types import SimpleNamespace
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from fastapi.testclient import TestClient
 from sqlmodel import Session
@@ -11,8 +11,9 @@ from tests.factories import create_id
 from tussock.accounts import tokens
 from tussock.accounts.models import User
 from tussock.accounts.passwords import hash_password
-from tussock.accounts.service import create_org
+from tussock.accounts.service import create_empty_org
 from tussock.sync.clock import save_server_rows
+from tussock.templates.service import publish_library
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = hash_password(PASSWORD)
@@ -82,8 +83,14 @@ def create_caller(client, session, org, role, display_name):
 
 def create_team(client):
     with Session(client.app.state.engine) as session, session.begin():
-        org = create_org(session, "Alder & Rush Environmental")
+        org = create_empty_org(session, "Alder & Rush Environmental")
         callers = {
             key: create_caller(client, session, org, *member) for key, member in MEMBERS.items()
         }
         return SimpleNamespace(org_id=str(org.id), **callers)
+
+
+def add_library(team):
+    """Publish the built-in templates, which most tests do not need, to team's organization."""
+    with Session(team.admin.client.app.state.engine) as session, session.begin():
+        publish_library(session, UUID(team.org_id))

@@ -123,6 +123,16 @@ def test_create_org_names_the_invalid_option(overrides, expected_message):
     assert (result.exit_code, result.stderr.strip()) == (1, expected_message)
 
 
+def test_create_org_publishes_the_built_in_templates(client):
+    email = f"{create_id()}@example.com"
+    run_command(*build_create_org_arguments(email=email))
+    headers = {"Authorization": f"Bearer {log_in(client, email).json()['accessToken']}"}
+
+    records = client.get("/sync/pull", headers=headers).json()["records"]
+
+    assert "wetlandDetermination" in [record.get("libraryKey") for record in records]
+
+
 def test_create_org_creates_nothing_for_an_email_in_use(engine, team):
     result = run_command(*build_create_org_arguments(name="Second firm", email=team.admin.email))
 

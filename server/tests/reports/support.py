@@ -19,6 +19,7 @@ from tests.factories import (
     edit_record,
 )
 from tests.media_support import encode_image
+from tests.support import add_library
 
 
 @dataclass
@@ -76,6 +77,7 @@ def create_pdf(caller, *surveys, **options):
 
 
 def find_library_template(team, library_key):
+    add_library(team)
     templates = team.admin.list_records("template")
     return next(template for template in templates if template["libraryKey"] == library_key)
 

@@ -3,7 +3,7 @@ from tests.reports.support import build_field, create_pdf, find_library_template
 AGENCY_PROPERTIES = {"reportLayout": "agencyForm"}
 
 
-def test_every_built_in_form_prints_when_empty(team, project):
+def test_every_built_in_form_prints_when_empty(team, project, library):
     templates = [
         template for template in team.admin.list_records("template") if template["builtIn"]
     ]

@@ -17,20 +17,20 @@ def build_version(template, name):
     return build_template(id=create_id(), familyId=template["familyId"], name=name)
 
 
-def test_new_organization_has_version_1_of_every_built_in_template(team):
+def test_publishing_the_library_adds_version_1_of_every_template(team, library):
     templates = list_versions(team.technician, builtIn=True, version=1)
 
     assert {template["libraryKey"] for template in templates} == set(load_library())
 
 
-def test_publishing_an_unchanged_library_adds_no_version(engine, team):
+def test_publishing_an_unchanged_library_adds_no_version(engine, team, library):
     with Session(engine) as session, session.begin():
         publish_library(session, UUID(team.org_id))
 
     assert {template["version"] for template in list_versions(team.admin)} == {1}
 
 
-def test_changed_built_in_template_is_published_as_a_new_version(engine, team):
+def test_changed_built_in_template_is_published_as_a_new_version(engine, team, library):
     changed = load_library()["photoLog"].model_copy(update={"name": "Photo record"})
 
     with Session(engine) as session, session.begin():
@@ -63,7 +63,7 @@ def test_stored_version_is_not_replaced_by_a_later_push(team, template):
     assert stored["name"] == "Site visit"
 
 
-def test_version_of_a_built_in_template_is_rejected(team):
+def test_version_of_a_built_in_template_is_rejected(team, library):
     [built_in] = list_versions(team.admin, libraryKey="photoLog")
 
     [result] = team.admin.push(build_version(built_in, "Changed"))

@@ -46,14 +46,20 @@ def authenticate_user(session: Session, email: str, password: str) -> User | Non
     return user
 
 
-def create_org(session: Session, name: str) -> Org:
-    """Create an organization with its default branding profile and the built-in templates."""
+def create_empty_org(session: Session, name: str) -> Org:
+    """Create an organization with its default branding profile."""
     org = Org(name=name)
     session.add(org)
     session.flush()
     session.add(OrgSyncState(org_id=org.id))
     default_profile = BrandingProfile(id=org.id, org_id=org.id, name=name)
     save_server_rows(session, org.id, [default_profile])
+    return org
+
+
+def create_org(session: Session, name: str) -> Org:
+    """Create an organization that has the built-in templates."""
+    org = create_empty_org(session, name)
     publish_library(session, org.id)
     return org
 
