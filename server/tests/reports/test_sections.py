@@ -9,6 +9,7 @@ from tests.reports.support import (
     save_layer,
     save_point,
     save_survey,
+    save_template,
 )
 from tussock.reports.site_map.projection import fit_projection
 from tussock.reports.site_map.reference_marks import choose_scale_bar
@@ -48,6 +49,16 @@ def test_plant_list_has_each_species_once_with_its_survey_count(team, add_survey
     page = create_pdf(team.manager, *surveys).page_texts[1]
 
     assert "Avena fatua UPL 1 Juncus balticus Baltic rush FACW 2" in page
+
+
+def test_short_plant_list_moves_to_a_new_page_instead_of_splitting(team, project):
+    entries = [build_entry(f"Carex {number}", "OBL") for number in range(10, 28)]
+    template = save_template(team, build_field("plants", "species"))
+    surveys = [save_survey(team, project, template, {"plants": entries}) for _ in range(8)]
+
+    page = create_pdf(team.manager, *surveys).page_texts[2]
+
+    assert page.count("Carex") == len(entries)
 
 
 def test_plant_list_omits_free_text_animals(team, add_survey):

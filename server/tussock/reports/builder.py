@@ -11,7 +11,7 @@ from tussock.reports.content.selection import Selection
 from tussock.reports.layouts.registry import build_survey_layout
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part, PartStart, ReportDocument
-from tussock.reports.pdf.pagination import keep_headings_with_content
+from tussock.reports.pdf.pagination import keep_headings_with_content, keep_section_whole
 from tussock.reports.pdf.style import CONTENT_HEIGHT, Brand
 from tussock.reports.schemas import ReportCreate
 from tussock.reports.sections.aquatic_resources import build_aquatic_resources
@@ -55,8 +55,8 @@ def build_surveys(selection: Selection, brand: Brand) -> list[Flowable]:
 def build_story(request: ReportCreate, selection: Selection, brand: Brand) -> list[Flowable]:
     body = [
         *build_summary(selection, brand),
-        *build_aquatic_resources(selection, brand),
-        *build_plant_list(selection, brand),
+        *keep_section_whole(build_aquatic_resources(selection, brand)),
+        *keep_section_whole(build_plant_list(selection, brand)),
         *(build_site_map(selection, brand) if request.includes_site_map else []),
         *build_surveys(selection, brand),
         *build_photo_log(selection, request.photos_per_page, brand),

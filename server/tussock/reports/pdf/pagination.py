@@ -49,6 +49,12 @@ def keep_headings_with_content(flowables: list[Flowable]) -> list[Flowable]:
     return story
 
 
+def keep_section_whole(flowables: list[Flowable]) -> list[Flowable]:
+    """Move a section of at most MAX_MOVED_HEIGHT to a new page instead of splitting it."""
+    height = sum(map(measure_height, flowables))
+    return [CondPageBreak(height), *flowables] if 0 < height <= MAX_MOVED_HEIGHT else flowables
+
+
 def keep_ending_together(flowables: list[Flowable]) -> list[Flowable]:
     """Move a form's last lines to a new page together, so that a signature is not alone there."""
     height = 0.0
