@@ -12,6 +12,8 @@ import {
 import { readShapefiles, readWorkbook } from './readExports';
 import { FIRM_NAME } from './setup';
 
+// 12 determinations, 4 aquatic resources and the stream's high water mark.
+const SURVEY_COUNT = 17;
 const PHOTO_COUNT = 60;
 const JPEG_SIGNATURE = [0xff, 0xd8];
 const CONCLUSION_BOXES = { Wetland: 'Yes ☒ No ☐', Upland: 'Yes ☐ No ☒' };
@@ -68,7 +70,7 @@ const checkFeatures = features => {
 
 const checkWorkbook = bytes => {
   const sheets = readWorkbook(bytes);
-  expect.soft(sheets.Surveys).toHaveLength(17);
+  expect.soft(sheets.Surveys).toHaveLength(SURVEY_COUNT);
   expect.soft(sheets.Photos).toHaveLength(PHOTO_COUNT);
   for (const { name, result } of SAMPLE_POINTS) {
     expect

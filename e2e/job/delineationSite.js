@@ -27,12 +27,12 @@ export const PLANT_ROWS = [
   ['Rumex crispus', 'FAC', 'Curly Dock'],
 ];
 
+export const ASSOCIATE_COVER_PCT = 20;
+
 /**
  * Each plant community has a main species, whose cover each point gives, and an associate at
  * ASSOCIATE_COVER_PCT. prevalenceIndex is the expected result.
  */
-export const ASSOCIATE_COVER_PCT = 20;
-
 export const CREW = [
   {
     name: 'Jordan Mendez',
