@@ -59,7 +59,7 @@ const runSync = () => async (dispatch, getState, services) => {
     }
     dispatch(syncFailed(handleError(device, error)));
     if (changeCount > 0 && !previousError) {
-      announceSyncFailure();
+      announceSyncFailure(error);
     }
   }
 };

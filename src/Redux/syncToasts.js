@@ -1,4 +1,5 @@
 // The toasts of sync and uploads. A routine sync after an edit shows none.
+import { isStorageFull } from '../Utils/errors';
 import { formatCount } from '../Utils/format';
 import {
   isToastActionPending,
@@ -19,9 +20,12 @@ export const announceSyncedChanges = syncedCount => {
   }
 };
 
-export const announceSyncFailure = () => {
+export const announceSyncFailure = error => {
   if (!isToastActionPending()) {
-    showErrorToast('Could not sync. Your work is saved on this phone');
+    const detail = isStorageFull(error)
+      ? 'This phone’s storage is full'
+      : 'Your work is saved on this phone';
+    showErrorToast(`Could not sync. ${detail}`);
   }
 };
 
