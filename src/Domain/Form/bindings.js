@@ -35,10 +35,10 @@ const resolveBinding = (scope, binding) => {
 };
 
 /** Returns the value of each named binding. docs/templates.md has the format. */
-export const resolveBindings = (scope, bindings = {}) =>
-  Object.fromEntries(
-    Object.entries(bindings).map(([name, binding]) => [
-      name,
-      resolveBinding(scope, binding),
-    ]),
-  );
+export const resolveBindings = (scope, bindings = {}) => {
+  const inputs = {};
+  for (const name of Object.keys(bindings)) {
+    inputs[name] = resolveBinding(scope, bindings[name]);
+  }
+  return inputs;
+};

@@ -18,10 +18,12 @@ const evaluateField = (scope, field, evaluation) => {
     evaluation.inputsByPath[toPathKey([...scope.path, field.key])] =
       resolveBindings(scope, field.inputs);
   }
-  const rows =
-    hasRows(field) && field.columns
-      ? scope.getRowScopes(field).map(row => evaluateScope(row, evaluation))
-      : [];
+  if (!field.columns || !hasRows(field)) {
+    return scope.values[field.key];
+  }
+  const rows = scope
+    .getRowScopes(field)
+    .map(row => evaluateScope(row, evaluation));
   // A matrix checklist stores only the rows that the user answered.
   const storedRows = field.isMatrix
     ? rows.filter(row =>
@@ -71,7 +73,9 @@ export const evaluateForm = (template, values, context = {}) => {
       points: {},
       otherSurveyValues: [],
       ...context,
-      sections: template.sections ?? [],
+      sectionConditions: new Map(
+        template.sections?.map(section => [section.key, section.visibleWhen]),
+      ),
     },
   });
   const evaluation = { issues: [], inputsByPath: {}, hiddenKeysByPath: {} };

@@ -3,7 +3,7 @@ import { FORMULAS } from '../Formula/formulas';
 import { resolveBindings } from './bindings';
 import { isConditionMet } from './conditions';
 import { hasRows } from './fieldTypes';
-import { HIDDEN_KEY, OVERRIDE_SUFFIX } from './values';
+import { isFieldHidden, OVERRIDE_SUFFIX } from './values';
 
 const PROJECT_SURVEYS_KEY = '$surveys';
 
@@ -67,17 +67,15 @@ export class Scope {
 
   isVisible(field) {
     if (this.context.isLocked) {
-      return !this.values[HIDDEN_KEY]?.includes(field.key);
+      return !isFieldHidden(field, this.values);
     }
-    const section =
-      field.section &&
-      this.context.sections.find(({ key }) => key === field.section);
-    if (!field.visibleWhen && !section?.visibleWhen) {
+    const sectionCondition = this.context.sectionConditions.get(field.section);
+    if (!field.visibleWhen && !sectionCondition) {
       return true;
     }
     return this.memoize(`visible:${field.key}`, () =>
       isConditionMet(this, {
-        all: [section?.visibleWhen, field.visibleWhen].filter(Boolean),
+        all: [sectionCondition, field.visibleWhen].filter(Boolean),
       }),
     );
   }
