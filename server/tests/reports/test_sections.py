@@ -129,7 +129,11 @@ def test_scale_bar_measures_a_known_distance():
 
     label, bar_width = choose_scale_bar(projection)
 
-    distance_ft = (projection.project(east)[0] - projection.project(west)[0]) / bar_width * 500
+    distance_ft = (
+        (projection.project_position(east)[0] - projection.project_position(west)[0])
+        / bar_width
+        * 500
+    )
     assert label == "500 ft"
     assert distance_ft == pytest.approx(2586.8, abs=0.1)
 

@@ -44,7 +44,9 @@ def read_layer_shapes(layer: Layer, projection: Projection) -> list[Shape] | Non
     try:
         for feature in pydantic_core.from_json(layer.path.read_bytes())["features"]:
             for kind, source_rings in list_simple_geometries(feature["geometry"]):
-                rings = [list(map(projection.project, ring)) for ring in source_rings if ring]
+                rings = [
+                    list(map(projection.project_position, ring)) for ring in source_rings if ring
+                ]
                 if rings and overlaps_frame(rings[0]):
                     symbol = Symbol(
                         layer.name, kind, color, radius=2.5, is_dashed=layer.is_outlined

@@ -39,7 +39,7 @@ class Projection:
     points_per_lon: float
     points_per_lat: float
 
-    def project(self, coordinates: Sequence[float]) -> Point:
+    def project_position(self, coordinates: Sequence[float]) -> Point:
         """Return the position in the frame of [longitude, latitude]."""
         return (
             MAP_WIDTH / 2 + wrap_longitude(coordinates[0] - self.center_lon) * self.points_per_lon,

@@ -77,7 +77,7 @@ def build_survey_shapes(features: list[Feature], projection: Projection) -> list
     return [
         Shape(
             symbols[name_category(feature), feature.shape],
-            [[projection.project(point) for point in feature.coordinates]],
+            [[projection.project_position(point) for point in feature.coordinates]],
             feature.name,
         )
         for feature in features
