@@ -17,6 +17,8 @@ from tests.reports.support import (
     request_export,
     save_photo,
     save_point,
+    save_survey,
+    save_template,
 )
 
 CLOCKWISE_FLAGS = [(38.5, -121.4), (38.6, -121.4), (38.5, -121.3)]
@@ -80,6 +82,20 @@ def test_unfinished_boundary_exports_as_a_valid_geometry(team, add_survey, flag_
     [feature] = json.load(create_export(team.manager, "geojson", survey))["features"]
 
     assert feature["geometry"]["type"] == expected
+
+
+def test_hidden_field_does_not_pass_its_property_name_to_another(team, project):
+    inlet, outlet = (build_field(key, "text", label="Damage") for key in ("inlet", "outlet"))
+    template = save_template(team, build_field("edge", "geometry"), inlet, outlet)
+    values = {"edge": build_boundary(*CLOCKWISE_FLAGS), "inlet": "Rust", "outlet": "Scour"}
+    surveys = [
+        save_survey(team, project, template, values, name="A"),
+        save_survey(team, project, template, values | {"$hidden": ["inlet"]}, name="B"),
+    ]
+
+    features = json.load(create_export(team.manager, "geojson", *surveys))["features"]
+
+    assert [feature["properties"].get("Damage") for feature in features] == ["Rust", None]
 
 
 def test_kml_has_longitude_first_and_literal_text(team, wetland):

@@ -1,6 +1,8 @@
 """The geometry and attributes that the three GIS formats share."""
 
 from datetime import date, time
+from itertools import groupby
+from operator import attrgetter
 
 from shapefile import is_cw
 
@@ -19,6 +21,8 @@ from tussock.reports.content.formatting import format_summary
 from tussock.reports.content.notes import CONFIDENTIAL_MARK
 from tussock.reports.content.selection import Selection, SelectionError
 from tussock.reports.content.values import Position
+
+Properties = dict[str, str | float]
 
 
 def require_features(selection: Selection) -> list[Feature]:
@@ -64,11 +68,26 @@ def build_attributes(feature: Feature) -> Record:
     return record
 
 
-def build_properties(feature: Feature) -> dict[str, str | float]:
-    """Return feature's non-empty attributes by header, with dates and times in ISO 8601."""
-    headers, [values] = tabulate_records([build_attributes(feature)])
+def build_properties(headers: list[str], values: list[CellValue]) -> Properties:
+    """Return the non-empty values by header, with dates and times in ISO 8601."""
     return {
         header: value.isoformat() if isinstance(value, date | time) else value
         for header, value in zip(headers, values, strict=True)
         if value is not None and value != ""
     }
+
+
+def group_features_by_form(selection: Selection) -> dict[str, list[tuple[Feature, Properties]]]:
+    """Return each feature with its properties, by form name.
+
+    A form's features share their headers, so two fields with one label never swap names.
+    """
+    groups = {}
+    for form_name, group in groupby(require_features(selection), attrgetter("survey.form.name")):
+        features = list(group)
+        headers, rows = tabulate_records([build_attributes(feature) for feature in features])
+        groups[form_name] = [
+            (feature, build_properties(headers, row))
+            for feature, row in zip(features, rows, strict=True)
+        ]
+    return groups

@@ -5,7 +5,7 @@ from typing import Any
 
 import pydantic_core
 
-from tussock.exports.features import build_properties, list_vertices, require_features
+from tussock.exports.features import group_features_by_form, list_vertices
 from tussock.reports.content.features import Feature
 from tussock.reports.content.notes import describe_confidentiality
 from tussock.reports.content.selection import Selection
@@ -22,12 +22,9 @@ def build_geometry(feature: Feature) -> dict[str, Any]:
 
 def write_geojson(path: Path, selection: Selection) -> None:
     features = [
-        {
-            "type": "Feature",
-            "geometry": build_geometry(feature),
-            "properties": build_properties(feature),
-        }
-        for feature in require_features(selection)
+        {"type": "Feature", "geometry": build_geometry(feature), "properties": properties}
+        for group in group_features_by_form(selection).values()
+        for feature, properties in group
     ]
     collection = {
         "type": "FeatureCollection",

@@ -1,11 +1,10 @@
 """The KML export, with a folder for each form."""
 
 import re
-from itertools import groupby
 from pathlib import Path
 from xml.etree.ElementTree import Element, ElementTree, SubElement
 
-from tussock.exports.features import build_properties, list_vertices, require_features
+from tussock.exports.features import Properties, group_features_by_form, list_vertices
 from tussock.reports.content.features import Feature
 from tussock.reports.content.notes import describe_confidentiality
 from tussock.reports.content.selection import Selection
@@ -29,12 +28,12 @@ def add_text(parent: Element, path: str, text: str) -> None:
     parent.text = FORBIDDEN_IN_XML.sub("", text)
 
 
-def add_placemark(folder: Element, feature: Feature) -> None:
+def add_placemark(folder: Element, feature: Feature, properties: Properties) -> None:
     placemark = SubElement(folder, "Placemark")
     add_text(placemark, "name", feature.name)
     add_text(placemark, "styleUrl", f"#{STYLE_ID}")
     extended_data = SubElement(placemark, "ExtendedData")
-    for name, value in build_properties(feature).items():
+    for name, value in properties.items():
         data = SubElement(extended_data, "Data", name=FORBIDDEN_IN_XML.sub("", name))
         add_text(data, "value", str(value))
     coordinates = " ".join(f"{lon},{lat}" for lon, lat in list_vertices(feature))
@@ -49,11 +48,9 @@ def write_kml(path: Path, selection: Selection) -> None:
     style = SubElement(document, "Style", id=STYLE_ID)
     add_text(style, "LineStyle/color", LINE_COLOR)
     add_text(style, "PolyStyle/color", FILL_COLOR)
-    for form_name, features in groupby(
-        require_features(selection), lambda feature: feature.survey.form.name
-    ):
+    for form_name, group in group_features_by_form(selection).items():
         folder = SubElement(document, "Folder")
         add_text(folder, "name", form_name)
-        for feature in features:
-            add_placemark(folder, feature)
+        for feature, properties in group:
+            add_placemark(folder, feature, properties)
     ElementTree(root).write(path, encoding="UTF-8", xml_declaration=True)
