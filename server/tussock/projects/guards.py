@@ -29,5 +29,9 @@ def check_project_file(
     author_id = stored.author_id if stored else context.user.id
     if incoming.author_id != author_id:
         raise RecordRejectedError("A file cannot be added in someone else's name.")
-    if incoming.deleted and author_id != context.user.id and not context.user.can_manage:
+    if author_id == context.user.id or context.user.can_manage:
+        return
+    if incoming.deleted:
         raise RecordRejectedError("Only a manager or the person who added this can delete it.")
+    if isinstance(stored, Document) and incoming.media_id != stored.media_id:
+        raise RecordRejectedError("Only a manager or the person who added this can replace it.")
