@@ -1,13 +1,25 @@
-"""The tussock command."""
+"""The tussock command.
+
+Imports take most of a command's time. The modules that the commands share therefore import no
+FastAPI, Pillow or ReportLab, and a library that one command needs is imported where it is used.
+"""
+
+import gc
+from pathlib import Path
+from tempfile import TemporaryFile
 
 import typer
-import uvicorn
 from sqlmodel import select
-from uvicorn.config import LOGGING_CONFIG
 
 from tussock.accounts.cli import app as accounts_commands
 from tussock.accounts.models import Org
-from tussock.commands import load_settings, open_engine, open_transaction, require_current_schema
+from tussock.commands import (
+    exit_with_error,
+    load_settings,
+    open_engine,
+    open_transaction,
+    require_current_schema,
+)
 from tussock.config import Settings
 from tussock.database import migrate_database
 from tussock.media.cli import app as media_commands
@@ -26,6 +38,16 @@ app = typer.Typer(
 app.add_typer(accounts_commands)
 app.add_typer(media_commands)
 app.add_typer(plants_commands)
+# Each garbage collection, including the one at exit, would otherwise scan every imported module.
+gc.freeze()
+
+
+def prepare_media_directory(directory: Path) -> None:
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        TemporaryFile(dir=directory).close()
+    except OSError as error:
+        exit_with_error(f"Cannot write to MEDIA_DIRECTORY {directory}: {error.strerror}")
 
 
 @app.command("migrate")
@@ -42,7 +64,10 @@ def migrate_server() -> None:
 @app.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
-    load_settings(Settings)
+    import uvicorn
+    from uvicorn.config import LOGGING_CONFIG
+
+    prepare_media_directory(load_settings(Settings).media_directory)
     with open_engine() as engine:
         require_current_schema(engine)
     loggers = LOGGING_CONFIG["loggers"] | {"tussock": {"handlers": ["default"], "level": "INFO"}}

@@ -8,7 +8,7 @@ import typer
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
 from sqlalchemy import Engine
-from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlmodel import Session
 
 from tussock.config import DatabaseSettings
@@ -41,7 +41,7 @@ def open_engine() -> Iterator[Engine]:
         exit_with_error("DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST/DATABASE")
     try:
         yield engine
-    except OperationalError as error:
+    except DBAPIError as error:
         exit_with_error(f"Cannot use DATABASE_URL: {str(error.orig).splitlines()[0]}")
     finally:
         engine.dispose()

@@ -4,23 +4,16 @@ Each sends a valid request about the resources of scenario.team as caller, and r
 outcome: the status code or, where the status alone would hide a refusal, what the body says.
 """
 
-from io import BytesIO
-
-from openpyxl import Workbook
-
 from tests.accounts import support
 from tests.factories import build_survey
 from tests.media_support import build_jpeg, post_media
+from tests.plants.workbooks import BALTIC_RUSH, HEADER, build_workbook
 from tests.reports.support import build_selection, request_report
 
 
 def post_plant_list(caller):
-    workbook = Workbook()
-    workbook.active.append(["Scientific Name", "Common Name", "AW"])
-    workbook.active.append(["Juncus balticus", "Baltic rush", "FACW"])
-    file = BytesIO()
-    workbook.save(file)
-    return caller.post("/plant-lists", files={"file": ("plants.xlsx", file.getvalue())})
+    workbook = build_workbook(HEADER, BALTIC_RUSH)
+    return caller.post("/plant-lists", files={"file": ("plants.xlsx", workbook)})
 
 
 def post_export(scenario, caller):

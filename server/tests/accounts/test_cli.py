@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 import pytest
 from sqlalchemy import make_url, text
 from typer.testing import CliRunner
@@ -79,6 +82,7 @@ def test_command_names_migrate_for_an_unmigrated_database(empty_database_url, ar
         ("serve", {"SECRET_KEY": None}, "SECRET_KEY: Field required"),
         ("serve", {"SECRET_KEY": "short"}, "at least 32"),
         ("serve", {"MEDIA_DIRECTORY": None}, "MEDIA_DIRECTORY: Field required"),
+        ("serve", {"MEDIA_DIRECTORY": __file__}, "Cannot write to MEDIA_DIRECTORY"),
         ("serve", {"CORS_ORIGINS": "https://example.com"}, "A list must be JSON"),
     ],
 )
@@ -97,6 +101,25 @@ def test_missing_database_is_reported_in_one_line(database_url):
 
     assert line.startswith("Cannot use DATABASE_URL")
     assert "tussock_missing" in line
+
+
+def test_database_that_refuses_writes_is_reported_in_one_line(engine, empty_database_url):
+    name = make_url(empty_database_url).database
+    with engine.begin() as connection:
+        connection.execute(text(f"ALTER DATABASE {name} SET default_transaction_read_only = on"))
+
+    [line] = run_command("migrate", DATABASE_URL=empty_database_url).stderr.splitlines()
+
+    assert line.startswith("Cannot use DATABASE_URL: cannot execute CREATE TABLE")
+
+
+def test_commands_share_no_import_of_the_api_or_report_libraries(pytestconfig):
+    script = "import sys, tussock.cli; print(*sys.modules)"
+
+    output = subprocess.check_output([sys.executable, "-c", script], cwd=pytestconfig.rootpath)
+
+    libraries = {"fastapi", "uvicorn", "openpyxl", "PIL", "reportlab"}
+    assert libraries.intersection(output.decode().split()) == set()
 
 
 def test_create_org_prompts_for_an_admin_who_can_sign_in(client):

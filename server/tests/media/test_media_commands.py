@@ -17,7 +17,11 @@ def run_media_command(settings):
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
     }
-    return lambda *arguments: CliRunner().invoke(app, arguments, env=env, catch_exceptions=False)
+
+    def run_command(*arguments, **variables):
+        return CliRunner().invoke(app, arguments, env=env | variables, catch_exceptions=False)
+
+    return run_command
 
 
 def delete_photo(engine, caller, survey, photo, days_ago):
@@ -47,6 +51,14 @@ def test_request_uploads_clears_the_remote_path_of_a_missing_file(
     run_media_command("check-media", "--request-uploads")
 
     assert team.technician.list_records("photo", since=since)[0]["remotePath"] is None
+
+
+def test_request_uploads_changes_nothing_when_the_media_directory_does_not_exist(
+    team, tmp_path, photo_path, run_media_command
+):
+    run_media_command("check-media", "--request-uploads", MEDIA_DIRECTORY=str(tmp_path / "typo"))
+
+    assert team.manager.get(f"/media/{photo_path}").status_code == 200
 
 
 @pytest.mark.usefixtures("photo_path")

@@ -6,9 +6,10 @@ An address without an account is counted like any other, so a refusal reveals no
 from datetime import UTC, datetime, timedelta
 from math import ceil
 
-from fastapi import HTTPException, status
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
+from starlette import status
+from starlette.exceptions import HTTPException
 
 from tussock.accounts.models import PasswordFailureCounter
 from tussock.accounts.tokens import hash_text

@@ -1,8 +1,9 @@
 from uuid import UUID, uuid4, uuid5
 
-from fastapi import HTTPException, status
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
+from starlette import status
+from starlette.exceptions import HTTPException
 
 from tussock.accounts import rate_limit
 from tussock.accounts.models import Org, User

@@ -18,6 +18,9 @@ def check_media(
 ) -> None:
     """List the uploaded files that are missing from the media directory."""
     media_directory = load_settings(Settings).media_directory
+    if request_uploads and not media_directory.is_dir():
+        # A wrong path or an unmounted volume would unregister every file.
+        exit_with_error(f"MEDIA_DIRECTORY {media_directory} does not exist. Nothing was changed.")
     with open_transaction() as session:
         files = maintenance.list_missing_files(session, media_directory)
         for file in files:

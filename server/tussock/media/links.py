@@ -3,12 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, Text, cast, col, select
 
 from tussock.media.models import MediaFile
 from tussock.projects.models import Document, MapLayer
 from tussock.reports.models import BrandingProfile
-from tussock.surveys.models import Photo
+from tussock.surveys.models import Photo, SurveyConflict
 from tussock.sync.clock import stamp_rows
 from tussock.sync.context import PushContext
 
@@ -50,3 +50,16 @@ def set_owner_paths(session: Session, file: MediaFile, remote_path: str | None) 
     for owner in owners:
         owner.remote_path = remote_path
     stamp_rows(session, file.org_id, owners)
+
+
+def is_file_deleted(session: Session, file: MediaFile) -> bool:
+    """Return whether every owner of file is deleted and no unresolved conflict copy lists it."""
+    owners = list_owners(session, file)
+    if not owners or not all(owner.deleted for owner in owners):
+        return False
+    statement = select(SurveyConflict.id).where(
+        SurveyConflict.project_id == file.project_id,
+        ~col(SurveyConflict.deleted),
+        cast(SurveyConflict.photos, Text).contains(str(file.media_id)),
+    )
+    return session.exec(statement).first() is None

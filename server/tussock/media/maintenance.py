@@ -6,9 +6,8 @@ from pathlib import Path
 
 from sqlmodel import Session, col, select
 
-from tussock.media.links import OWNER_TABLES, list_owners, set_owner_paths
+from tussock.media.links import OWNER_TABLES, is_file_deleted, list_owners, set_owner_paths
 from tussock.media.models import MediaFile
-from tussock.media.service import is_file_deleted
 from tussock.media.storage import STAGING_DIRECTORY_NAME, get_media_path
 from tussock.sync.clock import lock_org
 

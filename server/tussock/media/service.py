@@ -3,18 +3,17 @@
 from pathlib import Path
 
 from fastapi import HTTPException, status
-from sqlmodel import Session, Text, cast, col, select
+from sqlmodel import Session, select
 
 from tussock.accounts.models import User
 from tussock.media.file_types import JPEG, PNG
 from tussock.media.kinds import require_file_type
-from tussock.media.links import list_owners, set_owner_paths
+from tussock.media.links import is_file_deleted, set_owner_paths
 from tussock.media.models import MediaFile
 from tussock.media.renditions import MAX_SIDES, write_renditions
 from tussock.media.schemas import UploadFields
 from tussock.media.storage import build_remote_path, flush_to_disk, get_media_path, publish_files
 from tussock.projects.service import get_accessible_project, list_accessible_project_ids
-from tussock.surveys.models import SurveyConflict
 from tussock.sync.clock import lock_org
 
 
@@ -83,19 +82,6 @@ def store_upload(
     session.add(file)
     set_owner_paths(session, file, file.remote_path)
     return file.remote_path
-
-
-def is_file_deleted(session: Session, file: MediaFile) -> bool:
-    """Return whether every owner of file is deleted and no unresolved conflict copy lists it."""
-    owners = list_owners(session, file)
-    if not owners or not all(owner.deleted for owner in owners):
-        return False
-    statement = select(SurveyConflict.id).where(
-        SurveyConflict.project_id == file.project_id,
-        ~col(SurveyConflict.deleted),
-        cast(SurveyConflict.photos, Text).contains(str(file.media_id)),
-    )
-    return session.exec(statement).first() is None
 
 
 def find_readable_file(session: Session, user: User, remote_path: str) -> MediaFile | None:

@@ -6,8 +6,6 @@ from io import BytesIO
 from typing import BinaryIO
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
-
 from tussock.units import BYTES_PER_MEGABYTE
 
 # In the order of Project.wetland_region, which starts at 1.
@@ -39,6 +37,9 @@ def normalize_cell(value: object) -> str:
 
 def iterate_sheets(content: bytes) -> Iterator[dict[int, list[str]]]:
     """Yield each worksheet's non-empty rows by row number."""
+    # Imported here because it would add 0.15 s to the start of every command and of the server.
+    from openpyxl import load_workbook
+
     for sheet in load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
         # Some programs save a wrong sheet size, which would cut the table short.
         sheet.reset_dimensions()
