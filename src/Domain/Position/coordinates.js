@@ -65,9 +65,11 @@ export const parseCoordinate = (typedText, axis) => {
   return { value: isNegative ? -magnitude : magnitude };
 };
 
-/** Returns { lat, lon } as texts if text, as pasted from a map, holds both. Otherwise null. */
-export const splitCoordinatePair = text => {
-  if (!parseCoordinate(text, 'lat').error) {
+/** Returns { lat, lon } as texts if pastedText, as copied from a map, holds both. Otherwise null. */
+export const splitCoordinatePair = pastedText => {
+  const text = pastedText.replace(/[()]/g, '');
+  // "78 30 W" is one longitude, although it also splits into 78 and "30 W".
+  if (Object.keys(AXES).some(axis => !parseCoordinate(text, axis).error)) {
     return null;
   }
   const pairs = [...text.matchAll(/[\s,;]+/g)]

@@ -53,6 +53,9 @@ describe('parseCoordinate', () => {
 test.each([
   ['38.5, -121.4', { lat: '38.5', lon: '-121.4' }],
   ['38°30\'00"N 121°24\'00"W', { lat: '38°30\'00"N', lon: '121°24\'00"W' }],
+  ['(38.5, -121.4)', { lat: '38.5', lon: '-121.4' }],
+  ["78° 30.5' W", null],
+  ['78,5 W', null],
   ['38,5', null],
   ['38 30 00', null],
 ])('splitCoordinatePair(%s)', (text, expected) => {
