@@ -83,7 +83,7 @@ const compareRows = (field, versions, location) => {
       {
         ...buildComparison(
           rowLocation,
-          rows.map(row => row && describeRow(field, row)),
+          rows.map(row => row && describeRow(field, row, name)),
         ),
         ...(field.type === 'photo' && { photoId: id }),
       },

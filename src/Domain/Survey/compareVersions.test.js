@@ -123,19 +123,33 @@ test('names a checklist row by its item', () => {
   expect(differences).toEqual([['Problems > Scour', '', 'Checked']]);
 });
 
-test('compares the cover of a species', () => {
+test.each([
+  [{ coverPct: 45 }, 'Herb · 45% · FACW'],
+  [{ scientificName: 'Carex densa' }, 'Carex densa · Herb · 40% · FACW'],
+  [
+    { statusRemark: 'Subregion' },
+    'Herb · 40% · FACW · Rating remark: Subregion',
+  ],
+  [
+    { adaptationRemark: 'Shallow roots' },
+    'Herb · 40% · FACW · Adaptation: Shallow roots',
+  ],
+])('reports %j as a difference in a species', (changes, keptText) => {
   const entry = {
     id: 'a',
     scientificName: 'Juncus balticus',
     stratum: 'herb',
+    coverPct: 40,
     indicatorStatus: 'FACW',
   };
-  const [kept, conflicting] = [40, 45].map(coverPct =>
-    buildVersion({ plants: [{ ...entry, coverPct }] }),
+
+  const differences = listDifferences(
+    buildVersion({ plants: [{ ...entry, ...changes }] }),
+    buildVersion({ plants: [entry] }),
   );
 
-  expect(listDifferences(kept, conflicting)).toEqual([
-    ['Plants > Juncus balticus', 'Herb · 40% · FACW', 'Herb · 45% · FACW'],
+  expect(differences).toEqual([
+    ['Plants > Juncus balticus', keptText, 'Herb · 40% · FACW'],
   ]);
 });
 

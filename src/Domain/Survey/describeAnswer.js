@@ -76,23 +76,27 @@ export const describeAnswer = (field, values, attachments) => {
   }
 };
 
-/** Returns the answer that one row of field gives, apart from its columns. */
-export const describeRow = (field, row) => {
+const describeSpecies = (field, entry, rowName) => ({
+  text:
+    joinDetails(
+      entry.scientificName !== rowName && entry.scientificName,
+      entry.stratum && getOptionLabel({ options: field.strata }, entry.stratum),
+      formatMeasure(entry.coverPct, '%'),
+      entry.indicatorStatus,
+      entry.statusRemark && `Rating remark: ${entry.statusRemark}`,
+      entry.adaptationRemark && `Adaptation: ${entry.adaptationRemark}`,
+    ) || 'Recorded',
+});
+
+/** Returns the answer that one row of field gives, apart from its columns and its rowName. */
+export const describeRow = (field, row, rowName) => {
   switch (field.type) {
     case 'photo':
       return describePhoto(row);
     case 'geometry':
       return describePosition(row);
     case 'species':
-      return {
-        text:
-          joinDetails(
-            row.stratum &&
-              getOptionLabel({ options: field.strata }, row.stratum),
-            formatMeasure(row.coverPct, '%'),
-            row.indicatorStatus,
-          ) || 'Recorded',
-      };
+      return describeSpecies(field, row, rowName);
     default:
       return {
         text:
