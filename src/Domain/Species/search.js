@@ -81,6 +81,9 @@ const scoreNames = (species, words, region) => {
   ) {
     setScores(findTypoMatches(index, words), WEIGHTS.match);
   }
+  // A name copied from a flora ends with its author, as in "Juncus balticus Willd."
+  const binomial = words.slice(0, 2).join(' ');
+  setScores(index.postingsByName.get(binomial) ?? [], WEIGHTS.withoutTypo);
   setScores(prefixMatches, WEIGHTS.withoutTypo);
   setScores(codeMatches, WEIGHTS.withoutTypo + WEIGHTS.code);
   setScores(index.postingsByName.get(text) ?? [], WEIGHTS.wholeName);

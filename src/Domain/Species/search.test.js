@@ -41,6 +41,7 @@ test.each([
   ['a multiplication sign', 'Typha ×glauca', 'Typha X glauca'],
   ['a hyphenated name as one word', 'cattail', 'Typha X glauca'],
   ['a variety', 'Juncus balticus var. montanus', 'Juncus balticus'],
+  ['a name with its author', 'Juncus balticus Willd.', 'Juncus balticus'],
   ['a wrong letter', 'juncus balticas', 'Juncus balticus'],
   ['a wrong first letter', 'huncus balt', 'Juncus balticus'],
   ['a missing letter', 'sirpus', 'Scirpus atrovirens'],
