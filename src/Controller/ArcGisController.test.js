@@ -23,20 +23,23 @@ const downloadLayer = (
     },
   );
 
-test('keeps the filter and the token of a query link', async () => {
-  const handleRequest = jest.fn(createFakeArcGis({ featureCount: 1 }));
+test.each(['where', 'WHERE'])(
+  'keeps the %s and the token of a query link',
+  async filterName => {
+    const handleRequest = jest.fn(createFakeArcGis({ featureCount: 1 }));
 
-  await downloadLayer(
-    `${SERVICE_URL}/0/query?where=ACRES+%3E+5&token=abc&f=geojson`,
-    handleRequest,
-  );
+    await downloadLayer(
+      `${SERVICE_URL}/0/query?${filterName}=ACRES+%3E+5&token=abc&f=geojson`,
+      handleRequest,
+    );
 
-  expect(handleRequest.mock.lastCall[0].params).toMatchObject({
-    where: 'ACRES > 5',
-    token: 'abc',
-    outSR: 4326,
-  });
-});
+    expect(handleRequest.mock.lastCall[0].params).toMatchObject({
+      where: 'ACRES > 5',
+      token: 'abc',
+      outSR: 4326,
+    });
+  },
+);
 
 test('takes the only layer of a service', async () => {
   const source = await downloadLayer(

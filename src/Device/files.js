@@ -16,7 +16,6 @@ import { createTemporaryPath, getExtension } from '../Domain/Media/paths';
 import { UserError } from '../Utils/errors';
 
 const CONNECTION_TIMEOUT_MS = 15000;
-// An export sends nothing until the server has built it.
 const READ_TIMEOUT_MS = 120000;
 const PROGRESS_INTERVAL_MS = 200;
 

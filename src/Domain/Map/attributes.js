@@ -8,7 +8,6 @@ const ENTITIES = {
   gt: '>',
   quot: '"',
   apos: "'",
-  '#39': "'",
   nbsp: ' ',
 };
 
@@ -19,8 +18,9 @@ const convertHtmlToText = html =>
     .replace(/\s+/g, ' ')
     .replace(/<\/t[dh]> ?<td[^>]*>/gi, ': ')
     .replace(/<(br|\/tr|\/p|\/div|\/li|\/h\d)\b[^>]*>/gi, '\n')
-    .replace(/<[^>]*>/g, '')
-    .replace(/&(amp|lt|gt|quot|apos|#39|nbsp);/g, (_, name) => ENTITIES[name])
+    .replace(/<[/!?]?[a-z-][^>]*>/gi, '')
+    .replace(/&#(\d{1,6});/g, (_, code) => String.fromCodePoint(code))
+    .replace(/&(amp|lt|gt|quot|apos|nbsp);/g, (_, name) => ENTITIES[name])
     .replace(/\s*\n\s*/g, '\n');
 
 const formatAttribute = value => {

@@ -17,7 +17,8 @@ const decodeComponent = text => {
 const parseQuery = query =>
   Object.fromEntries(
     [...query.matchAll(/[?&]([^=&]+)=([^&]+)/g)].map(([, name, value]) => [
-      name,
+      // ArcGIS ignores the case of a parameter name.
+      name.toLowerCase(),
       decodeComponent(value.replaceAll('+', ' ')),
     ]),
   );

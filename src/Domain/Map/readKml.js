@@ -7,9 +7,10 @@ import { checkFeatureCount, checkLayerSize } from './layerLimits';
 const KML_ROOT_PATTERN = /^\s*<[^]{0,2000}?\bkml[\s>]/;
 const PLACEMARK_START = '<Placemark';
 const PLACEMARK_END = '</Placemark>';
-// togeojson adds a placemark's style to its properties.
-const STYLE_KEY_PATTERN =
-  /^(stroke|fill|icon)(-\w+)*$|^label-|^styleUrl$|^visibility$|^coordinateProperties$/;
+// togeojson would add these to a placemark's properties, over its data of the same names.
+const STYLE_TAG_NAMES = ['Style', 'styleUrl', 'visibility'];
+const CDATA_OR_COMMENT_PATTERN = /(<!\[CDATA\[[^]*?]]>)|<!--[^]*?-->/g;
+const COORDINATES_PATTERN = /<coordinates>[^<]*/g;
 const DAMAGED_KML_MESSAGE = 'Its KML is damaged or cut short.';
 
 export const isKmlText = text => KML_ROOT_PATTERN.test(text);
@@ -31,20 +32,42 @@ const parseXml = (text, xmlns) => {
   }
 };
 
-const removeStyle = feature => ({
+const unwrapHtmlProperties = feature => ({
   ...feature,
   properties: Object.fromEntries(
-    Object.entries(feature.properties)
-      .filter(([key]) => !STYLE_KEY_PATTERN.test(key))
-      .map(([key, value]) => [
-        key,
-        value?.['@type'] === 'html' ? value.value : value,
-      ]),
+    Object.entries(feature.properties).map(([key, value]) => [
+      key,
+      value?.['@type'] === 'html' ? value.value : value,
+    ]),
   ),
 });
 
+/** Rewrites what Google Earth accepts and togeojson misreads. */
+const normalizePlacemarks = text =>
+  text
+    // It would read "-121.4, 38.5" as two vertices.
+    .replace(COORDINATES_PATTERN, match => match.replace(/\s*,\s+|\s+,/g, ','))
+    // It would turn data of this exact name into a boolean.
+    .replaceAll('name="visibility"', 'name="Visibility"');
+
+const parsePlacemarks = (placemarks, namespaces) => {
+  const xmlDocument = parseXml(
+    `<kml>${normalizePlacemarks(placemarks.join(''))}</kml>`,
+    namespaces,
+  );
+  STYLE_TAG_NAMES.flatMap(name =>
+    Array.from(xmlDocument.getElementsByTagName(name)),
+  ).forEach(element => element.parentNode.removeChild(element));
+  const { features } = kml(xmlDocument);
+  // A track would otherwise list the time of each vertex among its attributes.
+  features.forEach(({ properties }) => delete properties.coordinateProperties);
+  return features.map(unwrapHtmlProperties);
+};
+
 const splitPlacemarks = text => {
-  const parts = text.replace(/<!--[^]*?-->/g, '').split(PLACEMARK_END);
+  const parts = text
+    .replace(CDATA_OR_COMMENT_PATTERN, '$1')
+    .split(PLACEMARK_END);
   if (!parts.pop().includes('kml>')) {
     throw new UserError(DAMAGED_KML_MESSAGE);
   }
@@ -68,10 +91,7 @@ export const readKml = texts => {
   const namespaces = Object.fromEntries(texts.flatMap(listNamespaces));
   return {
     sourceFeatures,
-    parseBatch: placemarks =>
-      kml(
-        parseXml(`<kml>${placemarks.join('')}</kml>`, namespaces),
-      ).features.map(removeStyle),
+    parseBatch: placemarks => parsePlacemarks(placemarks, namespaces),
   };
 };
 

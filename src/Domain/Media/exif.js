@@ -3,7 +3,7 @@ import moment from 'moment';
 
 const readTags = bytes => {
   try {
-    return ExifReader.load(Uint8Array.from(bytes).buffer, {
+    return ExifReader.load(new Uint8Array(bytes).buffer, {
       expanded: true,
       includeTags: { exif: true, file: true, png: true, gps: true },
     });

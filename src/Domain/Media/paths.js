@@ -33,7 +33,7 @@ const MAX_FILE_STEM_LENGTH = 80;
 export const sanitizeFileName = fileName => {
   const stem = fileName
     .replace(/\.\w{1,10}$/, '')
-    .replace(/[^\p{L}\p{N} ._()-]+/gu, '_');
+    .replace(/[^\p{L}\p{M}\p{N} ._()-]+/gu, '_');
   const shortStem = truncateText(stem, MAX_FILE_STEM_LENGTH);
   return `${shortStem}.${getExtension(fileName)}`;
 };
