@@ -29,7 +29,7 @@ ResultT = TypeVar("ResultT")
 JOB_LIMITER = CapacityLimiter(2)
 # Workers fork from a process that has already imported the libraries and parsed the fonts.
 PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
-PROCESS_CONTEXT.set_forkserver_preload(["tussock.main", "psycopg"])
+PROCESS_CONTEXT.set_forkserver_preload(["tussock.reports.preload"])
 
 
 @asynccontextmanager
