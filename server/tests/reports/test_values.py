@@ -159,3 +159,17 @@ def test_keeps_every_word_of_remarks_longer_than_a_page(team, add_survey, layout
     text = create_pdf(team.manager, add_survey(fields, values, {"reportLayout": layout})).text
 
     assert (text.count("sedge"), text.count("tule")) == (3000, 3000)
+
+
+def test_prints_the_statement_of_a_signature_above_its_line(team, add_survey):
+    field = build_field("inspector", "drawing", isSignature=True, help="I saw <all> of it.")
+
+    text = create_pdf(team.manager, add_survey([field], {})).text
+
+    assert "Inspector I saw <all> of it. Signature, printed name and date" in text
+
+
+def test_keeps_every_word_of_a_statement_longer_than_a_page(team, add_survey):
+    field = build_field("inspector", "drawing", isSignature=True, help="certify " * 2000)
+
+    assert create_pdf(team.manager, add_survey([field], {})).text.count("certify") == 2000

@@ -173,3 +173,9 @@ def test_prints_a_copy_of_the_template_with_added_and_removed_fields(
 
     assert "within a Wetland? Yes ☒ No ☐" in text
     assert "Flag color Pink glo" in text
+
+
+def test_prints_cjk_text_on_a_line_of_the_sheet(print_sheet, wetland):
+    text = print_sheet(wetland | {"investigators": "王芳, J. Marsh"}).text
+
+    assert "Investigator(s): 王芳, J. Marsh" in text

@@ -8,11 +8,10 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
-from reportlab.lib.utils import simpleSplit
-from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable
 
 from tussock.reports.pdf import style
+from tussock.reports.pdf.font_runs import measure_width, write_line
 from tussock.reports.pdf.text import CONTROL_CHARACTERS
 
 FONT_SIZE = 7
@@ -33,13 +32,28 @@ class Span(NamedTuple):
     is_blank: bool = False
 
 
+def split_words(text: str, font: str, size: float, width: float) -> list[str]:
+    """Return the words of text. One that is wider than width is cut into pieces that fit."""
+    words: list[str] = []
+    for word in text.split():
+        is_too_wide = measure_width(word, font, size) > width
+        words += textwrap.wrap(word, max(int(width / size), 1)) if is_too_wide else [word]
+    return words
+
+
 # Every sheet of a report repeats the same labels.
 @lru_cache(maxsize=1024)
 def wrap_text(text: str, font: str, size: float, width: float) -> tuple[str, ...]:
     lines: list[str] = []
-    for line in simpleSplit(CONTROL_CHARACTERS.sub("", text), font, size, width):
-        is_long_word = " " not in line and stringWidth(line, font, size) > width
-        lines += textwrap.wrap(line, max(int(width / size), 1)) if is_long_word else [line]
+    for paragraph in CONTROL_CHARACTERS.sub("", text).split("\n"):
+        line = ""
+        for word in split_words(paragraph, font, size, width):
+            if line and measure_width(f"{line} {word}", font, size) > width:
+                lines.append(line)
+                line = ""
+            line = f"{line} {word}" if line else word
+        if line:
+            lines.append(line)
     return tuple(lines)
 
 
@@ -52,7 +66,7 @@ def build_label(
 ) -> Span:
     """Return printed text, wrapped to width or else as wide as it is."""
     if width is None:
-        return Span([text], stringWidth(text, font, size), font, size)
+        return Span([text], measure_width(text, font, size), font, size)
     return Span(wrap_text(text, font, size, width), width, font, size, is_centered)
 
 
@@ -97,10 +111,10 @@ class FormLine(Flowable):  # type: ignore[misc]
             for number, line in enumerate(span.lines, start=1):
                 indent: float = margin
                 if span.is_centered:
-                    indent = (span.width - stringWidth(line, span.font, span.size)) / 2
+                    indent = (span.width - measure_width(line, span.font, span.size)) / 2
                 text_object.setTextOrigin(left + indent, self.height - number * LEADING)
                 # The trailing space separates the spans in copied or searched text.
-                text_object.textLine(f"{line} ")
+                write_line(text_object, f"{line} ", span.font, span.size)
             left += span.width
         self.canv.drawText(text_object)
         if rules:

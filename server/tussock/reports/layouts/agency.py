@@ -1,20 +1,18 @@
-"""An agency-style form of numbered boxes, driven by the template."""
+"""An agency-style form of labeled boxes, driven by the template."""
 
 import re
-from dataclasses import replace
 from itertools import groupby
 
 from reportlab.platypus import Flowable, PageBreak
 
 from tussock.reports.content.answers import Answer, SurveyContent
-from tussock.reports.content.form import Form, FormSection
+from tussock.reports.content.form import FormSection
 from tussock.reports.content.formatting import join_details
 from tussock.reports.layouts.agency_boxes import create_agency_box, create_checklist_boxes
 from tussock.reports.layouts.grid import BOX_RULES, build_box_grid
 from tussock.reports.layouts.renderer import AnswerRenderer
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf.document import FooterText
-from tussock.reports.pdf.headings import build_section_heading
 from tussock.reports.pdf.pagination import keep_ending_together
 from tussock.reports.pdf.style import Brand
 
@@ -30,30 +28,15 @@ class AgencyRenderer(AnswerRenderer):
         is_checklist = field.type == "checklist" and not (field.is_matrix or answer.substitute_text)
         return is_checklist or super().is_block(answer)
 
+    def needs_heading(self, answer: Answer) -> bool:
+        # The agency's item numbers, such as "P3a.", already structure the form.
+        return not ITEM_NUMBER.match(answer.field.label) and super().needs_heading(answer)
+
     def build_block(self, answer: Answer) -> list[Flowable]:
         if answer.field.type != "checklist" or answer.field.is_matrix:
             return super().build_block(answer)
         details = super().build_block(answer) if answer.rows and answer.field.columns else []
         return [*build_box_grid(create_checklist_boxes(answer), BOX_RULES), *details]
-
-
-def number_answers(form: Form, answers: list[Answer]) -> list[Answer]:
-    """Prefix each label with its position in form, unless the form has its own item numbers."""
-    labels = [field.label for field in form.fields] + [section.label for section in form.sections]
-    if any(map(ITEM_NUMBER.match, labels)):
-        return answers
-    numbered_fields = {
-        field.key: field.model_copy(update={"label": f"{number}. {field.label}"})
-        for number, field in enumerate(form.ordered_fields, start=1)
-    }
-    return [replace(answer, field=numbered_fields[answer.field.key]) for answer in answers]
-
-
-def build_agency_section(
-    section: FormSection, answers: list[Answer], brand: Brand
-) -> list[Flowable]:
-    heading = [build_section_heading(section.label, brand)] if section.label else []
-    return [*heading, *AgencyRenderer().build_answers(answers)]
 
 
 def build_agency_part(
@@ -63,7 +46,7 @@ def build_agency_part(
     form, first_section = survey.form, sections[0][0]
     flowables = build_survey_title(survey, first_section.form_title or form.name, brand)
     for section, answers in sections:
-        flowables += build_agency_section(section, number_answers(form, answers), brand)
+        flowables += AgencyRenderer().build_section(section, answers, brand)
     return [
         FooterText(join_details(form.name, first_section.form_number)),
         *keep_ending_together(flowables),

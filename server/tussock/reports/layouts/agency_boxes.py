@@ -42,7 +42,10 @@ def list_checkboxes(answer: Answer) -> list[tuple[str, bool]]:
 
 def create_agency_box(answer: Answer) -> FieldBox:
     if checkboxes := list_checkboxes(answer):
-        options = (mark_checkbox(*checkbox).replace(" ", "&nbsp;") for checkbox in checkboxes)
+        options = (
+            mark_checkbox(label.replace(" ", "\N{NO-BREAK SPACE}"), is_checked)
+            for label, is_checked in checkboxes
+        )
         markup = "&nbsp;&nbsp; ".join(options)
         text = "    ".join(f"{style.UNCHECKED_BOX} {label}" for label, _ in checkboxes)
     else:

@@ -12,7 +12,7 @@ from tussock.reports.content.formatting import (
     format_in_full,
     join_details,
 )
-from tussock.reports.content.values import Drawing, Geometry
+from tussock.reports.content.values import Geometry
 from tussock.reports.pdf import style
 from tussock.reports.pdf.figures import (
     MAX_FIGURE_HEIGHT,
@@ -28,6 +28,8 @@ from tussock.reports.pdf.text import build_text
 SIGNATURE_WIDTH, SIGNATURE_HEIGHT = 280, 50
 SKETCH_HEIGHT = 180
 PHOTO_HEIGHT = 190
+# A ratio such as 1:24,000 no longer holds for a photographed map.
+RESIZED_TEXT = "Resized to fit the page"
 
 
 def list_answered_columns(answer: Answer) -> list[FormField]:
@@ -92,26 +94,30 @@ def build_photo_pairs(answers: list[Answer]) -> list[Flowable]:
     return [keep_whole(build_table([pair], [width] * len(pair))) for pair in pairs]
 
 
-def build_signature(drawing: Drawing | None, caption: str) -> Flowable:
+def build_signature(answer: Answer) -> Flowable:
+    """Return the signed line, under the field's help: the statement that the signer saw."""
     strokes = Spacer(0, SIGNATURE_HEIGHT)
-    if drawing:
-        strokes = build_strokes(drawing, SIGNATURE_WIDTH - 2 * style.CELL_PADDING, SIGNATURE_HEIGHT)
-    return build_table(
-        [[strokes], [build_text(caption or "Signature, printed name and date", style.CELL)]],
-        [SIGNATURE_WIDTH],
-        [("LINEBELOW", FIRST_CELL, FIRST_CELL, 0.6, style.TEXT_COLOR)],
+    if answer.value:
+        max_width = SIGNATURE_WIDTH - 2 * style.CELL_PADDING
+        strokes = build_strokes(answer.value, max_width, SIGNATURE_HEIGHT)
+    caption = format_answer(answer) or "Signature, printed name and date"
+    table = build_table(
+        [[build_text(answer.field.help), ""], [strokes, ""], [build_text(caption, style.CELL), ""]],
+        [SIGNATURE_WIDTH, style.CONTENT_WIDTH - SIGNATURE_WIDTH],
+        [("SPAN", FIRST_CELL, (1, 0)), ("LINEBELOW", (0, 1), (0, 1), 0.6, style.TEXT_COLOR)],
     )
+    return keep_whole(table)
 
 
 def build_figure(answer: Answer) -> list[Flowable]:
     """Return a sketch, a photographed map or a signature, under its label."""
     field = answer.field
     if isinstance(answer.value, PhotoSet):
-        label = join_details(field.label, format_answer(answer))
-        return [build_block_label(label), *map(build_full_width_photo, answer.value.photos)]
+        photos = answer.value.photos
+        label = join_details(field.label, format_answer(answer), RESIZED_TEXT if photos else "")
+        return [build_block_label(label), *map(build_full_width_photo, photos)]
     if field.is_signature:
-        figure = keep_whole(build_signature(answer.value, format_answer(answer)))
-    else:
-        max_height = MAX_FIGURE_HEIGHT if field.is_full_page else SKETCH_HEIGHT
-        figure = build_strokes(answer.value, style.CONTENT_WIDTH, max_height, has_border=True)
-    return [build_block_label(field.label), figure]
+        return [build_block_label(field.label), build_signature(answer)]
+    max_height = MAX_FIGURE_HEIGHT if field.is_full_page else SKETCH_HEIGHT
+    sketch = build_strokes(answer.value, style.CONTENT_WIDTH, max_height, has_border=True)
+    return [build_block_label(field.label), keep_whole(sketch)]

@@ -8,7 +8,6 @@ from tussock.reports.layouts.grid import build_box_grid, create_box
 from tussock.reports.layouts.renderer import AnswerRenderer
 from tussock.reports.layouts.title import build_survey_title
 from tussock.reports.pdf import style
-from tussock.reports.pdf.headings import build_section_heading
 from tussock.reports.pdf.pagination import keep_ending_together
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import ROW_RULES
@@ -31,7 +30,5 @@ class GeneralRenderer(AnswerRenderer):
 def build_general_layout(survey: SurveyContent, brand: Brand) -> list[Flowable]:
     flowables = build_survey_title(survey, survey.form.name, brand)
     for section, answers in survey.list_sections():
-        if section.label:
-            flowables.append(build_section_heading(section.label, brand))
-        flowables += GeneralRenderer().build_answers(answers)
+        flowables += GeneralRenderer().build_section(section, answers, brand)
     return keep_ending_together(flowables)

@@ -7,7 +7,7 @@ from itertools import chain, groupby
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import Answer, PhotoSet, Row
-from tussock.reports.content.form import FormField
+from tussock.reports.content.form import FormField, FormSection
 from tussock.reports.content.formatting import format_answer
 from tussock.reports.content.values import Geometry
 from tussock.reports.layouts.blocks import (
@@ -18,7 +18,8 @@ from tussock.reports.layouts.blocks import (
     has_inline_photos,
     list_answered_columns,
 )
-from tussock.reports.pdf.headings import build_subheading
+from tussock.reports.pdf.headings import Heading, build_section_heading, build_subheading
+from tussock.reports.pdf.style import Brand
 
 MAX_TABLE_COLUMN_COUNT = 7
 MAX_CELL_TEXT_LENGTH = 250
@@ -89,11 +90,26 @@ class AnswerRenderer(ABC):
                 flowables += [*self.build_fields(run), *build_photo_pairs(run)]
         return flowables
 
+    def needs_heading(self, answer: Answer) -> bool:
+        """Return whether answer's field has a heading that its own label does not repeat."""
+        heading, label = answer.field.heading, answer.field.label
+        return bool(heading) and not (self.is_block(answer) and label.endswith(heading))
+
     def build_answers(self, answers: list[Answer]) -> list[Flowable]:
         flowables: list[Flowable] = []
         for group in split_at_headings(answers):
-            heading, label = group[0].field.heading, group[0].field.label
-            if heading and not (self.is_block(group[0]) and label.endswith(heading)):
-                flowables.append(build_subheading(heading))
+            if self.needs_heading(group[0]):
+                flowables.append(build_subheading(group[0].field.heading))
             flowables += self.build_group(group)
         return flowables
+
+    def build_section(
+        self, section: FormSection, answers: list[Answer], brand: Brand
+    ) -> list[Flowable]:
+        flowables = self.build_answers(answers)
+        if not section.label:
+            return flowables
+        first = next(iter(flowables), None)
+        if isinstance(first, Heading) and first.getPlainText() == section.label:
+            flowables = flowables[1:]
+        return [build_section_heading(section.label, brand), *flowables]

@@ -10,6 +10,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, KeepInFrame
 
 from tussock.reports.pdf import style
+from tussock.reports.pdf.font_runs import write_line
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.text import build_text, measure_text
 
@@ -29,6 +30,14 @@ class ReportCanvas(Canvas):  # type: ignore[misc]
     def set_text_style(self, text_style: ParagraphStyle) -> None:
         self.setFont(text_style.fontName, text_style.fontSize)
         self.setFillColor(text_style.textColor)
+
+    def draw_text(
+        self, left: float, baseline: float, text: str, text_style: ParagraphStyle
+    ) -> None:
+        self.set_text_style(text_style)
+        text_object = self.beginText(left, baseline)
+        write_line(text_object, text, text_style.fontName, text_style.fontSize)
+        self.drawText(text_object)
 
     def draw_deferred_text(
         self, right: float, baseline: float, text_style: ParagraphStyle, get_text: Callable[[], str]
@@ -56,10 +65,8 @@ class ReportCanvas(Canvas):  # type: ignore[misc]
             return
         # One line needs no Paragraph, which is slow enough to matter on every page.
         left = box.x + (spare_width if text_style.alignment == TA_RIGHT else 0)
-        self.set_text_style(text_style)
-        self.drawString(
-            left, box.y + (box.height + text_style.leading) / 2 - text_style.fontSize, text
-        )
+        baseline = box.y + (box.height + text_style.leading) / 2 - text_style.fontSize
+        self.draw_text(left, baseline, text, text_style)
 
     def draw_fitted_image(self, path: Path, box: Box, anchor: str) -> None:
         # Given a path, ReportLab embeds a JPEG once and without decoding it.

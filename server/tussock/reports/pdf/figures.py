@@ -29,9 +29,14 @@ class Figure(Flowable):  # type: ignore[misc]
         self.draw_content(self.canv)
 
 
-def keep_whole(flowable: Flowable) -> Figure:
-    """Return flowable as a figure, which never splits across pages, with a gap below it."""
+def keep_whole(flowable: Flowable) -> Flowable:
+    """Return flowable as a figure, which never splits across pages, with a gap below it.
+
+    A flowable taller than MAX_FIGURE_HEIGHT is returned unchanged, so that it can still split.
+    """
     width, height = flowable.wrap(style.CONTENT_WIDTH, style.CONTENT_HEIGHT)
+    if height > MAX_FIGURE_HEIGHT:
+        return flowable
     return Figure(width, height + FIGURE_GAP, lambda canvas: flowable.drawOn(canvas, 0, FIGURE_GAP))
 
 

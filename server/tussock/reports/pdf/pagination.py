@@ -8,6 +8,7 @@ from reportlab.platypus import ActionFlowable, CondPageBreak, Flowable, PageBrea
 from tussock.reports.pdf import style
 from tussock.reports.pdf.figures import Figure
 from tussock.reports.pdf.headings import Heading
+from tussock.reports.pdf.tables import MIN_SPLIT_HEIGHT
 
 # Enough for a table's header and the start of its first row.
 MIN_CONTENT_HEIGHT = 70
@@ -35,7 +36,8 @@ def measure_opening(flowables: list[Flowable], start: int) -> float:
             break
         else:
             content_height += measure_height(flowable)
-    return heading_height + min(content_height, MIN_CONTENT_HEIGHT)
+    can_split = content_height >= 2 * MIN_SPLIT_HEIGHT
+    return heading_height + (MIN_CONTENT_HEIGHT if can_split else content_height)
 
 
 def keep_headings_with_content(flowables: list[Flowable]) -> list[Flowable]:

@@ -11,6 +11,7 @@ from tussock.reports.pdf.text import build_text, measure_text
 
 FIRST_CELL = (0, 0)
 LAST_CELL = (-1, -1)
+# The least of a table on either side of a page break. Less would be a lone row or label.
 MIN_SPLIT_HEIGHT = 60
 MAX_UNBROKEN_WIDTH = 110
 # Text this short, such as a date, counts as one word.
@@ -26,10 +27,12 @@ ROW_RULES = ("LINEBELOW", FIRST_CELL, LAST_CELL, 0.5, style.RULE_COLOR)
 
 class FlowingTable(Table):  # type: ignore[misc]
     def split(self, available_width: float, available_height: float) -> Any:
-        # A split in less height would leave a label on one page and its value on the next.
-        if available_height < MIN_SPLIT_HEIGHT:
+        # ReportLab measures a long table only as far as the height that it is given.
+        _, height = self.wrap(available_width, available_height + MIN_SPLIT_HEIGHT)
+        first_part_height = min(available_height, height - MIN_SPLIT_HEIGHT)
+        if first_part_height < MIN_SPLIT_HEIGHT:
             return []
-        return super().split(available_width, available_height)
+        return super().split(available_width, first_part_height)
 
 
 class Cell(NamedTuple):

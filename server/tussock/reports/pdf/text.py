@@ -4,17 +4,20 @@ import re
 from xml.sax.saxutils import escape
 
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable, Paragraph
 
 from tussock.reports.pdf import style
+from tussock.reports.pdf.font_runs import CJK_RUN, measure_width, select_cjk_font
 
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
 
 
 def escape_text(text: str) -> str:
     """Return Paragraph markup that prints text literally and keeps its line breaks."""
-    return escape(CONTROL_CHARACTERS.sub("", text)).replace("\n", "<br/>")
+    markup = escape(CONTROL_CHARACTERS.sub("", text)).replace("\n", "<br/>")
+    return CJK_RUN.sub(
+        lambda run: f'<font name="{select_cjk_font(run[0])}">{run[0]}</font>', markup
+    )
 
 
 def build_text(text: str, text_style: ParagraphStyle = style.BODY) -> Flowable:
@@ -22,7 +25,7 @@ def build_text(text: str, text_style: ParagraphStyle = style.BODY) -> Flowable:
 
 
 def measure_text(text: str, text_style: ParagraphStyle) -> float:
-    return float(stringWidth(text, text_style.fontName, text_style.fontSize))
+    return measure_width(text, text_style.fontName, text_style.fontSize)
 
 
 def truncate_text(text: str, text_style: ParagraphStyle, max_width: float) -> str:

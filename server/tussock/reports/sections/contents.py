@@ -1,6 +1,6 @@
 """The table of contents."""
 
-from reportlab.platypus import Flowable
+from reportlab.platypus import CondPageBreak, Flowable
 
 from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import ReportCanvas
@@ -13,16 +13,18 @@ from tussock.reports.pdf.text import measure_text, truncate_text
 LEVEL_INDENT = 14
 LEADER_END = style.CONTENT_WIDTH - 26
 BASELINE = 3
+PART_HEIGHT = 21
+SURVEY_HEIGHT = 14
 
 
 def build_entry(part: Part) -> Flowable:
-    text_style, height = (style.BODY, 14) if part.level else (style.BODY_BOLD, 21)
+    text_style = style.BODY if part.level else style.BODY_BOLD
+    height = SURVEY_HEIGHT if part.level else PART_HEIGHT
     left = part.level * LEVEL_INDENT
     title = truncate_text(part.title, text_style, LEADER_END - left - 12)
 
     def draw_entry(canvas: ReportCanvas) -> None:
-        canvas.set_text_style(text_style)
-        canvas.drawString(left, BASELINE, title)
+        canvas.draw_text(left, BASELINE, title, text_style)
         canvas.setStrokeColor(style.RULE_COLOR)
         canvas.setDash(1, 2)
         canvas.line(LEADER_END, BASELINE, left + measure_text(title, text_style) + 6, BASELINE)
@@ -35,4 +37,10 @@ def build_entry(part: Part) -> Flowable:
 
 
 def build_contents(parts: list[Part], brand: Brand) -> list[Flowable]:
-    return [*start_section("Contents", brand), *(build_entry(part) for part in parts)]
+    flowables = start_section("Contents", brand)
+    for part in parts:
+        if not part.level:
+            # A form's name stays on the page of its first survey.
+            flowables.append(CondPageBreak(PART_HEIGHT + SURVEY_HEIGHT))
+        flowables.append(build_entry(part))
+    return flowables

@@ -13,7 +13,7 @@ from tussock.reports.content.formatting import (
 from tussock.reports.content.notes import describe_missing_photos
 from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
-from tussock.reports.pdf.figures import MAX_FIGURE_HEIGHT, build_photo, keep_whole
+from tussock.reports.pdf.figures import build_photo, keep_whole
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand
 from tussock.reports.pdf.tables import FIRST_CELL, LAST_CELL, build_table
@@ -72,8 +72,7 @@ def build_photo_row(entries: list[PhotoEntry], column_count: int, row_height: fl
     ]
     spare_height = photo_height - max(cell[0].height for cell in cells)
     commands = [*GRID_COMMANDS, ("BOTTOMPADDING", FIRST_CELL, LAST_CELL, spare_height)]
-    table = build_table([cells], [width, width + GAP][: len(cells)], commands)
-    return keep_whole(table) if photo_height + caption_height < MAX_FIGURE_HEIGHT else table
+    return keep_whole(build_table([cells], [width, width + GAP][: len(cells)], commands))
 
 
 def build_photo_log(selection: Selection, photos_per_page: int, brand: Brand) -> list[Flowable]:

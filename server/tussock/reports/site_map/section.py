@@ -95,8 +95,7 @@ def build_map(
         for text, box in labels:
             canvas.setFillColor(white, LABEL_BACKING_OPACITY)
             canvas.rect(*box, stroke=False, fill=True)
-            canvas.set_text_style(MAP_LABEL)
-            canvas.drawString(box.x, box.y + 1, text)
+            canvas.draw_text(box.x, box.y + 1, text, MAP_LABEL)
         draw_scale_bar(canvas, projection)
         draw_north_arrow(canvas)
         canvas.setLineWidth(1.5)
