@@ -14,7 +14,7 @@ from tussock.main import create_app
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A new, migrated database on the server of DATABASE_URL."""
+    """A new, migrated database on the server of DATABASE_URL, for this worker process alone."""
     variables = dotenv_values("../.env") | os.environ
     url = make_url(variables.get("DATABASE_URL", "postgresql:///tussock_dev"))
     name = f"tussock_test_{os.getpid()}"
@@ -25,6 +25,7 @@ def database_url():
     engine = create_database_engine(maintenance_url).execution_options(isolation_level="AUTOCOMMIT")
     with engine.connect() as connection:
         connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
         migrate_database(create_database_engine(test_url))
         yield test_url
         connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))

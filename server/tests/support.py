@@ -4,19 +4,20 @@ from dataclasses import dataclass, field, replace
 from types import SimpleNamespace
 from uuid import UUID, uuid4
 
+from argon2 import PasswordHasher, profiles
 from fastapi.testclient import TestClient
 from sqlmodel import Session
 
 from tests.factories import create_id
 from tussock.accounts import tokens
 from tussock.accounts.models import User
-from tussock.accounts.passwords import hash_password
 from tussock.accounts.service import create_empty_org
 from tussock.sync.clock import save_server_rows
-from tussock.templates.service import publish_library
+from tussock.templates.service import load_library, publish_template
 
 PASSWORD = "correct horse battery"
-PASSWORD_HASH = hash_password(PASSWORD)
+# A hash holds its own parameters, so the server verifies this one at the lowest cost.
+PASSWORD_HASH = PasswordHasher.from_parameters(profiles.CHEAPEST).hash(PASSWORD)
 MEMBERS = {
     "admin": ("admin", "Priya Raman"),
     "manager": ("manager", "Dana Whitfield"),
@@ -90,7 +91,9 @@ def create_team(client):
         return SimpleNamespace(org_id=str(org.id), **callers)
 
 
-def add_library(team):
-    """Publish the built-in templates, which most tests do not need, to team's organization."""
+def add_library(team, *library_keys):
+    """Publish the built-in templates of library_keys, or else all, to team's organization."""
+    library = load_library()
     with Session(team.admin.client.app.state.engine) as session, session.begin():
-        publish_library(session, UUID(team.org_id))
+        for key in library_keys or library:
+            publish_template(session, UUID(team.org_id), key, library[key])
