@@ -39,6 +39,12 @@ import { useDraft } from './useDraft';
 // A field that was just added is incomplete by nature, so it shows only errors in what was typed.
 const TYPED_PROPERTIES = ['key', 'range', 'default'];
 
+const HINT_PROPS = { label: 'Hint', help: 'Shown under the label.' };
+const STATEMENT_PROPS = {
+  label: 'Statement to sign',
+  help: 'Shown and printed above the signature.',
+};
+
 /** The settings of the open draft's field or column route.params.draftId. */
 export const FieldEditorScreen = ({ route }) => {
   const { draftId, isNew } = route.params;
@@ -130,8 +136,7 @@ export const FieldEditorScreen = ({ route }) => {
           field={field}
           multiline
           textKey="help"
-          label="Hint"
-          help="Shown under the label."
+          {...(field.isSignature ? STATEMENT_PROPS : HINT_PROPS)}
           onChange={changeField}
         />
         {canHaveDefault(field, scope) && <DefaultField {...settingsProps} />}

@@ -33,6 +33,11 @@ export const SignatureItem = ({
   }
   return (
     <>
+      {isReadOnly && Boolean(help) && (
+        <AppText variant="caption" color="secondaryText">
+          {help}
+        </AppText>
+      )}
       <DrawingView
         drawing={value}
         label={`Signature of ${value.name}`}
