@@ -1,5 +1,5 @@
 const SHALLOW_DEPTH_IN = 12;
-const MAX_DRY_SEASON_DEPTH_IN = 24;
+export const MAX_DRY_SEASON_DEPTH_IN = 24;
 
 // A derivation returns one of these. A depth of 0 means at the surface, not absent.
 const toMet = explanation => ({ explanation });

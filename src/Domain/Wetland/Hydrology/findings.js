@@ -47,7 +47,11 @@ export const calculateHydrologyFindings = ({
   rejections,
   ...observations
 }) => {
-  const derivations = deriveIndicators(observations);
+  const prompts = listPromptedIndicators({ ...observations, site });
+  // A regional prompt replaces the general rule for its indicator.
+  const derivations = deriveIndicators(observations).filter(
+    ({ code }) => !prompts.some(({ codes }) => codes.includes(code)),
+  );
   const derivedMatches = derivations
     .filter(derivation => derivation.explanation)
     .map(({ code, explanation }) => ({
@@ -57,7 +61,7 @@ export const calculateHydrologyFindings = ({
     }));
   const review = reviewIndicators(
     { table, site, checked, rejections },
-    [...derivedMatches, ...listPromptedIndicators({ ...observations, site })],
+    [...derivedMatches, ...prompts],
     Object.fromEntries(
       derivations.map(({ code, contradiction }) => [code, contradiction]),
     ),

@@ -69,6 +69,25 @@ test.each([
 });
 
 test.each([
+  ['AK', 'A1', 40, null],
+  ['AK', 'A1', 41, false],
+  ['AK', 'A13', 30, false],
+  ['NCNE', 'A1', 30, false],
+])(
+  'in %s with soil indicator %s, a water table at %d in makes hydrology %s',
+  (regionCode, soilCode, depthIn, expected) => {
+    const changes = {
+      ...setWaterTable(depthIn),
+      soilIndicators: [{ id: soilCode }],
+    };
+
+    const { wetlandHydrology } = evaluateHydrology(changes, regionCode);
+
+    expect(wetlandHydrology.isPresent).toBe(expected);
+  },
+);
+
+test.each([
   ['NCNE', ['D2'], {}, false],
   ['NCNE', ['D2', 'B10'], {}, true],
   ['NCNE', ['other'], {}, false],

@@ -4,12 +4,15 @@ import {
   sumPercentages,
 } from '../Soil/layerPredicates';
 import { listRuns, parseProfile } from '../Soil/profile';
+import { MAX_DRY_SEASON_DEPTH_IN } from './derivedIndicators';
 
 const MAX_REDOX_DEPTH_IN = 12;
 const MIN_CONCENTRATION_PCT = 2;
 const MAX_THIN_MUCK_IN = 1;
 const SPARSE_COVER_PCT = 5;
 const MAX_AQUITARD_DEPTH_IN = 24;
+const MAX_ALASKA_ORGANIC_DEPTH_IN = 40;
+const ORGANIC_SOIL_CODES = ['A1', 'A2', 'A3'];
 
 const isPoreLining = feature =>
   isConcentration(feature) && ['PL', 'PL/M'].includes(feature.location);
@@ -22,6 +25,7 @@ export const listPromptedIndicators = ({
   localRelief,
   worksheets,
   restrictiveLayerDepthIn,
+  waterTableDepthIn,
 }) => {
   const layers = parseProfile(rows).filter(
     layer => layer.topIn < MAX_REDOX_DEPTH_IN,
@@ -41,6 +45,11 @@ export const listPromptedIndicators = ({
   const herbCoverPct = worksheets?.strata?.find(
     ({ key }) => key === 'herb',
   )?.totalCoverPct;
+  const isDeepAlaskaWaterTable =
+    site.regionCode === 'AK' &&
+    soilCodes.some(code => ORGANIC_SOIL_CODES.includes(code)) &&
+    waterTableDepthIn > MAX_DRY_SEASON_DEPTH_IN &&
+    waterTableDepthIn <= MAX_ALASKA_ORGANIC_DEPTH_IN;
 
   return [
     localRelief === 'Concave' &&
@@ -52,6 +61,11 @@ export const listPromptedIndicators = ({
     soilCodes.includes('A4') && {
       codes: ['C1'],
       explanation: 'The soil indicator A4 Hydrogen Sulfide is checked.',
+    },
+    isDeepAlaskaWaterTable && {
+      codes: ['C2'],
+      explanation: `The water table is at ${waterTableDepthIn} in. In Alaska’s organic soils it can count down to ${MAX_ALASKA_ORGANIC_DEPTH_IN} in.`,
+      condition: 'Only in organic soil, during the dry season or a dry year.',
     },
     poreLiningLayer && {
       codes: ['C3'],
