@@ -1,5 +1,6 @@
 import { carryForward } from '../src/Domain/Form/copyValues';
 import { evaluateForm } from '../src/Domain/Form/evaluateForm';
+import { isRowPending } from '../src/Domain/Form/pendingRows';
 import { FORMULAS } from '../src/Domain/Formula/formulas';
 import { createCopyDraft, toDefinition } from '../src/Domain/Template/drafts';
 import { listFieldEntries } from '../src/Domain/Template/fieldScopes';
@@ -151,6 +152,21 @@ describe('Start from last visit', () => {
     const [view] = startNextVisit('photoPoint', { visitType: 'repeat' }).views;
 
     expect(Object.keys(view)).toEqual(['id', 'bearingDeg', 'baselinePhotos']);
+  });
+
+  test.each([
+    [undefined, true],
+    ['effective', false],
+  ])('a carried control with status %s is pending: %s', (status, expected) => {
+    const { fields } = loadBuiltInTemplate('swpppInspection');
+    const table = fields.find(({ key }) => key === 'erosionControls');
+    const [control] = startNextVisit('swpppInspection').erosionControls;
+
+    const { values } = evaluateBuiltIn('swpppInspection', {
+      erosionControls: [{ ...control, status }],
+    });
+
+    expect(isRowPending(table, values.erosionControls[0])).toBe(expected);
   });
 });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Badge } from '../../../Control/Badge';
 import { AddRow, ListRow } from '../../../Control/ListRow';
 import { isError } from '../../../Domain/Form/evaluateForm';
+import { isRowPending } from '../../../Domain/Form/pendingRows';
 import {
   getRowLabel,
   getRowNoun,
@@ -24,11 +25,27 @@ export const renderIssueBadge = issues => {
   ) : undefined;
 };
 
+const renderPendingBadge = (field, row) =>
+  isRowPending(field, row) ? (
+    <Badge tone="info" icon="clock-outline" label="To do" />
+  ) : undefined;
+
+const describeRows = (field, rows) => {
+  const pendingCount = rows.filter(row => isRowPending(field, row)).length;
+  if (pendingCount > 0) {
+    return `${pendingCount} of ${rows.length} to do`;
+  }
+  return rows.length > 0 ? String(rows.length) : 'None';
+};
+
 export const TableItem = ({ field, path, value, isReadOnly, hasError }) => {
   const rows = value ?? [];
   const issues = useIssuesWithin(path);
   const { canAddRow, addRow, openRow } = useTableRows(field, path);
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  // The crew works through carried rows from the top, so more of them are listed.
+  const [rowLimit, setRowLimit] = useState(
+    field.isCarriedForward ? ROW_COUNT_INCREMENT : INITIAL_ROW_COUNT,
+  );
   const getRowIssues = row =>
     issues.filter(issue => issue.path[path.length] === row.id);
 
@@ -45,7 +62,7 @@ export const TableItem = ({ field, path, value, isReadOnly, hasError }) => {
   return (
     <FieldCard
       field={field}
-      detail={rows.length > 0 ? String(rows.length) : 'None'}
+      detail={describeRows(field, rows)}
       isReadOnly={isReadOnly}
       hasError={hasError}
     >
@@ -63,7 +80,10 @@ export const TableItem = ({ field, path, value, isReadOnly, hasError }) => {
           key={row.id}
           title={`${getRowLabel(field)} ${index + 1}`}
           subtitle={summarizeRow(field, row)}
-          trailing={renderIssueBadge(getRowIssues(row))}
+          trailing={
+            renderIssueBadge(getRowIssues(row)) ??
+            renderPendingBadge(field, row)
+          }
           onPress={() => openRow(row.id)}
         />
       ))}
