@@ -63,8 +63,7 @@ test('building a form', async ({ org, openPhone }) => {
   await builder.addField('Calculation', 'Total span');
   await phone.chooseOption('Formula', 'Total, mean or count of a column');
   await phone.chooseOption('Column', 'Barrels: Span');
-  await phone.chooseOption('Operation', 'A fixed value');
-  await phone.chooseOption('Operation, fixed value', 'Total');
+  await phone.chooseOption('Operation', 'Always “Total”');
   await captureScreen(phone, 'builder-formula');
   await phone.pressButton('Done');
   await phone.selectTab('Preview');

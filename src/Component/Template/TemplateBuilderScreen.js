@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../Control/Button';
 import { ConfirmSheet } from '../../Control/ConfirmSheet';
 import { Footer } from '../../Control/Footer';
 import { Header } from '../../Control/Header';
@@ -83,6 +84,17 @@ export const TemplateBuilderScreen = ({ navigation }) => {
     }
   };
 
+  const saveProps = {
+    label: 'Save form',
+    isBusy: isSaving,
+    onPress: handleSave,
+  };
+
+  const openTypeSheet = () =>
+    draft.fields.length < MAX_FIELD_COUNT
+      ? setOpenSheet('type')
+      : showErrorToast(FIELD_LIMIT_MESSAGE);
+
   const handleAddField = type => {
     const field = createField(type);
     applyEdit(addField, section.key, field);
@@ -126,21 +138,18 @@ export const TemplateBuilderScreen = ({ navigation }) => {
       {tab === 'details' && <BuilderDetails />}
       {tab === 'preview' && <BuilderPreview section={section} />}
       <Footer>
-        <ButtonPair
-          secondary={{
-            icon: 'plus',
-            label: 'Add field',
-            onPress: () =>
-              draft.fields.length < MAX_FIELD_COUNT
-                ? setOpenSheet('type')
-                : showErrorToast(FIELD_LIMIT_MESSAGE),
-          }}
-          primary={{
-            label: 'Save form',
-            isBusy: isSaving,
-            onPress: handleSave,
-          }}
-        />
+        {tab === 'fields' ? (
+          <ButtonPair
+            secondary={{
+              icon: 'plus',
+              label: 'Add field',
+              onPress: openTypeSheet,
+            }}
+            primary={saveProps}
+          />
+        ) : (
+          <Button {...saveProps} />
+        )}
       </Footer>
       {openSheet === 'type' && (
         <FieldTypeSheet

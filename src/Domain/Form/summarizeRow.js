@@ -22,9 +22,12 @@ export const getRowLabel = field => field.rowLabel ?? 'Row';
 export const getRowNoun = field =>
   getRowLabel(field).replace(/^[A-Z](?![A-Z])/, letter => letter.toLowerCase());
 
-/** Returns the first few answers of a table row as one line. */
+/** Returns the identifier and the first few answers of a table row as one line. */
 export const summarizeRow = (field, row) => {
-  const details = field.columns
+  const details = [
+    ...field.columns.filter(column => column.isIdentifier),
+    ...field.columns.filter(column => !column.isIdentifier),
+  ]
     .filter(column => !isFieldHidden(column, row))
     .map(column => describeColumn(column, row));
   return joinDetails(...details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));

@@ -1,4 +1,5 @@
 import { FORMULAS } from '../Formula/formulas';
+import { listBindingOptions } from './bindingOptions';
 import { bindSurveyInputs, createBinding } from './formulaFields';
 
 test('matches a choice field’s options to a formula’s by label', () => {
@@ -23,4 +24,15 @@ test('a custom weekly turbidity average reads the project’s other surveys', ()
   expect(
     bindSurveyInputs(FORMULAS.weeklyTurbidityAverage, { samples }).surveys,
   ).toEqual({ rows: '$surveys', columns: { samples } });
+});
+
+test('offers each value of a choice input as a binding', () => {
+  const input = FORMULAS.siteArea.inputs.find(({ key }) => key === 'shape');
+
+  const { options } = listBindingOptions({ input, scope: { fields: [] } });
+
+  expect(options.flatMap(option => option.binding ?? [])).toEqual([
+    { value: 'ellipse' },
+    { value: 'rectangle' },
+  ]);
 });

@@ -11,10 +11,14 @@ import { formatCount, joinDetails } from '../../../Utils/format';
 import { useDraft } from '../useDraft';
 import { MoveButtons } from './MoveButtons';
 
-const describeField = (field, typeLabel) =>
+const describeType = field => {
+  const label = field.isSignature ? 'Signature' : getFieldType(field).label;
+  return field.unit ? `${label} (${field.unit})` : label;
+};
+
+const describeField = field =>
   joinDetails(
-    field.isSignature ? 'Signature' : typeLabel,
-    field.unit,
+    describeType(field),
     field.options && formatCount(field.options.length, 'option'),
     field.type === 'table' && formatCount(field.columns.length, 'column'),
     field.required && 'Required',
@@ -26,18 +30,37 @@ const describeIssue = (issue, field) =>
     ? issue.message
     : `${getFieldLabel(issue.field)}: ${issue.message}`;
 
-/** The field at index of siblings. It opens its editor or, while isReordering, moves. */
-export const FieldRow = ({ siblings, index, isReordering }) => {
-  const navigation = useNavigation();
-  const { issues, applyEdit } = useDraft();
+const MovableFieldRow = ({ siblings, index }) => {
+  const { applyEdit } = useDraft();
   const field = siblings[index];
-  const type = getFieldType(field);
+
+  return (
+    <View style={[styles.row, styles.reorderingRow]}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.texts}>
+        {getFieldLabel(field)}
+      </AppText>
+      <MoveButtons
+        label={getFieldLabel(field)}
+        index={index}
+        count={siblings.length}
+        onMove={newIndex => applyEdit(moveField, field.draftId, newIndex)}
+      />
+    </View>
+  );
+};
+
+const EditableFieldRow = ({ field }) => {
+  const navigation = useNavigation();
+  const { issues } = useDraft();
   const issue = issues.find(candidate => isIssueWithin(candidate, field));
 
-  const content = (
-    <>
+  return (
+    <Touchable
+      style={styles.row}
+      onPress={() => navigation.push('FieldEditor', { draftId: field.draftId })}
+    >
       <IconTile
-        icon={issue ? 'alert-circle-outline' : type.icon}
+        icon={issue ? 'alert-circle-outline' : getFieldType(field).icon}
         tone={issue ? 'error' : 'success'}
       />
       <View style={styles.texts}>
@@ -48,34 +71,21 @@ export const FieldRow = ({ siblings, index, isReordering }) => {
           variant="secondary"
           color={issue ? 'errorText' : 'secondaryText'}
         >
-          {issue
-            ? describeIssue(issue, field)
-            : describeField(field, type.label)}
+          {issue ? describeIssue(issue, field) : describeField(field)}
         </AppText>
       </View>
-    </>
-  );
-
-  return isReordering ? (
-    <View style={[styles.row, styles.reorderingRow]}>
-      {content}
-      <MoveButtons
-        label={getFieldLabel(field)}
-        index={index}
-        count={siblings.length}
-        onMove={newIndex => applyEdit(moveField, field.draftId, newIndex)}
-      />
-    </View>
-  ) : (
-    <Touchable
-      style={styles.row}
-      onPress={() => navigation.push('FieldEditor', { draftId: field.draftId })}
-    >
-      {content}
       <Icon name="chevron-right" color="secondaryText" />
     </Touchable>
   );
 };
+
+/** The field at index of siblings. It opens its editor or, while isReordering, moves. */
+export const FieldRow = ({ siblings, index, isReordering }) =>
+  isReordering ? (
+    <MovableFieldRow siblings={siblings} index={index} />
+  ) : (
+    <EditableFieldRow field={siblings[index]} />
+  );
 
 const styles = StyleSheet.create({
   row: {

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     marginVertical: -CARD_GAP,
   },
-  title: { flex: 1, marginTop: 0 },
+  title: { flex: 1, paddingTop: 0 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

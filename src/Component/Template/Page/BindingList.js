@@ -4,47 +4,20 @@ import { SelectBox } from '../../../Control/SelectBox';
 import { SelectField } from '../../../Control/SelectField';
 import { FIELD_TYPES } from '../../../Domain/Form/fieldTypes';
 import { getOptions } from '../../../Domain/Form/options';
-import { resolveFields } from '../../../Domain/Template/fieldScopes';
 import {
-  createBinding,
-  getBoundReference,
+  FIXED_VALUE,
+  listBindingOptions,
+  SEVERAL_FIELDS,
+} from '../../../Domain/Template/bindingOptions';
+import {
   getOptionMap,
   isEditableInput,
-  listInputSources,
 } from '../../../Domain/Template/formulaFields';
 import { findRowsScope } from '../../../Domain/Template/references';
 import { toSourceOption } from '../../../Domain/Template/sources';
 import { createStyles } from '../../../Themes/theme';
 import { OptionChecklist } from '../Item/OptionChecklist';
-import { VALUE_INPUT_TYPES, ValueInput } from '../Item/ValueInput';
-
-// What an input can take besides one source.
-const FIXED = {
-  value: '$fixed',
-  label: 'A fixed value',
-  binding: { value: null },
-};
-const SEVERAL = { value: '$several', label: 'Several fields', binding: [] };
-const UNUSED = { value: '$unused', label: 'Not used' };
-const ORIGINAL = { value: '$original', label: 'As the original form sets it' };
-
-/** Returns the value of the option that stands for binding, or null if its field was deleted. */
-const getSelectedValue = (binding, scope, source) => {
-  const reference = getBoundReference(binding);
-  if (source) {
-    return reference;
-  }
-  if (reference) {
-    return resolveFields(scope, reference) ? ORIGINAL.value : null;
-  }
-  if (binding === undefined) {
-    return UNUSED.value;
-  }
-  if (Array.isArray(binding)) {
-    return SEVERAL.value;
-  }
-  return 'value' in binding ? FIXED.value : ORIGINAL.value;
-};
+import { ValueInput } from '../Item/ValueInput';
 
 const describeUnitMismatch = (input, source) =>
   input.unit &&
@@ -73,27 +46,12 @@ const OptionMapEditor = ({ input, source, binding, onChange }) => {
 
 const BindingEditor = ({ field, input, binding, scope, onChange }) => {
   const styles = useStyles();
-  const sources = listInputSources(input, scope, field);
-  const wholeSources = sources.filter(
-    ({ isList }) => Boolean(isList) === Boolean(input.isList),
-  );
-  const itemSources = input.options
-    ? []
-    : sources.filter(candidate => !wholeSources.includes(candidate));
-  const source = wholeSources.find(
-    ({ reference }) => reference === getBoundReference(binding),
-  );
-  const selectedValue = getSelectedValue(binding, scope, source);
-  const options = [
-    ...wholeSources.map(candidate => ({
-      ...toSourceOption(candidate),
-      binding: createBinding(input, candidate),
-    })),
-    itemSources.length > 0 && SEVERAL,
-    !input.isList && VALUE_INPUT_TYPES.includes(input.type) && FIXED,
-    input.isOptional && UNUSED,
-    selectedValue === ORIGINAL.value && ORIGINAL,
-  ].filter(Boolean);
+  const { options, selectedValue, source, itemSources } = listBindingOptions({
+    field,
+    input,
+    binding,
+    scope,
+  });
 
   return (
     <FieldFrame
@@ -116,7 +74,7 @@ const BindingEditor = ({ field, input, binding, scope, onChange }) => {
           onChange(options.find(option => option.value === value).binding)
         }
       />
-      {selectedValue === FIXED.value && (
+      {selectedValue === FIXED_VALUE && (
         <ValueInput
           definition={input}
           label={`${input.label}, fixed value`}
@@ -124,7 +82,7 @@ const BindingEditor = ({ field, input, binding, scope, onChange }) => {
           onChange={value => onChange({ value })}
         />
       )}
-      {selectedValue === SEVERAL.value && (
+      {selectedValue === SEVERAL_FIELDS && (
         <OptionChecklist
           label={`${input.label}, fields`}
           options={itemSources.map(toSourceOption)}

@@ -32,7 +32,7 @@ const SUMMARY_TYPES = [
 ];
 const LAYOUT_OPTIONS = [
   { value: NONE, label: 'General' },
-  { value: 'agencyForm', label: 'Numbered, like an agency form' },
+  { value: 'agencyForm', label: 'Boxed, like an agency form' },
 ];
 
 const listLayoutOptions = ({ originalReportLayout: value }) =>

@@ -26,7 +26,7 @@ const DependentsNotice = ({ field }) => {
     labels.length > 0 && (
       <Notice
         tone="warning"
-        title="These use it and will need a fix:"
+        title="You will then need to fix:"
         message={labels.join(', ')}
       />
     )

@@ -49,10 +49,14 @@ export const FieldTypeSheet = ({
 };
 
 const useStyles = createStyles(colors => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 8,
+  },
   tile: {
-    flexBasis: '40%',
-    flexGrow: 1,
+    width: '48.5%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

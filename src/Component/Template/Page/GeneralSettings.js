@@ -56,8 +56,8 @@ export const PlacementSettings = ({ field, scope, onChange }) => {
   );
 };
 
-/** How a field's answer is stored, carried forward and withheld. */
-export const DataSettings = ({ field, errors, onChange, onEditKey }) => {
+/** How a field's answer is stored, listed, carried forward and withheld. */
+export const DataSettings = ({ field, scope, errors, onChange, onEditKey }) => {
   const { draft } = useDraft();
   return (
     <>
@@ -80,6 +80,15 @@ export const DataSettings = ({ field, errors, onChange, onEditKey }) => {
             <AppText>{field.key}</AppText>
           )}
         </FieldFrame>
+        {field.type === 'text' && (
+          <FlagRow
+            field={field}
+            flagKey="isIdentifier"
+            label={scope.owner ? 'Names the row' : 'Names the survey'}
+            description="The crew’s own ID, such as W-1. Lists, maps and the photo log show it"
+            onChange={onChange}
+          />
+        )}
         {Boolean(draft.properties.followUpLabel) &&
           field.type !== 'computed' &&
           !field.isSignature && (
