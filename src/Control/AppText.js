@@ -1,6 +1,10 @@
+import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 import { createStyles } from '../Themes/theme';
-import { TEXT_VARIANTS } from '../Themes/typography';
+import { MAX_VARIANT_FONT_SCALES, TEXT_VARIANTS } from '../Themes/typography';
+
+/** The maxFontSizeMultiplier of each AppText inside it, or null for that of its variant. */
+export const MaxFontScaleContext = createContext(null);
 
 /** Text in a named variant and a named color token. */
 export const AppText = ({
@@ -11,8 +15,10 @@ export const AppText = ({
 }) => {
   const variantStyles = useVariantStyles();
   const colorStyles = useColorStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale ?? MAX_VARIANT_FONT_SCALES[variant]}
       {...textProps}
       style={[variantStyles[variant], colorStyles[color], style]}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../Themes/colors';
 import { useColors } from '../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../Themes/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,7 +11,12 @@ export const Badge = ({ label, icon, tone = 'neutral', style }) => {
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="captionStrong" color={color} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -25,7 +31,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: 13,
+    borderRadius: 17,
   },
   label: { flexShrink: 1 },
 });

@@ -54,7 +54,9 @@ const useStyles = createStyles(colors => ({
     overflow: 'hidden',
   },
   padded: { padding: 16, gap: 16 },
+  // The padding replaces the border, so that a recycled row keeps its measured height.
   openTop: {
+    paddingTop: 1,
     borderTopWidth: 0,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,

@@ -1,25 +1,25 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN } from '../Themes/metrics';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useContentInset } from '../Themes/layout';
+import { RADIUS } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../Themes/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const SELECTED_CHIP_OFFSET = 96;
-
 /** A scrolling row of chips, one of them selected. chips is [{ value, label, icon? }]. */
 export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const paddingHorizontal = useContentInset();
   const scrollRef = useRef(null);
   const [chipOffsets, setChipOffsets] = useState({});
   const selectedOffset = chipOffsets[value] ?? 0;
 
   useEffect(() => {
-    scrollRef.current.scrollTo({
-      x: Math.max(0, selectedOffset - SELECTED_CHIP_OFFSET),
-    });
-  }, [selectedOffset]);
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - width / 3) });
+  }, [selectedOffset, width]);
 
   return (
     <View style={hasSurface && styles.surface}>
@@ -28,9 +28,8 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={CONTENT_COLUMN}
       >
-        <View role="tablist" style={styles.row}>
+        <View role="tablist" style={[styles.row, { paddingHorizontal }]}>
           {chips.map(chip => {
             const isSelected = chip.value === value;
             return (
@@ -59,6 +58,7 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
                   <AppText
                     variant="label"
                     color={isSelected ? 'onPrimary' : 'text'}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                   >
                     {chip.label}
                   </AppText>
@@ -78,12 +78,7 @@ const useStyles = createStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  row: {
-    flexDirection: 'row',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 6,
-  },
+  row: { flexDirection: 'row', gap: 8, paddingVertical: 6 },
   target: { justifyContent: 'center' },
   chip: {
     minHeight: 40,

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet, useCloseSheet } from './Sheet';
@@ -24,8 +25,13 @@ export const ConfirmSheet = ({
     <SheetButton
       label={confirmLabel}
       variant={isDestructive ? 'danger' : 'primary'}
+      style={styles.confirm}
       onPress={onConfirm}
     />
     <SheetButton label={cancelLabel} variant="text" />
   </Sheet>
 );
+
+const styles = StyleSheet.create({
+  confirm: { marginTop: 8, marginBottom: -8 },
+});

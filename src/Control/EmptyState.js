@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { TONES } from '../Themes/colors';
 import { RADIUS } from '../Themes/metrics';
 import { createStyles, useColors } from '../Themes/theme';
@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Contours } from './Contours';
 import { Icon } from './Icon';
+import { ProgressBar } from './ProgressBar';
 
 /** A picture, a heading, one sentence and at most one action, given as Button props. */
 export const EmptyState = ({
@@ -14,6 +15,7 @@ export const EmptyState = ({
   message,
   action,
   tone = 'success',
+  children,
 }) => {
   const styles = useStyles();
   const colors = useColors();
@@ -43,6 +45,7 @@ export const EmptyState = ({
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </ScrollView>
   );
 };
@@ -71,13 +74,39 @@ export const ErrorState = ({
   />
 );
 
+/** Work that the user waits for. progress runs from 0 to 1, or is null while it is unknown. */
+export const ProgressState = ({ icon, title, message, progress }) => {
+  const styles = useStyles();
+  const colors = useColors();
+  const isKnown = progress !== null;
+  return (
+    <EmptyState
+      icon={icon}
+      title={title}
+      message={isKnown ? `${Math.round(progress * 100)}% downloaded` : message}
+    >
+      <View style={styles.progress}>
+        {isKnown ? (
+          <ProgressBar label={title} progress={progress} />
+        ) : (
+          <ActivityIndicator
+            aria-label={title}
+            size="large"
+            color={colors.primary}
+          />
+        )}
+      </View>
+    </EmptyState>
+  );
+};
+
 const useStyles = createStyles(() => ({
   content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    padding: 32,
+    padding: 24,
     paddingBottom: 72,
   },
   picture: {
@@ -91,4 +120,5 @@ const useStyles = createStyles(() => ({
   },
   text: { width: '100%', maxWidth: 320, textAlign: 'center' },
   action: { marginTop: 12 },
+  progress: { width: 240, height: 52, justifyContent: 'center' },
 }));

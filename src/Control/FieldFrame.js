@@ -1,17 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
-/** An input's label and help above it, and its error or warning below it. */
+/**
+ * An input's label and help above it, and its error or warning below it. isReadOnly mutes the label,
+ * so that the answer stands out.
+ */
 export const FieldFrame = ({
   label,
   isRequired,
+  isReadOnly,
   help,
   error,
   warning,
   children,
 }) => (
-  <View style={styles.frame}>
-    <AppText variant="label">{isRequired ? `${label} *` : label}</AppText>
+  <View style={isReadOnly ? styles.readOnlyFrame : styles.frame}>
+    <AppText
+      variant={isReadOnly ? 'secondary' : 'label'}
+      color={isReadOnly ? 'secondaryText' : 'text'}
+    >
+      {isRequired ? `${label}\u00A0*` : label}
+    </AppText>
     {Boolean(help) && (
       <AppText variant="caption" color="secondaryText">
         {help}
@@ -31,4 +40,7 @@ export const FieldFrame = ({
   </View>
 );
 
-const styles = StyleSheet.create({ frame: { gap: 6 } });
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  readOnlyFrame: { gap: 2 },
+});

@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentInset } from '../Themes/layout';
 import { RADIUS, SCREEN_MARGIN } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
 import { Button } from './Button';
@@ -6,8 +7,9 @@ import { Button } from './Button';
 export const FloatingButton = ({ icon = 'plus', ...buttonProps }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const contentInset = useContentInset();
   const position = {
-    right: insets.right + SCREEN_MARGIN,
+    right: Math.max(insets.right + SCREEN_MARGIN, contentInset),
     bottom: insets.bottom + SCREEN_MARGIN,
   };
   return (

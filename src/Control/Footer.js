@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SCREEN_MARGIN } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../Themes/typography';
+import { MaxFontScaleContext } from './AppText';
 
 /** The fixed bar that holds a form's main action. */
 export const Footer = ({ children }) => {
@@ -9,7 +11,9 @@ export const Footer = ({ children }) => {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-      <View style={styles.content}>{children}</View>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.content}>{children}</View>
+      </MaxFontScaleContext>
     </View>
   );
 };

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SCREEN_MARGIN, TOUCH_TARGET } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../Themes/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -51,6 +52,7 @@ export const Header = ({
             variant="header"
             color="onHeader"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -60,6 +62,7 @@ export const Header = ({
               variant="caption"
               color="onHeaderSecondary"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.title}
             >
               {subtitle}
@@ -81,7 +84,7 @@ const useStyles = createStyles(colors => ({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 4,
+    padding: 4,
   },
   side: { width: TOUCH_TARGET },
   titles: { flex: 1 },

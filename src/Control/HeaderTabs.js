@@ -24,6 +24,7 @@ export const HeaderTabs = ({ tabs, value, onChange }) => {
               <AppText
                 variant="label"
                 color={isSelected ? 'onHeaderSelection' : 'onHeader'}
+                adjustsFontSizeToFit
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
               >

@@ -1,7 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useColors } from '../Themes/theme';
 
-export const Icon = ({ name, size = 24, color = 'text' }) => {
+export const Icon = ({ name, size = 24, color = 'text', style }) => {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -9,6 +9,7 @@ export const Icon = ({ name, size = 24, color = 'text' }) => {
       name={name}
       size={size}
       color={colors[color]}
+      style={style}
     />
   );
 };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { TONES } from '../Themes/colors';
+import { useIsCompact } from '../Themes/layout';
 import { RADIUS } from '../Themes/metrics';
 import { createStyles, useColors } from '../Themes/theme';
 import { Icon } from './Icon';
@@ -13,6 +14,10 @@ export const IconTile = ({ icon, tone = 'success' }) => {
     </View>
   );
 };
+
+/** An IconTile that only decorates its row, and leaves its room to the text on a compact screen. */
+export const OptionalIconTile = iconTileProps =>
+  useIsCompact() ? null : <IconTile {...iconTileProps} />;
 
 const useStyles = createStyles(() => ({
   tile: {

@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+// Buttons of equal width hold this many characters in a row on the narrowest screen.
+const MAX_EQUAL_WIDTH_CHARACTER_COUNT = 16;
 
 /** Radio buttons side by side, for a few short options. options is [{ value, label }]. */
 export const OptionButtons = ({
@@ -14,6 +17,12 @@ export const OptionButtons = ({
   onChange,
 }) => {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const hasEqualWidths = options.every(
+    option =>
+      option.label.length * options.length * fontScale <=
+      MAX_EQUAL_WIDTH_CHARACTER_COUNT,
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => {
@@ -26,12 +35,20 @@ export const OptionButtons = ({
             aria-checked={isSelected}
             style={[
               styles.option,
+              hasEqualWidths && styles.equalWidth,
               hasError && styles.invalid,
               isSelected && styles.selected,
             ]}
             onPress={() => onChange(option.value)}
           >
-            {isSelected && <Icon name="check" size={18} color="onPrimary" />}
+            {isSelected && (
+              <Icon
+                name="check-circle"
+                size={14}
+                color="onPrimary"
+                style={styles.checkMark}
+              />
+            )}
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'text'}
@@ -55,19 +72,19 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingVertical: 2,
-    paddingHorizontal: 11,
+    paddingVertical: 12,
+    paddingHorizontal: 8,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: RADIUS.input,
+    backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: 0 },
   invalid: { borderWidth: 2, borderColor: colors.errorText },
-  // The check mark takes the place of the padding, so that selecting moves nothing.
   selected: {
-    paddingHorizontal: 1,
     backgroundColor: colors.primary,
     borderColor: colors.primary,
   },
+  checkMark: { position: 'absolute', top: 3, right: 3 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyles } from '../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../Themes/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
@@ -9,9 +10,10 @@ export const SearchBox = ({ label, value, onChangeText, ...textBoxProps }) => {
   return (
     <TextBox
       style={styles.box}
+      placeholder={label}
       {...textBoxProps}
       label={label}
-      placeholder={label}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       value={value}
       autoCapitalize="none"
       autoCorrect={false}

@@ -36,6 +36,12 @@ export const SelectBox = ({
     maxHeight: height * 0.75,
   };
 
+  const heading = (
+    <AppText variant="label" color="secondaryText" style={styles.heading}>
+      {label}
+    </AppText>
+  );
+
   const renderItem = (item, isSelected) => (
     <View style={styles.item}>
       <AppText
@@ -63,7 +69,10 @@ export const SelectBox = ({
         searchPlaceholderTextColor={colors.secondaryText}
         autoScroll={false}
         // An enclosing list drops its later items while a list inside it has unrendered ones.
-        flatListProps={{ initialNumToRender: items.length }}
+        flatListProps={{
+          initialNumToRender: items.length,
+          ListHeaderComponent: heading,
+        }}
         activeColor={colors.successFill}
         backgroundColor={colors.scrim}
         style={styles.dropdown}
@@ -97,8 +106,11 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  heading: { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 4 },
   search: {
     height: TOUCH_TARGET,
+    margin: 12,
+    marginBottom: 0,
     borderRadius: RADIUS.input,
     borderColor: colors.inputBorder,
     fontFamily: FONTS.regular,

@@ -12,9 +12,10 @@ import { LegacyScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS } from '../Themes/metrics';
 import { createStyles } from '../Themes/theme';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
+const MAX_SHEET_WIDTH = 560;
 const RELAYOUT_DELAY_MS = 150;
 const MODAL_DISMISSAL_DELAY_MS = 100;
 
@@ -58,7 +59,8 @@ const SheetScrollView = ({ children }) => {
       bounces={false}
       keyboardShouldPersistTaps="handled"
     >
-      {children}
+      {/* A sheet that a footer opens does not inherit the footer's limit. */}
+      <MaxFontScaleContext value={null}>{children}</MaxFontScaleContext>
     </LegacyScrollView>
   );
 };
@@ -136,6 +138,7 @@ export const Sheet = ({
 const useStyles = createStyles(colors => ({
   sheet: {
     ...CONTENT_COLUMN,
+    maxWidth: MAX_SHEET_WIDTH,
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -148,12 +151,13 @@ const useStyles = createStyles(colors => ({
   },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    gap: 6,
     paddingHorizontal: 20,
     paddingTop: 12,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   content: {
     gap: 12,
     paddingHorizontal: 20,

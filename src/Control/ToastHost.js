@@ -1,34 +1,43 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { TONES } from '../Themes/colors';
-import { RADIUS } from '../Themes/metrics';
-import { createStyles, useColors } from '../Themes/theme';
+import { RADIUS, SCREEN_MARGIN } from '../Themes/metrics';
+import { createStyles } from '../Themes/theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
-const FOOTER_CLEARANCE = 132;
+const FOOTER_CLEARANCE = 152;
 
 const ToastCard = ({ type, text1, isVisible, hide, props: { action } }) => {
   const styles = useStyles();
-  const borderLeftColor = useColors()[TONES[type].text];
   if (!isVisible) {
     return null;
   }
+  const isError = type === 'error';
   return (
-    <View role="alert" style={[styles.toast, { borderLeftColor }]}>
-      <AppText variant="label" style={styles.message}>
+    <View role="alert" style={[styles.toast, isError && styles.error]}>
+      <Icon
+        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+        size={22}
+        color={isError ? 'surface' : 'inversePrimary'}
+      />
+      <AppText variant="label" color="surface" style={styles.message}>
         {text1}
       </AppText>
       {action && (
-        <Button
-          variant="text"
-          label={action.label}
+        <Touchable
+          aria-label={action.label}
+          style={styles.action}
           onPress={() => {
             hide();
             action.onPress();
           }}
-        />
+        >
+          <AppText variant="bodyStrong" color="inversePrimary">
+            {action.label}
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
@@ -54,16 +63,17 @@ export const ToastHost = () => {
 
 const useStyles = createStyles(colors => ({
   toast: {
-    width: '92%',
     maxWidth: 480,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderLeftWidth: 6,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    gap: 10,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  message: { flex: 1, padding: 16 },
+  error: { backgroundColor: colors.errorText },
+  message: { flexShrink: 1, paddingVertical: 14 },
+  action: { alignItems: 'flex-end', justifyContent: 'center', paddingLeft: 8 },
 }));

@@ -28,3 +28,14 @@ export const TEXT_VARIANTS = {
   result: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38 },
   display: { fontFamily: FONTS.bold, fontSize: 36, lineHeight: 44 },
 };
+
+/** Large variants grow less than body text at a large system text size. */
+export const MAX_VARIANT_FONT_SCALES = {
+  scientificTitle: 1.7,
+  title: 1.7,
+  result: 1.5,
+  display: 1.3,
+};
+
+/** Limits text in badges and in bars that do not scroll, which would crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;

@@ -4,7 +4,7 @@ import { Button } from '../../Control/Button';
 import { Card, RowCard } from '../../Control/Card';
 import { FormScrollView } from '../../Control/FormScrollView';
 import { Header } from '../../Control/Header';
-import { IconTile } from '../../Control/IconTile';
+import { OptionalIconTile } from '../../Control/IconTile';
 import { ListRow } from '../../Control/ListRow';
 import { OptionButtons } from '../../Control/OptionButtons';
 import { Screen } from '../../Control/Screen';
@@ -50,7 +50,7 @@ export const SettingsScreen = ({ navigation }) => {
       <FormScrollView>
         <RowCard>
           <ListRow
-            leading={<IconTile icon="account-outline" />}
+            leading={<OptionalIconTile icon="account-outline" />}
             title={user.displayName}
             subtitle={`${ROLE_LABELS[user.role]}\n${user.email}`}
           />

@@ -1,7 +1,7 @@
 import { RowCard } from '../../Control/Card';
 import { FormScrollView } from '../../Control/FormScrollView';
 import { Header } from '../../Control/Header';
-import { IconTile } from '../../Control/IconTile';
+import { OptionalIconTile } from '../../Control/IconTile';
 import { ListRow } from '../../Control/ListRow';
 import { Notice } from '../../Control/Notice';
 import { QueryView } from '../../Control/QueryView';
@@ -45,7 +45,7 @@ export const PlantListScreen = ({ navigation }) => {
           <ListRow
             key={plantList.id}
             leading={
-              <IconTile
+              <OptionalIconTile
                 icon="sprout-outline"
                 tone={plantList.isStarter ? 'neutral' : 'success'}
               />

@@ -58,6 +58,7 @@ export const SurveyLinkScreen = ({ navigation, route }) => {
       >
         <SearchBox
           label="Search by name, form or author"
+          placeholder="Name, form or author"
           value={query}
           onChangeText={setQuery}
         />

@@ -1,8 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../Control/AppText';
-import { EmptyState, ErrorState } from '../../../Control/EmptyState';
-import { ProgressBar } from '../../../Control/ProgressBar';
+import {
+  EmptyState,
+  ErrorState,
+  ProgressState,
+} from '../../../Control/EmptyState';
 import { useDisableSwipeBack } from '../../../Hooks/useDisableSwipeBack';
 import { useMediaFile, useTransferProgress } from '../../../Hooks/useMediaFile';
 import { selectIsOnline } from '../../../Redux/syncSlice';
@@ -11,23 +13,19 @@ import { useColors } from '../../../Themes/theme';
 const LoadingState = ({ owner }) => {
   const colors = useColors();
   const progress = useTransferProgress(owner);
-  return (
-    <View style={styles.loading}>
-      {progress === null ? (
-        <ActivityIndicator
-          aria-label="Opening"
-          size="large"
-          color={colors.primary}
-        />
-      ) : (
-        <>
-          <AppText variant="bodyStrong" style={styles.text}>
-            Downloading {Math.round(progress * 100)}%
-          </AppText>
-          <ProgressBar label="Download" progress={progress} />
-        </>
-      )}
-    </View>
+  return progress === null ? (
+    <ActivityIndicator
+      aria-label="Opening"
+      size="large"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  ) : (
+    <ProgressState
+      icon="cloud-download-outline"
+      title="Saving to this phone"
+      progress={progress}
+    />
   );
 };
 
@@ -58,13 +56,4 @@ export const MediaFileView = ({ owner, children }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  loading: {
-    flex: 1,
-    width: 240,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: 12,
-  },
-  text: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ spinner: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { GroupedList } from '../../../Control/GroupedList';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { ListRow } from '../../../Control/ListRow';
 import { usePullToRefresh } from '../../../Hooks/usePullToRefresh';
 import { formatDayAndTime, joinDetails } from '../../../Utils/format';
@@ -22,7 +22,7 @@ export const ConflictList = ({ conflicts }) => {
   const refreshProps = usePullToRefresh();
   const renderConflict = conflict => (
     <ListRow
-      leading={<IconTile icon="source-branch" tone="error" />}
+      leading={<OptionalIconTile icon="source-branch" tone="error" />}
       title={conflict.name}
       subtitle={joinDetails(
         conflict.authorName,

@@ -1,5 +1,5 @@
 import { IconButton } from '../../../Control/IconButton';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { ProgressBar } from '../../../Control/ProgressBar';
 import { describeDocument, isPdf } from '../../../Domain/Media/documents';
 import { getFileState } from '../../../Domain/Media/fileStates';
@@ -15,7 +15,7 @@ export const DocumentRow = ({ document, onOpen, onDownload, onOpenMenu }) => {
     <>
       <FileRow
         picture={
-          <IconTile
+          <OptionalIconTile
             icon={isPdf(document) ? 'file-document-outline' : 'image-outline'}
           />
         }

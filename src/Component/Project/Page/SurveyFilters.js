@@ -43,6 +43,7 @@ export const SurveyFilters = ({
         <View style={styles.search}>
           <SearchBox
             label="Search by name, form or author"
+            placeholder="Name, form or author"
             value={query}
             onChangeText={onQueryChange}
           />

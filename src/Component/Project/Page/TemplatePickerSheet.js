@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { AddRow } from '../../../Control/ListRow';
 import { SheetRow } from '../../../Control/MenuSheet';
 import { Sheet } from '../../../Control/Sheet';
@@ -28,7 +28,9 @@ export const TemplatePickerSheet = ({ project, onSelect, onClose }) => {
         <SheetRow
           key={template.id}
           aria-label={template.name}
-          leading={<IconTile icon={getDiscipline(template.discipline).icon} />}
+          leading={
+            <OptionalIconTile icon={getDiscipline(template.discipline).icon} />
+          }
           title={template.name}
           subtitle={template.description}
           onPress={() => onSelect(template)}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
 import { RowCard } from '../../../Control/Card';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { ListRow } from '../../../Control/ListRow';
 import {
   formatBytes,
@@ -20,7 +20,7 @@ export const ReportCard = ({ report, onPress }) => (
         formatDayAndTime(report.createdAt),
         report.authorName,
       )}
-      leading={<IconTile icon="file-document-outline" />}
+      leading={<OptionalIconTile icon="file-document-outline" />}
       onPress={onPress}
     />
     <View style={styles.details}>

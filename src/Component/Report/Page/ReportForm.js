@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../Control/Button';
 import { ConfirmSheet } from '../../../Control/ConfirmSheet';
+import { ProgressState } from '../../../Control/EmptyState';
 import { Footer } from '../../../Control/Footer';
 import { FormScrollView } from '../../../Control/FormScrollView';
 import { Notice } from '../../../Control/Notice';
@@ -14,7 +15,6 @@ import { useBuild } from '../useBuild';
 import { ConfidentialOption } from './ConfidentialOption';
 import { ExportFormats, ExportResult } from './ExportViews';
 import { PdfOptions } from './PdfOptions';
-import { ProgressView } from './ProgressView';
 import { SelectionNotices } from './SelectionNotices';
 
 const OUTPUT_OPTIONS = [
@@ -77,7 +77,8 @@ export const ReportForm = ({
 
   if (build.isRunning) {
     return (
-      <ProgressView
+      <ProgressState
+        icon="file-cog-outline"
         title={`Making your ${output}`}
         message={`Putting together ${formatCount(surveyIds.length, 'survey')}.`}
         progress={build.progress}

@@ -70,6 +70,7 @@ export const FormField = memo(({ field, parentPath }) => {
     <FieldFrame
       label={field.label}
       isRequired={field.required && !isReadOnly}
+      isReadOnly={isReadOnly}
       help={!isReadOnly && field.help}
       error={joinMessages(issues.filter(isError))}
       warning={joinMessages(issues.filter(issue => !isError(issue)))}

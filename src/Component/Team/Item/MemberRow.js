@@ -1,4 +1,4 @@
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { ListRow } from '../../../Control/ListRow';
 import { ROLE_LABELS } from '../../../Domain/Account/roles';
 
@@ -18,9 +18,9 @@ export const MemberRow = ({ member, isCurrentUser, onPress }) => {
     <ListRow
       leading={
         member.isActive ? (
-          <IconTile icon={ROLE_ICONS[member.role]} />
+          <OptionalIconTile icon={ROLE_ICONS[member.role]} />
         ) : (
-          <IconTile icon="account-off-outline" tone="neutral" />
+          <OptionalIconTile icon="account-off-outline" tone="neutral" />
         )
       }
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}

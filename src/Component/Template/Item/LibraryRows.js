@@ -1,5 +1,5 @@
 import { Badge } from '../../../Control/Badge';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { ListRow } from '../../../Control/ListRow';
 import { getDiscipline } from '../../../Domain/Project/disciplines';
 import { describeVersion, getDraftName } from '../../../Domain/Template/labels';
@@ -19,7 +19,7 @@ export const TemplateRow = ({ template, onPress }) => {
   return (
     <ListRow
       leading={
-        <IconTile
+        <OptionalIconTile
           icon={discipline.icon}
           tone={template.isRetired ? 'neutral' : 'success'}
         />
@@ -38,7 +38,7 @@ export const TemplateRow = ({ template, onPress }) => {
 
 export const DraftRow = ({ draft, onPress }) => (
   <ListRow
-    leading={<IconTile icon="pencil-outline" tone="warning" />}
+    leading={<OptionalIconTile icon="pencil-outline" tone="warning" />}
     title={getDraftName(draft)}
     subtitle={`Edited ${formatElapsedTime(draft.updatedAt)}`}
     onPress={onPress}

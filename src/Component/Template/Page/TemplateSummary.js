@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
 import { Card } from '../../../Control/Card';
-import { IconTile } from '../../../Control/IconTile';
+import { OptionalIconTile } from '../../../Control/IconTile';
 import { Notice } from '../../../Control/Notice';
 import { getDiscipline } from '../../../Domain/Project/disciplines';
 import { CARD_GAP } from '../../../Themes/metrics';
@@ -16,7 +16,7 @@ export const TemplateSummary = ({ template }) => {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon={discipline.icon} />
+        <OptionalIconTile icon={discipline.icon} />
         <AppText variant="bodyStrong" style={styles.description}>
           {description || discipline.label}
         </AppText>
