@@ -77,7 +77,7 @@ def create_pdf(caller, *surveys, **options):
 
 
 def find_library_template(team, library_key):
-    add_library(team)
+    add_library(team, library_key)
     templates = team.admin.list_records("template")
     return next(template for template in templates if template["libraryKey"] == library_key)
 
