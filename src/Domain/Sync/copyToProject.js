@@ -1,6 +1,6 @@
 import { createId } from '../../Utils/ids';
 
-export const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** A review belongs to the original, so a returned or approved survey's copy is a draft. */
 const clearReview = survey => ({
