@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'timers/promises';
 import { createSurvey } from '../src/Controller/SurveyController';
 import {
   loadSurveyForm,
@@ -53,4 +54,17 @@ export const interceptOnce = ({ routes }, routeKey, handleResponse) => {
     routes[routeKey] = handleRequest;
     return handleResponse(handleRequest(request));
   };
+};
+
+/** Lets concurrent requests to a route overtake its second one, and then calls onResume. */
+export const delaySecondRequest = ({ routes }, routeKey, onResume) => {
+  const handleRequest = routes[routeKey];
+  routes[routeKey] = jest
+    .fn(handleRequest)
+    .mockImplementationOnce(handleRequest)
+    .mockImplementationOnce(async request => {
+      await sleep(0);
+      onResume();
+      return handleRequest(request);
+    });
 };

@@ -3,6 +3,7 @@
 import gc
 from asyncio import Semaphore
 
+import psycopg
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
@@ -65,6 +66,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_semaphore = Semaphore(POOL_SIZE)
     app.add_exception_handler(OperationalError, handle_database_outage)
+    # SQLAlchemy does not wrap the errors of COPY.
+    app.add_exception_handler(psycopg.OperationalError, handle_database_outage)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(

@@ -4,7 +4,11 @@ import { ApiError, UNREACHABLE_MESSAGE } from './client';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {import('./schema').operations} Operations */
 
-const SYNC_TIMEOUT_MS = 120000;
+const SYNC_CONFIG = {
+  timeout: 120000,
+  // An array becomes a repeated parameter, without brackets.
+  paramsSerializer: { indexes: null },
+};
 
 /** The server was restored from a backup, and lacks what it accepted after restoredTo. */
 export class ServerRestoredError extends UserError {
@@ -13,6 +17,24 @@ export class ServerRestoredError extends UserError {
     this.restoredTo = restoredTo;
   }
 }
+
+/** Parses the "lines" format of docs/sync.md. Returns null if text is not a whole page. */
+const parsePageLines = text => {
+  const lines = text.split('\n');
+  let page;
+  try {
+    page = JSON.parse(lines.pop());
+  } catch {
+    return null;
+  }
+  if (lines.length > 0 && lines.length !== page?.records?.length) {
+    return null;
+  }
+  lines.forEach((valuesJson, index) => {
+    page.records[index].valuesJson = valuesJson;
+  });
+  return page;
+};
 
 const readResponse = ({ data }) => {
   if (data?.restoredTo) {
@@ -36,8 +58,8 @@ export const postPush = async (client, { deviceId, recordJsons }, params) => {
     ',',
   )}]}`;
   const config = {
+    ...SYNC_CONFIG,
     params,
-    timeout: SYNC_TIMEOUT_MS,
     // React Native gzips a text body that has this Content-Encoding, off the JavaScript thread.
     // Android removes the header from a binary body, so the app must not compress it first.
     headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
@@ -48,10 +70,16 @@ export const postPush = async (client, { deviceId, recordJsons }, params) => {
 };
 
 /**
+ * A survey in the page has its values as unparsed valuesJson.
+ *
  * @param {Operations['pull_changes']['parameters']['query']} params
  * @returns {Promise<Schemas['PullResponse']>}
  */
 export const getPullPage = async (client, params) =>
   readResponse(
-    await client.get('/sync/pull', { params, timeout: SYNC_TIMEOUT_MS }),
+    await client.get('/sync/pull', {
+      ...SYNC_CONFIG,
+      params: { ...params, format: 'lines' },
+      transformResponse: parsePageLines,
+    }),
   );

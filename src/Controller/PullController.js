@@ -1,4 +1,3 @@
-import { getPullPage } from '../API/SyncAPI';
 import {
   advanceBackfill,
   markProjectAccessLost,
@@ -9,17 +8,16 @@ import {
 import { purgeSyncedProjectRows } from '../Database/projectRows';
 import { selectLocalIds, SYNCED_TABLES } from '../Database/syncedTables';
 import {
-  readCheckpoint,
+  readCheckpoints,
   readPullCursor,
-  writeCheckpoint,
+  writeCheckpoints,
   writePullCursor,
 } from '../Database/syncState';
+import { createCheckpointTracker } from '../Domain/Sync/checkpoints';
 import { toSyncedRecord } from '../Domain/Sync/push';
-import { createRequestSizer } from '../Domain/Sync/requestSize';
 import { EPOCH } from '../Domain/Sync/timestamps';
 import { groupBy } from '../Utils/collections';
-
-const MAX_PAGE_RECORD_COUNT = 1000;
+import { createPageReader } from './PullPageController';
 
 /** Stores pulled records, except over a row with an unsynced edit. */
 const savePulledRecords = async (transaction, records) => {
@@ -63,39 +61,30 @@ const updateProjectAccess = async (transaction, projectIds, since) => {
 };
 
 /**
- * Pulls every page of query, requesting each while the previous one is stored, and returns the
- * last. saveCursor(transaction, page) commits with the page's records, so a crash can repeat a
- * page but never skip one.
+ * Stores every page of query in order, and returns the last. saveCursor(transaction, page) commits
+ * with the page's records, so a crash can repeat a page but never skip one.
  */
-const pullPages = async (
-  { client, database },
-  { query, saveCursor, onPulled },
-) => {
-  const sizer = createRequestSizer(MAX_PAGE_RECORD_COUNT);
-  const requestPage = async (since, checkpoint) => {
-    const params = { ...query, since, checkpoint, limit: sizer.getSize() };
-    return {
-      since,
-      ...(await sizer.measureRequest(getPullPage(client, params))),
-    };
-  };
-  const savePage = async page => {
+const pullPages = async (session, { query, saveCursor, onPulled }) => {
+  const { database } = session;
+  const checkpointTracker = createCheckpointTracker(
+    await readCheckpoints(database),
+  );
+  const readPage = createPageReader(session, query, checkpointTracker);
+  const pullPage = async since => {
+    const page = await readPage(since);
     await database.transact(async transaction => {
       await saveCursor(transaction, page);
       await savePulledRecords(transaction, page.records);
-      await writeCheckpoint(transaction, page.checkpoint);
+      await writeCheckpoints(transaction, checkpointTracker.getCheckpoints());
     });
     onPulled(page.records.length);
+    return page;
   };
 
-  let page = await requestPage(query.since, await readCheckpoint(database));
+  let page = await pullPage(query.since);
   while (page.hasMore) {
-    [page] = await Promise.all([
-      requestPage(page.nextSince, page.checkpoint),
-      savePage(page),
-    ]);
+    page = await pullPage(page.nextSince);
   }
-  await savePage(page);
   return page;
 };
 

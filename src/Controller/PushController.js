@@ -4,16 +4,24 @@ import {
   SYNCED_TABLES,
   TABLES_BY_TYPE,
 } from '../Database/syncedTables';
-import { readCheckpoint, writeCheckpoint } from '../Database/syncState';
+import { readCheckpoints, writeCheckpoints } from '../Database/syncState';
 import { markRejected, selectUpdatedAts } from '../Database/unsyncedRows';
-import { serializeRow, toSyncedRecord } from '../Domain/Sync/push';
+import { createCheckpointTracker } from '../Domain/Sync/checkpoints';
+import {
+  isOrderIndependent,
+  serializeRow,
+  toSyncedRecord,
+} from '../Domain/Sync/push';
 import { createRequestSizer } from '../Domain/Sync/requestSize';
-import { groupBy } from '../Utils/collections';
+import { groupBy, sumBy } from '../Utils/collections';
 import { BYTES_PER_MEGABYTE } from '../Utils/units';
 import { createBatchReader } from './PushBatchController';
 
 // Far below the server's limit, so that a request finishes within its timeout on a slow link.
-const MAX_BATCH_BYTES = 2.5 * BYTES_PER_MEGABYTE;
+const BATCH_BYTE_COUNTS = {
+  initialSize: 0.3 * BYTES_PER_MEGABYTE,
+  maxSize: 2.5 * BYTES_PER_MEGABYTE,
+};
 
 /** Makes the version sent the base of an edit that the user made while it was in flight. */
 const rebaseEdit = async (transaction, table, { sent, serverFields }) => {
@@ -45,11 +53,7 @@ const saveTableResults = async (transaction, table, results) => {
         await rebaseEdit(transaction, table, result);
       }
     } else if (status === 'applied') {
-      syncedVersions.push({
-        id: sent.id,
-        updatedAt: sent.updatedAt,
-        serverFields,
-      });
+      syncedVersions.push({ id: sent.id, serverFields });
     } else if (status === 'rejected') {
       rejections.push({ id: sent.id, syncError: result.reason });
     } else {
@@ -79,39 +83,48 @@ const saveResponse = async ({ database }, run, { rows, response }) => {
       );
       run.isFullyApplied &&= isApplied;
     }
-    await writeCheckpoint(transaction, response.checkpoint);
+    await writeCheckpoints(transaction, run.checkpointTracker.getCheckpoints());
   });
   run.onPushed(rows.length);
 };
 
 const sendBatch = async ({ client }, run, { rows, deviceId }) => {
+  const { syncId, checkpointTracker, sizer } = run;
   const body = { deviceId, recordJsons: rows.map(serializeRow) };
-  const { syncId, checkpoint, sizer } = run;
-  const response = await sizer.measureRequest(
+  const startedAt = Date.now();
+  const response = await checkpointTracker.trackRequest(checkpoint =>
     postPush(client, body, { syncId, checkpoint }),
   );
-  run.checkpoint = response.checkpoint;
+  sizer.recordRequest(
+    sumBy(rows, row => row.data.length),
+    startedAt,
+  );
   return { rows, response };
 };
 
-/** While one request is in flight, the previous response is saved and the next batch is read. */
+/** While requests are in flight, earlier responses are saved and the next batch is read. */
 const pushTable = async (session, run, table) => {
   const readBatch = createBatchReader(session, table);
-  const saveAndReadBatch = async exchange => {
-    if (exchange) {
-      await saveResponse(session, run, exchange);
+  const requests = [];
+  const saveOldestResponses = async maxRemainingCount => {
+    while (requests.length > maxRemainingCount) {
+      await saveResponse(session, run, await requests.shift());
     }
-    return readBatch(run.sizer.getSize());
   };
 
-  let exchange = null;
-  let batch = await saveAndReadBatch(exchange);
-  while (batch || exchange) {
-    [exchange, batch] = await Promise.all([
-      batch && sendBatch(session, run, batch),
-      saveAndReadBatch(exchange),
-    ]);
+  let batch = await readBatch(run.sizer.getSize());
+  while (batch) {
+    if (!isOrderIndependent(batch.rows)) {
+      await saveOldestResponses(0);
+    }
+    const request = sendBatch(session, run, batch);
+    // Its error is thrown when it is the oldest. Later responses then count as lost.
+    request.catch(() => {});
+    requests.push(request);
+    await saveOldestResponses(run.sizer.getConcurrency() - 1);
+    batch = await readBatch(run.sizer.getSize());
   }
+  await saveOldestResponses(0);
 };
 
 /**
@@ -123,8 +136,8 @@ export const pushLocalRecords = async (session, onPushed, syncId) => {
   const run = {
     syncId,
     onPushed,
-    checkpoint: await readCheckpoint(database),
-    sizer: createRequestSizer(MAX_BATCH_BYTES),
+    checkpointTracker: createCheckpointTracker(await readCheckpoints(database)),
+    sizer: createRequestSizer(BATCH_BYTE_COUNTS),
     isFullyApplied: true,
   };
   const unsyncedTypes = (await countLocalRecords(database)).map(

@@ -2,7 +2,7 @@ import { ServerRestoredError } from '../API/SyncAPI';
 import { memberTable } from '../Database/memberTable';
 import { reportTable } from '../Database/reportTable';
 import { countLocalRecords, SYNCED_TABLES } from '../Database/syncedTables';
-import { writeCheckpoint, writePullCursor } from '../Database/syncState';
+import { writeCheckpoints, writePullCursor } from '../Database/syncState';
 import { markUnsyncedAfter } from '../Database/unsyncedRows';
 import { EPOCH } from '../Domain/Sync/timestamps';
 import { sumBy } from '../Utils/collections';
@@ -34,7 +34,7 @@ const prepareRecovery = ({ database }, restoredTo) =>
       await table.purgeRecords(transaction, 'updatedAt > ?', [restoredTo]);
     }
     await writePullCursor(transaction, EPOCH);
-    await writeCheckpoint(transaction, restoredTo);
+    await writeCheckpoints(transaction, [restoredTo]);
   });
 
 const pushAndPull = async (session, onProgress) => {

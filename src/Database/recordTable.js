@@ -1,4 +1,5 @@
 import { getEditBase } from '../Domain/Sync/editBase';
+import { joinJsonObjects } from '../Domain/Sync/json';
 import { calculateUpdatedAt } from '../Domain/Sync/timestamps';
 import { executeForIds, replaceRows, updateRows } from './sql';
 
@@ -17,6 +18,12 @@ const parseRow = ({ data, serverFields, ...syncColumns }) => ({
   ...JSON.parse(serverFields ?? '{}'),
   ...syncColumns,
 });
+
+/** A pulled survey has its values as valuesJson, which is stored without being parsed. */
+const serializeRecord = (record, valuesJson) =>
+  valuesJson
+    ? joinJsonObjects(JSON.stringify(record), `{"values":${valuesJson}}`)
+    : JSON.stringify(record);
 
 /**
  * Returns the queries that every synced table has. The table's name is its record type.
@@ -38,6 +45,7 @@ export const createRecordTable = ({
     syncState,
     syncError,
     receipt,
+    valuesJson,
     ...record
   }) => {
     const columnValues = getColumnValues(record);
@@ -49,7 +57,7 @@ export const createRecordTable = ({
       syncState,
       syncError ?? null,
       receipt ?? null,
-      JSON.stringify(record),
+      serializeRecord(record, valuesJson),
     ];
   };
 
@@ -63,26 +71,22 @@ export const createRecordTable = ({
     );
 
   /**
-   * Marks rows as synced. Each of versions is { id, updatedAt, serverFields }. serverFields gets a
-   * column of its own so that a push never parses or serializes data.
+   * Marks rows as synced. Each of versions is { id, serverFields }. serverFields gets a column of
+   * its own so that a push never parses or serializes data.
    */
   const markSynced = (transaction, versions) =>
     updateRows(
       transaction,
       type,
-      versions.map(
-        ({ id, updatedAt, serverFields: { receipt, ...fields } }) => ({
-          id,
-          baseUpdatedAt: updatedAt,
-          syncState: 'synced',
-          syncError: null,
-          receipt,
-          serverFields: JSON.stringify(fields),
-          ...Object.fromEntries(
-            Object.entries(fields).filter(([key]) => columns.includes(key)),
-          ),
-        }),
-      ),
+      versions.map(({ id, serverFields: { receipt, ...fields } }) => ({
+        id,
+        receipt,
+        serverFields: JSON.stringify(fields),
+        ...Object.fromEntries(
+          Object.entries(fields).filter(([key]) => columns.includes(key)),
+        ),
+      })),
+      ['baseUpdatedAt = updatedAt', "syncState = 'synced'", 'syncError = NULL'],
     );
 
   const selectSql = `SELECT baseUpdatedAt, syncState, syncError, receipt, serverFields, data FROM ${type}`;

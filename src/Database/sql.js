@@ -2,6 +2,8 @@ import { splitIntoChunks } from '../Utils/collections';
 
 // SQLite before 3.32 binds at most 999 parameters.
 const MAX_PARAMETER_COUNT = 999;
+// The time to compile and run a statement of CASE expressions is quadratic in their length.
+const MAX_CASE_PARAMETER_COUNT = 250;
 
 export const buildPlaceholders = values => values.map(() => '?').join(', ');
 
@@ -31,17 +33,25 @@ export const replaceRows = async (transaction, table, columnNames, rows) => {
 };
 
 /**
- * Updates rows, each { id } with the new values of the same columns. One statement updates many
- * rows, because each statement is a call into native code.
+ * Updates rows, each { id } with the new values of the same columns. sharedAssignments is SQL that
+ * applies to all of them. One statement updates many rows, because each is a call into native code.
  */
-export const updateRows = async (transaction, table, rows) => {
+export const updateRows = async (
+  transaction,
+  table,
+  rows,
+  sharedAssignments = [],
+) => {
   const columnNames = Object.keys(rows[0] ?? {}).filter(name => name !== 'id');
   const chunkSize = Math.floor(
-    MAX_PARAMETER_COUNT / (2 * columnNames.length + 1),
+    MAX_CASE_PARAMETER_COUNT / (2 * columnNames.length + 1),
   );
   for (const chunk of splitIntoChunks(rows, chunkSize)) {
     const caseSql = `CASE id ${'WHEN ? THEN ? '.repeat(chunk.length)}END`;
-    const assignments = columnNames.map(name => `${name} = ${caseSql}`);
+    const assignments = [
+      ...sharedAssignments,
+      ...columnNames.map(name => `${name} = ${caseSql}`),
+    ];
     const caseParameters = columnNames.flatMap(name =>
       chunk.flatMap(row => [row.id, row[name] ?? null]),
     );

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { EPOCH } from '../Domain/Sync/timestamps';
 import { createId } from '../Utils/ids';
 import { readValue, writeValue } from './keyValueTable';
@@ -21,12 +22,13 @@ export const readPullCursor = async executor =>
 export const writePullCursor = (transaction, cursor) =>
   writeValue(transaction, 'pullCursor', cursor);
 
-/** Returns the server's checkpoint in the last response that this phone stored, or null. */
-export const readCheckpoint = executor => readValue(executor, 'checkpoint');
+/** Returns the checkpoints for the next request. Version 0.1 stored one, outside an array. */
+export const readCheckpoints = async executor =>
+  [(await readValue(executor, 'checkpoint')) ?? []].flat();
 
-export const writeCheckpoint = async (transaction, checkpoint) => {
+export const writeCheckpoints = async (transaction, checkpoints) => {
   // An unchanged value is not written, so that a sync without changes refreshes no screen.
-  if (checkpoint !== (await readCheckpoint(transaction))) {
-    await writeValue(transaction, 'checkpoint', checkpoint);
+  if (!isEqual(checkpoints, await readCheckpoints(transaction))) {
+    await writeValue(transaction, 'checkpoint', checkpoints);
   }
 };

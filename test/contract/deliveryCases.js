@@ -1,5 +1,5 @@
 import { createId } from '../../src/Utils/ids';
-import { buildProject } from '../factories';
+import { buildPoint, buildProject } from '../factories';
 import { editRecord } from './createContractContext';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -55,6 +55,63 @@ export const DELIVERY_CASES = {
       expect(pages.map(ids => ids.length)).toEqual([100, 100, 50]);
       expect(pages.flat()).toEqual(listIds(surveys));
     },
+
+  'ends a page at until, and says that there is more': async ({
+    author,
+    manager,
+    buildDraft,
+    expect,
+  }) => {
+    const since = await manager.readCursor();
+    const survey = await author.saveRecords(buildDraft());
+    const until = await manager.readCursor();
+    await author.saveRecords(buildDraft());
+
+    const page = await manager.pullPage({ since, until });
+
+    expect(page).toMatchObject({
+      records: [survey],
+      nextSince: until,
+      hasMore: true,
+    });
+  },
+
+  'gives a later cursor 500 records after the page': async ({
+    author,
+    manager,
+    buildDraft,
+    expect,
+  }) => {
+    const since = await manager.readCursor();
+    await author.saveRecords(buildDraft());
+    await author.saveRecords(
+      ...Array.from({ length: 500 }, () => buildDraft()),
+    );
+    const lastSurvey = await author.saveRecords(buildDraft());
+
+    const { laterCursors } = await manager.pullPage({ since, limit: 1 });
+
+    expect(
+      await manager.listRecords('survey', { since: laterCursors[0] }),
+    ).toMatchObject([lastSurvey]);
+  },
+
+  'puts a survey’s values on a line of their own in the lines format': async ({
+    author,
+    manager,
+    buildDraft,
+    expect,
+  }) => {
+    const since = await manager.readCursor();
+    const survey = buildDraft({ values: { site: 'Kāneʻohe\nBay' } });
+    await author.saveRecords(survey, buildPoint({ survey }));
+
+    const text = await manager.pullPage({ since, format: 'lines' });
+
+    const [surveyLine, pointLine, pageLine] = text.split('\n');
+    expect([surveyLine, pointLine]).toEqual(['{"site":"Kāneʻohe\\nBay"}', '']);
+    expect(JSON.parse(pageLine).records[0]).not.toHaveProperty('values');
+  },
 
   'keeps the cursor when nothing has changed': async ({ manager, expect }) => {
     const since = await manager.readCursor();

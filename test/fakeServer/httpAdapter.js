@@ -21,11 +21,13 @@ export const createHttpAdapter = handleRequest => async config => {
         typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.Authorization?.replace('Bearer ', ''),
     });
-    const isBinary = ['arraybuffer', 'blob'].includes(config.responseType);
+    const isEncoded =
+      typeof data === 'string' ||
+      ['arraybuffer', 'blob'].includes(config.responseType);
     return {
       status: 200,
       headers: JSON_HEADERS,
-      data: isBinary ? data : JSON.stringify(data),
+      data: isEncoded ? data : JSON.stringify(data),
       config,
     };
   } catch (error) {
@@ -35,7 +37,7 @@ export const createHttpAdapter = handleRequest => async config => {
     const response = {
       status: error.status,
       headers: JSON_HEADERS,
-      data: { detail: error.message },
+      data: JSON.stringify({ detail: error.message }),
       config,
     };
     throw new AxiosError(

@@ -3,6 +3,7 @@ import { EPOCH } from '../../src/Domain/Sync/timestamps';
 import { applyPush } from './syncPush';
 
 const DEFAULT_PAGE_SIZE = 500;
+const RECORDS_PER_CURSOR = 500;
 
 const formatStamp = stamp => new Date(stamp).toISOString();
 
@@ -14,7 +15,13 @@ const hasSameFile = (first, second) =>
 const pullPage = (
   store,
   user,
-  { since = EPOCH, projectId, syncId, limit = DEFAULT_PAGE_SIZE },
+  {
+    since = EPOCH,
+    until = store.getCheckpoint(),
+    projectId,
+    syncId,
+    limit = DEFAULT_PAGE_SIZE,
+  },
 ) => {
   const projectIds = store.listProjectIds(user);
   const isVisible = record => {
@@ -33,20 +40,36 @@ const pullPage = (
   const changedRows = store.rows.filter(
     row =>
       row.syncedAt > Date.parse(since) &&
+      row.syncedAt <= Date.parse(until) &&
       isVisible(row.record) &&
       (!syncId || row.syncId !== syncId),
   );
   const page = changedRows.slice(0, limit);
-  const hasMore = changedRows.length > limit;
   const checkpoint = store.getCheckpoint();
+  const nextSince =
+    changedRows.length > limit ? formatStamp(page.at(-1).syncedAt) : until;
   return {
     records: page.map(row => row.record),
-    nextSince: hasMore ? formatStamp(page.at(-1).syncedAt) : checkpoint,
-    hasMore,
+    nextSince,
+    hasMore: nextSince < checkpoint,
+    laterCursors: changedRows
+      .slice(limit)
+      .filter((row, index) => (index + 1) % RECORDS_PER_CURSOR === 0)
+      .map(row => formatStamp(row.syncedAt)),
     projectIds,
     checkpoint,
     serverTime: new Date().toISOString(),
   };
+};
+
+const formatLines = page => {
+  const valuesLines = page.records.map(({ type, values }) =>
+    type === 'survey' ? JSON.stringify(values) : '',
+  );
+  const records = page.records.map(record =>
+    record.type === 'survey' ? { ...record, values: undefined } : record,
+  );
+  return [...valuesLines, JSON.stringify({ ...page, records })].join('\n');
 };
 
 /**
@@ -111,7 +134,10 @@ export const createSyncStore = (rows = []) => {
       checkpoint: store.getCheckpoint(),
     }),
 
-    pullRecords: (user, params) => pullPage(store, user, params),
+    pullRecords: (user, params) => {
+      const page = pullPage(store, user, params);
+      return params.format === 'lines' ? formatLines(page) : page;
+    },
   };
   return store;
 };

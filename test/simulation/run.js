@@ -7,6 +7,7 @@ import { syncRecords } from '../../src/Controller/SyncController';
 import { buildProject, buildTemplate } from '../factories';
 import { connectAs, startTeamFactory } from '../realServer';
 import { ACTIONS, moveLostProjectWork } from './actions';
+import { syncBacklog } from './backlog';
 import {
   checkPhone,
   checkServer,
@@ -193,6 +194,8 @@ const main = async () => {
     );
     console.log(`${savedTokens.size} edits checked`);
   }
+  await syncBacklog(world);
+  await checkConvergence(world);
   printReport(world.ledger);
   process.exit(hasFailures() ? 1 : 0);
 };

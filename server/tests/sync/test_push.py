@@ -83,6 +83,21 @@ def test_malformed_record_is_rejected_alone(team, project, changes):
     assert [result["status"] for result in results] == ["rejected", "applied"]
 
 
+@pytest.mark.parametrize("value_json", [b"1e999", b'"\xff"'], ids=["overflow", "invalid UTF-8"])
+def test_record_with_an_unreadable_value_is_rejected_alone(team, project, value_json):
+    records = [
+        build_survey(project, team.technician, values={"slope": "PLACEHOLDER"}),
+        build_survey(project, team.technician),
+    ]
+    body = json.dumps({"deviceId": team.technician.device_id, "records": records}).encode()
+
+    response = team.technician.post(
+        "/sync/push", content=body.replace(b'"PLACEHOLDER"', value_json)
+    )
+
+    assert [result["status"] for result in response.json()["results"]] == ["rejected", "applied"]
+
+
 def test_text_that_resembles_an_invalid_value_is_kept(team, project):
     values = {"site": 'NaN Infinity \\u0000 Kāneʻohe 🌾 "records":[]', "lat": 38.50000001}
 

@@ -80,6 +80,19 @@ def test_pull_with_a_lost_checkpoint_returns_the_time_of_the_backup(team, projec
     assert team.manager.pull(checkpoint=lost_checkpoint) == {"restoredTo": backup_checkpoint}
 
 
+def test_lost_checkpoint_is_detected_beside_a_later_known_one(team, project, data_loss):
+    backup_checkpoint = team.manager.pull()["checkpoint"]
+    with data_loss():
+        team.technician.save(build_survey(project, team.technician))
+        lost_checkpoint = team.manager.pull()["checkpoint"]
+    team.technician.save(build_survey(project, team.technician))
+    known_checkpoint = team.manager.pull()["checkpoint"]
+
+    response = team.manager.pull(checkpoint=[lost_checkpoint, known_checkpoint])
+
+    assert response == {"restoredTo": backup_checkpoint}
+
+
 def test_push_with_a_lost_checkpoint_applies_nothing(team, project, data_loss):
     body = {
         "deviceId": team.technician.device_id,

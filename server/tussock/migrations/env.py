@@ -2,7 +2,6 @@ from alembic import context
 from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
-import tussock.main  # noqa: F401 - registers every table in SQLModel.metadata
 from tussock.config import DatabaseSettings
 from tussock.database import create_database_engine
 
@@ -15,5 +14,8 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
+    # Only Alembic's own commands compare the schema with SQLModel.metadata, which this fills.
+    import tussock.main  # noqa: F401
+
     with create_database_engine(DatabaseSettings().database_url).begin() as connection:
         run_migrations(connection)

@@ -47,8 +47,8 @@ def save_conflict(
 def build_content(session: Session, survey: Survey, overrides: dict[UUID, Any]) -> dict[str, Any]:
     """Return the survey's name, values, points and photos, with overrides replacing rows by id."""
     version = overrides.get(survey.id, survey)
-    values_json = json.dumps(version.values)
-    content = {"name": version.name, "values": version.values}
+    content = {"name": version.name, "values": dict(version.values)}
+    values_json = json.dumps(content["values"])
     for record_type, (table, schema) in ATTACHMENT_TYPES.items():
         field_names = ["id", *list_content_fields(schema)]
         content[f"{record_type}s"] = [

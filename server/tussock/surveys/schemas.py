@@ -1,11 +1,12 @@
+from collections.abc import Mapping
 from functools import cached_property
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-import pydantic_core
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from tussock.schemas import LongText, Name, ShortText, Timestamp
+from tussock.surveys.serialized_object import SerializedObject, serialize_object
 from tussock.sync.schemas import ProjectRecordPush
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
@@ -22,16 +23,15 @@ class SurveyPush(ProjectRecordPush):
     name: Name
     status: Literal["draft", "submitted", "approved", "returned"]
     summary: ShortText = ""
-    values: dict[str, Any] = Field(exclude=True)
+    values: Annotated[Mapping[str, Any], AfterValidator(SerializedObject)] = Field(exclude=True)
     review_comment: LongText = ""
     created_at: Timestamp
     # The server writes history. It reads a pushed one only with a receipt that covers it.
     history: list[dict[ShortText, LongText]] = Field(default=[], exclude=True)
 
-    @cached_property
+    @property
     def values_json(self) -> bytes:
-        """values, serialized once for the size limit, the receipt and the database."""
-        return pydantic_core.to_json(self.values)
+        return serialize_object(self.values)
 
     @cached_property
     def content_json(self) -> bytes:

@@ -2,7 +2,9 @@
 
 import json
 import zlib
+from typing import Any, TypedDict
 
+import msgspec
 from fastapi import HTTPException, status
 from pydantic import ValidationError
 
@@ -16,6 +18,11 @@ MAX_PUSH_BYTES = 20 * BYTES_PER_MEGABYTE
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 
+class SplitPush(TypedDict):
+    deviceId: Any
+    records: list[msgspec.Raw]
+
+
 def decompress_body(body: bytes) -> bytes:
     decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
     decompressed = decompressor.decompress(body, max_length=MAX_PUSH_BYTES + 1)
@@ -26,13 +33,21 @@ def decompress_body(body: bytes) -> bytes:
     return decompressed
 
 
+def split_records(body: bytes) -> PushRequest:
+    """Return the request with each record as JSON text, so that each is parsed and judged alone."""
+    try:
+        return PushRequest.model_validate(msgspec.json.decode(body, type=SplitPush))
+    except msgspec.DecodeError:
+        # The much slower json module accepts NaN and lone surrogates, which must not fail the
+        # other records.
+        request = PushRequest.model_validate(json.loads(body))
+        request.records = [json.dumps(record).encode() for record in request.records]
+        return request
+
+
 def parse_push_body(body: bytes, is_gzipped: bool) -> PushRequest:
     try:
-        # Unlike pydantic's parser, json.loads accepts a lone surrogate, which is then rejected
-        # with its own record only.
-        request = PushRequest.model_validate(
-            json.loads(decompress_body(body) if is_gzipped else body)
-        )
+        request = split_records(decompress_body(body) if is_gzipped else body)
     except ValidationError as error:
         message = describe_validation_error(error)
         raise HTTPException(status.HTTP_422_UNPROCESSABLE_CONTENT, message) from error

@@ -1,7 +1,7 @@
 """Validates pushed records one at a time, so that a malformed one blocks no other."""
 
 import re
-from typing import Any
+from typing import Any, SupportsBytes
 
 import pydantic_core
 from pydantic import ValidationError
@@ -15,22 +15,20 @@ from tussock.units import BYTES_PER_MEGABYTE
 MAX_VALUES_BYTES = BYTES_PER_MEGABYTE
 # Android cannot read a SQLite row above 2 MB, so a larger record would break every phone's pull.
 MAX_RECORD_BYTES = 1792 * 1024
-# The nesting limit of pydantic_core.from_json, which reads stored records.
-MAX_JSON_DEPTH = 200
 # Matches the escape sequence for NUL, but not an escaped backslash followed by "u0000".
 NUL_ESCAPE_PATTERN = re.compile(rb"(?<!\\)(\\\\)*\\u0000")
 
 
 def parse_records(
-    raw_records: list[Any],
+    record_jsons: list[SupportsBytes],
 ) -> tuple[dict[int, RecordPush], dict[int, PushResult]]:
     """Return the valid records and the rejections, each by request index."""
     records = {}
     rejections = {}
     seen_keys = set()
-    for index, raw_record in enumerate(raw_records):
+    for index, record_json in enumerate(record_jsons):
         try:
-            record = parse_record(raw_record)
+            record = parse_record(bytes(record_json))
             if (record.type, record.id) in seen_keys:
                 raise RecordRejectedError("It was sent twice in one request.")
             seen_keys.add((record.type, record.id))
@@ -40,7 +38,16 @@ def parse_records(
     return records, rejections
 
 
-def parse_record(raw_record: Any) -> RecordPush:
+def parse_json(record_json: bytes) -> Any:
+    """Reject lone surrogates, NaN, and nesting that is too deep to read from the database."""
+    try:
+        return pydantic_core.from_json(record_json, allow_inf_nan=False)
+    except ValueError as error:
+        raise RecordRejectedError("It holds a broken character or an invalid value.") from error
+
+
+def parse_record(record_json: bytes) -> RecordPush:
+    raw_record = parse_json(record_json)
     record_type = raw_record.get("type") if isinstance(raw_record, dict) else None
     if not isinstance(record_type, str) or record_type not in PUSH_RULES:
         raise RecordRejectedError("The server does not know this kind of record.")
@@ -59,15 +66,11 @@ def describe_validation_error(error: ValidationError) -> str:
 
 
 def check_storable(record: RecordPush) -> None:
-    """Reject what could not be stored or read back: NUL, lone surrogates, NaN, excess size."""
-    try:
-        encoded = record.content_json
-        bracket_count = encoded.count(b"[") + encoded.count(b"{")
-        # Parsing every record again would be slow, and only these can fail it.
-        if bracket_count > MAX_JSON_DEPTH or b"NaN" in encoded or b"Infinity" in encoded:
-            pydantic_core.from_json(encoded, allow_inf_nan=False)
-    except ValueError as error:
-        raise RecordRejectedError("It holds a broken character or an invalid value.") from error
+    """Reject what could not be stored or read back: infinity, NUL and excess size."""
+    encoded = record.content_json
+    # A number such as 1e999 has overflowed. Parsing again tells it from the word in a string.
+    if b"Infinity" in encoded:
+        parse_json(encoded)
     if rb"\u0000" in encoded and NUL_ESCAPE_PATTERN.search(encoded):
         raise RecordRejectedError("It holds a null character. Retype any pasted text.")
     if isinstance(record, SurveyPush) and len(record.values_json) > MAX_VALUES_BYTES:

@@ -25,18 +25,17 @@ TIMESTAMP_ADAPTER = TypeAdapter[datetime](Timestamp)
 
 
 def detect_restore(
-    session: Session, org_id: UUID, checkpoint: datetime | None
+    session: Session, org_id: UUID, checkpoints: list[datetime]
 ) -> RestoreResponse | None:
     """Return the answer for a phone that has seen a checkpoint that this database lacks."""
-    if checkpoint is None:
-        return None
-    statement = select(func.max(SyncCheckpoint.synced_at)).where(
-        SyncCheckpoint.org_id == org_id, SyncCheckpoint.synced_at <= checkpoint
-    )
-    known_checkpoint = session.exec(statement).one() or EPOCH
-    if known_checkpoint == checkpoint:
-        return None
-    return RestoreResponse(restored_to=format_timestamp(known_checkpoint))
+    for checkpoint in sorted(checkpoints):
+        statement = select(func.max(SyncCheckpoint.synced_at)).where(
+            SyncCheckpoint.org_id == org_id, SyncCheckpoint.synced_at <= checkpoint
+        )
+        known_checkpoint = session.exec(statement).one() or EPOCH
+        if known_checkpoint != checkpoint:
+            return RestoreResponse(restored_to=format_timestamp(known_checkpoint))
+    return None
 
 
 def find_lost_checkpoints(context: PushContext, checkpoints: set[str]) -> set[str]:

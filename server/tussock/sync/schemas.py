@@ -9,6 +9,7 @@ from tussock.sync.models import EPOCH
 
 DEFAULT_PAGE_RECORD_COUNT = 500
 MAX_PAGE_RECORD_COUNT = 1000
+MAX_CHECKPOINT_COUNT = 20
 
 PushStatus = Literal["applied", "unchanged", "conflict", "rejected"]
 
@@ -51,8 +52,8 @@ class ProjectRecordPush(RecordPush):
 
 
 class SyncQuery(ApiModel):
-    # The checkpoint of the last response that the phone stored.
-    checkpoint: Timestamp | None = None
+    # The checkpoint of the last response, or of each last one if requests were concurrent.
+    checkpoint: Annotated[list[Timestamp], Field(max_length=MAX_CHECKPOINT_COUNT)] = []
     # A pull omits the records that were pushed with its sync_id.
     sync_id: UUID | None = None
 
@@ -65,8 +66,13 @@ class PushRequest(ApiModel):
 
 class PullQuery(SyncQuery):
     since: Timestamp = EPOCH
+    # One of an earlier page's later_cursors, at which this page must end.
+    until: Timestamp | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_RECORD_COUNT)] = DEFAULT_PAGE_RECORD_COUNT
     project_id: UUID | None = None
+    # With "lines", the page is preceded by one line for each record: a survey's values, which the
+    # record then omits, or an empty line. A phone stores those lines without parsing them.
+    format: Literal["json", "lines"] = "json"
 
 
 class PushResult(ApiModel):
@@ -90,6 +96,8 @@ class PullResponse(ApiModel):
     records: list[dict[str, Any]]
     next_since: str
     has_more: bool
+    # Ascending cursors after next_since, from which pages can be requested concurrently.
+    later_cursors: list[str]
     project_ids: list[UUID]
     checkpoint: str
     server_time: str

@@ -26,12 +26,12 @@ TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
 
 
 @cache
-def build_record_json(record_type: str) -> ColumnElement[str]:
+def build_record_json(record_type: str, *omitted_columns: str) -> ColumnElement[str]:
     values: dict[str, Any] = {"type": literal_column(f"'{record_type}'")}
     for column in class_mapper(TABLES[record_type]).columns:
         if column.name in TIMESTAMP_COLUMNS:
             values[column.name] = func.to_char(column, literal_column(TIMESTAMP_FORMAT))
-        elif column.name not in PRIVATE_COLUMNS:
+        elif column.name not in {*PRIVATE_COLUMNS, *omitted_columns}:
             values[column.name] = column
     arguments: list[Any] = []
     for name, value in values.items():

@@ -5,14 +5,13 @@ from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy.dialects.postgresql import insert
 
 from tussock.media.links import find_remote_paths
 from tussock.media.models import MediaOwner
 from tussock.schemas import format_timestamp
+from tussock.sync.bulk import insert_rows, update_rows
 from tussock.sync.clock import reserve_timestamps
 from tussock.sync.context import PushContext
-from tussock.sync.models import SyncedRow
 from tussock.sync.receipts import build_receipt
 from tussock.sync.record_types import PUSH_RULES, TABLES
 from tussock.sync.resolution import Resolution
@@ -48,7 +47,8 @@ def write_records(
     timestamps = reserve_timestamps(context.session, context.user.org_id, len(resolutions))
     checkpoint = format_timestamp(timestamps[-1])
     results = {}
-    rows = []
+    new_rows: list[dict[str, Any]] = []
+    changed_rows: list[dict[str, Any]] = []
     for (index, resolution), timestamp in zip(resolutions.items(), timestamps, strict=True):
         incoming = resolution.incoming
         columns = PUSH_RULES[record_type].assign_fields(context, resolution.stored, incoming)
@@ -56,10 +56,12 @@ def write_records(
         columns["receipt"] = build_receipt(context.signing_key, checkpoint, incoming, history)
         if has_media:
             columns["remote_path"] = remote_paths.get(incoming.id)
+        rows = changed_rows if resolution.stored else new_rows
         rows.append(build_row(context, resolution, timestamp) | columns)
         server_fields = {format_key(name): value for name, value in columns.items()}
         results[index] = PushResult(status="applied", server_fields=server_fields)
-    upsert_rows(context, table, rows)
+    insert_rows(context.session, table, new_rows)
+    update_rows(context.session, table, changed_rows)
     return results
 
 
@@ -80,10 +82,3 @@ def build_row(context: PushContext, resolution: Resolution, timestamp: datetime)
         "base_updated_at": incoming.base_updated_at,
         "restored_updated_at": restored_updated_at,
     }
-
-
-def upsert_rows(context: PushContext, table: type[SyncedRow], rows: list[dict[str, Any]]) -> None:
-    statement = insert(table)
-    updates = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    upsert = statement.on_conflict_do_update(index_elements=["id"], set_=updates)
-    context.session.connection().execute(upsert, rows)

@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '../../Utils/collections';
+import { joinJsonObjects } from './json';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
 
@@ -14,8 +15,7 @@ export const serializeRow = ({
     baseUpdatedAt,
     receipt,
   });
-  // This joins two JSON objects. Where both have a key, the server reads the later one.
-  return `${data.slice(0, -1)},${syncJson.slice(1)}`;
+  return joinJsonObjects(data, syncJson);
 };
 
 /** Returns a record from the server as the phone stores it. */
@@ -45,6 +45,12 @@ export const countFittingKeys = (keys, maxByteCount) => {
   }
   return keyCount;
 };
+
+/**
+ * Returns whether the server can apply a request's rows before those of earlier requests. Surveys
+ * are independent, but the photos of a split group need their survey, and templates their order.
+ */
+export const isOrderIndependent = rows => rows[0].type === 'survey';
 
 /** Packs groups of rows into requests. Only a group above the record limit is split. */
 export const splitIntoBatches = groups => {

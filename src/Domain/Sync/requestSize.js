@@ -1,21 +1,23 @@
-const INITIAL_FRACTION = 1 / 8;
-const FAST_REQUEST_MS = 5000;
+const TARGET_REQUEST_MS = 5000;
+const MAX_CONCURRENCY = 3;
 
 /**
- * Sizes the requests of one sync. They start small enough to finish within their timeout on a very
- * slow link, and double after each fast one, up to maxSize.
+ * Sizes the requests of one sync. initialSize must finish within the timeout on a very slow link.
+ * The size grows to what the link carries in TARGET_REQUEST_MS, and once that is maxSize, several
+ * requests can be in flight.
  */
-export const createRequestSizer = maxSize => {
-  let size = maxSize * INITIAL_FRACTION;
+export const createRequestSizer = ({ initialSize, maxSize }) => {
+  let size = initialSize;
   return {
     getSize: () => size,
-    measureRequest: async request => {
-      const startedAt = Date.now();
-      const response = await request;
-      if (Date.now() - startedAt < FAST_REQUEST_MS) {
-        size = Math.min(maxSize, size * 2);
-      }
-      return response;
+    getConcurrency: () => (size === maxSize ? MAX_CONCURRENCY : 1),
+    /** Records a request of requestSize that began at the time startedAt and has just finished. */
+    recordRequest: (requestSize, startedAt) => {
+      const durationMs = Math.max(1, Date.now() - startedAt);
+      const fittingSize = Math.floor(
+        (requestSize * TARGET_REQUEST_MS) / durationMs,
+      );
+      size = Math.min(maxSize, Math.max(size, fittingSize));
     },
   };
 };
