@@ -1,13 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import { carryForward } from '../src/Domain/Form/copyValues';
 import { evaluateForm } from '../src/Domain/Form/evaluateForm';
 import { isRowPending } from '../src/Domain/Form/pendingRows';
+import { editForm, prepareForm } from '../src/Domain/Form/formState';
 import { FORMULAS } from '../src/Domain/Formula/formulas';
 import { createCopyDraft, toDefinition } from '../src/Domain/Template/drafts';
 import { listFieldEntries } from '../src/Domain/Template/fieldScopes';
 import { validateTemplate } from '../src/Domain/Template/validateTemplate';
+import { indexById } from '../src/Utils/collections';
 import { LIBRARY_KEYS, loadBuiltInTemplate } from './builtInTemplates';
 import { buildMember, buildProject } from './factories';
-import { buildFilledSurvey } from './fillTemplate';
+import { buildFilledSurvey, listVisibleFields } from './fillTemplate';
+import { listSampleAnswers } from './sampleAnswers';
 
 const evaluateBuiltIn = (libraryKey, values, context) =>
   evaluateForm(loadBuiltInTemplate(libraryKey), values, {
@@ -31,6 +35,31 @@ const startNextVisit = (libraryKey, values) => {
   return carryForward(template.fields, template.fields, survey.values);
 };
 
+/** Returns a filled form of template, and edits that clear each answer or replace it. */
+const buildFormAndEdits = template => {
+  const [project, user] = [buildProject(), buildMember()];
+  const { survey, points } = buildFilledSurvey({
+    project,
+    template,
+    author: user,
+  });
+  const form = prepareForm({
+    template,
+    isEditable: true,
+    values: survey.values,
+    context: { project, points: indexById(points) },
+  });
+  const edits = listVisibleFields(template.fields, form.values)
+    .filter(({ field }) => field.type !== 'computed')
+    .flatMap(({ field, path }) =>
+      [
+        { value: null, attachments: [] },
+        ...listSampleAnswers(field, { project, user, survey }),
+      ].map(answer => ({ path, ...answer })),
+    );
+  return { form, edits };
+};
+
 describe.each(LIBRARY_KEYS)('%s', libraryKey => {
   const template = loadBuiltInTemplate(libraryKey);
 
@@ -48,6 +77,17 @@ describe.each(LIBRARY_KEYS)('%s', libraryKey => {
     );
 
     expect(formulaKeys.filter(key => !FORMULAS[key])).toEqual([]);
+  });
+
+  test('gives an edit the same results as evaluating the whole form', () => {
+    const { form, edits } = buildFormAndEdits(template);
+
+    const mismatchedEdits = edits.filter(edit => {
+      const editedForm = editForm(form, edit);
+      return !isEqual(editedForm, prepareForm(editedForm));
+    });
+
+    expect(mismatchedEdits).toEqual([]);
   });
 
   test('names its source and edition', () => {

@@ -4,7 +4,7 @@ import { hasRows } from './fieldTypes';
 import { toPathKey } from './paths';
 import { Scope } from './scope';
 import { validateField } from './validateField';
-import { HIDDEN_KEY } from './values';
+import { HIDDEN_KEY, isFieldHidden } from './values';
 
 /** Returns the new value to store for field, which is the stored one unless results changed. */
 const evaluateField = (scope, field, evaluation) => {
@@ -33,18 +33,26 @@ const evaluateField = (scope, field, evaluation) => {
   return storedRows.length > 0 ? storedRows : scope.values[field.key];
 };
 
-/** Returns scope's values with current results. Unchanged values keep their identity. */
-const evaluateScope = (scope, evaluation) => {
+/**
+ * Returns scope's values with current results. Unchanged values keep their identity.
+ * With fieldKeys, a Set, the other fields keep their stored results and visibility.
+ */
+const evaluateScope = (scope, evaluation, fieldKeys) => {
+  const isEvaluated = field => fieldKeys?.has(field.key) ?? true;
+  const isHidden = field =>
+    isEvaluated(field)
+      ? !scope.isVisible(field)
+      : isFieldHidden(field, scope.values);
   const changes = {};
   const hiddenKeys = [];
   for (const field of scope.fields) {
-    if (!scope.isVisible(field)) {
+    if (isHidden(field)) {
       hiddenKeys.push(field.key);
-      continue;
-    }
-    const value = evaluateField(scope, field, evaluation);
-    if (!isEqual(value, scope.values[field.key])) {
-      changes[field.key] = value;
+    } else if (isEvaluated(field)) {
+      const value = evaluateField(scope, field, evaluation);
+      if (!isEqual(value, scope.values[field.key])) {
+        changes[field.key] = value;
+      }
     }
   }
   if (hiddenKeys.length > 0) {
@@ -63,9 +71,10 @@ const evaluateScope = (scope, evaluation) => {
  *
  * context has the project, the survey's points by id, and otherSurveyValues. Returns the values to
  * store, the issues in form order, the resolved inputs of fields that are not computed, and the
- * hidden keys of the survey and of each row.
+ * hidden keys of the survey and of each row. With fieldKeys, a Set, it evaluates and reports on
+ * only those top-level fields.
  */
-export const evaluateForm = (template, values, context = {}) => {
+export const evaluateForm = (template, values, context = {}, fieldKeys) => {
   const scope = new Scope({
     fields: template.fields,
     values,
@@ -79,7 +88,7 @@ export const evaluateForm = (template, values, context = {}) => {
     },
   });
   const evaluation = { issues: [], inputsByPath: {}, hiddenKeysByPath: {} };
-  return { values: evaluateScope(scope, evaluation), ...evaluation };
+  return { values: evaluateScope(scope, evaluation, fieldKeys), ...evaluation };
 };
 
 export const isError = issue => issue.severity === 'error';

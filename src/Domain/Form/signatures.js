@@ -1,6 +1,6 @@
 import { findFieldAt } from './paths';
 
-const hasSignature = field =>
+export const hasSignature = field =>
   field.isSignature || field.columns?.some(hasSignature);
 
 /** changedPath is relative to values, and empty if the change is outside them. */
