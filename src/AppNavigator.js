@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { screensEnabled } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { CAPTURE_SCREENS } from './Component/Capture/screens';
 import { MAP_SCREENS } from './Component/Map/screens';
@@ -57,6 +58,7 @@ const SignedInStack = () => {
       <BackgroundTasks />
       <Stack.Navigator
         initialRouteName="Projects"
+        detachInactiveScreens={screensEnabled()}
         screenOptions={SCREEN_OPTIONS}
       >
         {Object.entries(SCREENS).map(([name, getComponent]) => (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useContentInset } from '../Themes/layout';
 import { RADIUS } from '../Themes/metrics';
@@ -14,12 +14,17 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
   const { width } = useWindowDimensions();
   const paddingHorizontal = useContentInset();
   const scrollRef = useRef(null);
-  const [chipOffsets, setChipOffsets] = useState({});
-  const selectedOffset = chipOffsets[value] ?? 0;
+  const chipOffsets = useRef({});
 
-  useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - width / 3) });
-  }, [selectedOffset, width]);
+  const scrollToSelection = () => {
+    if (value in chipOffsets.current) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(0, chipOffsets.current[value] - width / 3),
+      });
+    }
+  };
+  const handleValueChange = useEffectEvent(scrollToSelection);
+  useEffect(() => handleValueChange(), [value]);
 
   return (
     <View style={hasSurface && styles.surface}>
@@ -40,8 +45,10 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
                 aria-selected={isSelected}
                 style={styles.target}
                 onLayout={event => {
-                  const { x } = event.nativeEvent.layout;
-                  setChipOffsets(offsets => ({ ...offsets, [chip.value]: x }));
+                  chipOffsets.current[chip.value] = event.nativeEvent.layout.x;
+                  if (isSelected) {
+                    scrollToSelection();
+                  }
                 }}
                 onPress={() => onChange(chip.value)}
               >

@@ -1,7 +1,8 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useColors } from '../Themes/theme';
 
-export const Icon = ({ name, size = 24, color = 'text', style }) => {
+export const Icon = memo(({ name, size = 24, color = 'text', style }) => {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -12,4 +13,4 @@ export const Icon = ({ name, size = 24, color = 'text', style }) => {
       style={style}
     />
   );
-};
+});

@@ -8,6 +8,11 @@ const FLOATING_BUTTON_CLEARANCE = 88;
 // FlashList would otherwise keep a new first item scrolled out of view.
 const CONTENT_POSITION = { disabled: true };
 
+// The phones' default. It is the distance, in points, that is rendered past each edge.
+const DRAW_DISTANCE = 250;
+// FlashList measures after each batch of its first screenful, and its default batch is 2 rows.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 const getItemId = item => item.id;
 
 export const CardGap = () => <View style={styles.cardGap} />;
@@ -26,6 +31,8 @@ export const List = ({ topPadding = SCREEN_MARGIN, ...flashListProps }) => {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={CONTENT_POSITION}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       contentContainerStyle={padding}
       {...flashListProps}
     />

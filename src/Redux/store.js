@@ -42,5 +42,8 @@ export const createStore = device => {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(localApi.middleware),
+    // By default each query's result would wait for the next frame before a screen received it.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 };

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Text, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Icon } from '../../../Control/Icon';
@@ -10,15 +11,20 @@ import { RatingBadge } from './RatingBadge';
 /** Underlines the start of each word of name that one of queryWords matches. */
 const MatchedName = ({ name, queryWords }) => {
   const styles = useStyles();
+  if (queryWords.length === 0) {
+    return name;
+  }
   return name.split(/([ -])/).map((word, index) => {
-    const matchLength =
-      queryWords.find(prefix => word.toLowerCase().startsWith(prefix))
-        ?.length ?? 0;
-    return (
-      <Text key={index}>
-        <Text style={styles.match}>{word.slice(0, matchLength)}</Text>
-        {word.slice(matchLength)}
-      </Text>
+    const match = queryWords.find(prefix =>
+      word.toLowerCase().startsWith(prefix),
+    );
+    return match ? (
+      <Fragment key={index}>
+        <Text style={styles.match}>{word.slice(0, match.length)}</Text>
+        {word.slice(match.length)}
+      </Fragment>
+    ) : (
+      word
     );
   });
 };
