@@ -78,6 +78,12 @@
   <body data-api-url="{{apiUrl}}">
     <div id="root"></div>
     <form id="panel"><strong>Simulated phone</strong></form>
+    <script>
+      // SQLite starts while the bundle loads.
+      window.sqliteWorker = new Worker('/dev/standIns/sqliteWorker.mjs', {
+        type: 'module',
+      });
+    </script>
     <script src="{{bundleUrl}}"></script>
   </body>
 </html>

@@ -1,5 +1,5 @@
 /** Android's driver binds the parameters of a SELECT as text, and null as an empty string. */
-const bindLikeAndroid = (sql, parameters) =>
+export const bindLikeAndroid = (sql, parameters) =>
   /^(INSERT|UPDATE|DELETE)/.test(sql)
     ? parameters
     : parameters.map(value => String(value ?? ''));

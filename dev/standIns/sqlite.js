@@ -1,47 +1,36 @@
-import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import { executeSql } from '../../test/sqlJs';
+import { wrap } from 'comlink';
+import { bindLikeAndroid } from '../../test/sqlJs';
 import { getConditions } from '../conditions';
 
-export const sqlJsPromise = initSqlJs({
-  locateFile: () => '/assets/node_modules/sql.js/dist/sql-wasm-browser.wasm',
-});
+let lastStatement = null;
 
-let pendingSave = null;
-
-/**
- * Resolves once no commit is on its way to IndexedDB, which is far slower than a phone's SQLite.
- * A test calls it before a reload.
- */
+/** Resolves once no statement is running or about to. A test calls it before a reload. */
 export const waitForStorage = async () => {
-  let awaitedSave;
-  while (awaitedSave !== pendingSave) {
-    awaitedSave = pendingSave;
-    await awaitedSave;
+  let awaitedStatement;
+  while (awaitedStatement !== lastStatement) {
+    awaitedStatement = lastStatement;
+    await Promise.allSettled([awaitedStatement]);
     await new Promise(resolve => setTimeout(resolve));
   }
 };
 
-/** Opens SQLite in WebAssembly. Each commit writes the whole file to IndexedDB. */
+/** Opens a SQLite file. As on a phone, another thread runs its statements. index.html starts that worker. */
 export const openDatabase = async name => {
-  const [{ Database }, bytes] = await Promise.all([sqlJsPromise, get(name)]);
-  const database = new Database(bytes);
-  let hasUnsavedWrites = false;
+  const sqlite = wrap(window.sqliteWorker);
+  await sqlite.open(name);
   return {
-    execute: async (sql, parameters) => {
+    execute: async (sql, parameters = []) => {
       const isWrite = /^(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP)/.test(sql);
       if (isWrite && getConditions().isStorageFull) {
         throw new Error('database or disk is full');
       }
-      hasUnsavedWrites ||= isWrite;
-      const rows = executeSql(database, sql, parameters);
-      if (sql === 'COMMIT' && hasUnsavedWrites) {
-        hasUnsavedWrites = false;
-        pendingSave = set(name, database.export());
-        await pendingSave;
-      }
-      return rows;
+      lastStatement = sqlite.execute(
+        name,
+        sql,
+        bindLikeAndroid(sql, parameters),
+      );
+      return lastStatement;
     },
-    close: async () => database.close(),
+    close: () => sqlite.close(name),
   };
 };

@@ -1,8 +1,13 @@
+import initSqlJs from 'sql.js';
 import { baseTiles } from '../../../src/Device/baseTiles';
 import { createSqliteFileOpener } from '../../../test/devices/createSqliteFileOpener';
-import { sqlJsPromise } from '../sqlite';
+
+const loadSqlJs = () =>
+  initSqlJs({
+    locateFile: () => '/node_modules/sql.js/dist/sql-wasm-browser.wasm',
+  });
 
 export const createMapStandIns = ({ files }) => ({
   baseTiles,
-  openSqliteFile: createSqliteFileOpener(files, () => sqlJsPromise),
+  openSqliteFile: createSqliteFileOpener(files, loadSqlJs),
 });
