@@ -9,14 +9,12 @@ import { REPORT_SCREENS } from './Component/Report/screens';
 import { SETTINGS_SCREENS } from './Component/Settings/screens';
 import { SignInScreen } from './Component/SignIn/SignInScreen';
 import { SPECIES_SCREENS } from './Component/Species/screens';
+import { BackgroundTasks } from './Component/Startup/BackgroundTasks';
 import { StartupScreen } from './Component/Startup/StartupScreen';
 import { SURVEY_SCREENS } from './Component/Survey/screens';
 import { SYNC_SCREENS } from './Component/Sync/screens';
 import { TEMPLATE_SCREENS } from './Component/Template/screens';
 import { WETLAND_SCREENS } from './Component/Wetland/screens';
-import { useAutoSync } from './Hooks/useAutoSync';
-import { usePlantListUpdate } from './Hooks/usePlantListUpdate';
-import { useUploadQueue } from './Hooks/useUploadQueue';
 import { selectSession } from './Redux/sessionSlice';
 import { useColorMode, useColors } from './Themes/theme';
 
@@ -37,13 +35,6 @@ const SCREENS = {
   ...REPORT_SCREENS,
   ...SYNC_SCREENS,
   ...SETTINGS_SCREENS,
-};
-
-const BackgroundTasks = () => {
-  useAutoSync();
-  useUploadQueue();
-  usePlantListUpdate();
-  return null;
 };
 
 const SignedInStack = () => {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from './Card';
 import { List } from './List';
@@ -19,18 +19,31 @@ const buildItems = groups =>
 
 const getItemType = item => (item.row ? 'row' : 'heading');
 
-/** A List with one card for each group that has rows. groups is [{ heading, rows: [{ id }] }]. */
-export const GroupedList = ({ groups, renderRow, ...listProps }) => {
+/**
+ * A List with one card for each group that has rows. groups is [{ heading, rows: [{ id }] }].
+ * formatHeading(heading), if given, runs only for the headings on display.
+ */
+export const GroupedList = ({
+  groups,
+  renderRow,
+  formatHeading,
+  ...listProps
+}) => {
   const items = useMemo(() => buildItems(groups), [groups]);
 
-  const renderItem = ({ item }) =>
-    item.row ? (
-      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        {renderRow(item.row)}
-      </CardSegment>
-    ) : (
-      <SectionLabel style={styles.heading}>{item.heading}</SectionLabel>
-    );
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.row ? (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          {renderRow(item.row)}
+        </CardSegment>
+      ) : (
+        <SectionLabel style={styles.heading}>
+          {formatHeading?.(item.heading) ?? item.heading}
+        </SectionLabel>
+      ),
+    [renderRow, formatHeading],
+  );
 
   return (
     <List

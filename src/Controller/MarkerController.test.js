@@ -8,6 +8,13 @@ import { listMarkers } from './MarkerController';
 const BOUNDARY_FIELD = { key: 'edge', label: 'Edge', type: 'geometry' };
 const FIELDS = [
   { key: 'location', label: 'Location', type: 'point' },
+  {
+    key: 'outfall',
+    label: 'Outfall',
+    type: 'point',
+    visibleWhen: { field: 'code', isEmpty: false },
+  },
+  { key: 'code', label: 'Code', type: 'text', isIdentifier: true },
   BOUNDARY_FIELD,
   { key: 'pools', label: 'Pools', type: 'table', columns: [BOUNDARY_FIELD] },
 ];
@@ -51,4 +58,21 @@ test('omits the boundary of a hidden field', async () => {
   expect(
     await listSurveyMarkers({ edge: BOUNDARY, $hidden: ['edge'] }),
   ).toEqual([]);
+});
+
+test('omits the point of a hidden field', async () => {
+  const pointId = createId();
+
+  const markers = await listSurveyMarkers(
+    { outfall: pointId, $hidden: ['outfall'] },
+    [pointId],
+  );
+
+  expect(markers).toEqual([]);
+});
+
+test('names a boundary by the identifier of its survey', async () => {
+  const markers = await listSurveyMarkers({ code: 'W-1', edge: BOUNDARY });
+
+  expect(markers).toMatchObject([{ name: 'W-1' }]);
 });

@@ -1,20 +1,19 @@
 import { surveyTable } from './surveyTable';
 
-/** Returns { point, survey } for each point of the project that its survey's values list. */
-export const selectSurveyPoints = async (executor, projectId) => {
-  const rows = await executor.execute(
-    `SELECT point.data, survey.id, survey.name, survey.status, survey.summary
+/**
+ * Returns each point of the project that its survey's values list, as { id, lat, lon, surveyId }
+ * with that survey's name, status, summary and templateId.
+ */
+export const selectSurveyPoints = (executor, projectId) =>
+  executor.execute(
+    `SELECT point.id, point.lat, point.lon, point.surveyId,
+       survey.name, survey.status, survey.summary, survey.templateId
      FROM point JOIN survey ON survey.id = point.surveyId
      WHERE point.projectId = ? AND point.deleted = 0 AND survey.deleted = 0
-       AND instr(survey.data, point.id) > 0
+       AND instr(CAST(survey.data AS BLOB), CAST(point.id AS BLOB)) > 0
      ORDER BY survey.name, point.id`,
     [projectId],
   );
-  return rows.map(({ data, ...survey }) => ({
-    point: JSON.parse(data),
-    survey,
-  }));
-};
 
 /** Returns the project's surveys whose template has a geometry field. */
 export const selectBoundarySurveys = (executor, projectId) =>

@@ -4,8 +4,19 @@ import { mediaEndpoints } from '../Redux/Endpoints/mediaEndpoints';
 import { selectIsOnline } from '../Redux/syncSlice';
 import { selectTransferProgress } from '../Redux/uploadSlice';
 
+// Selecting only these keys spares a render for each change of the request's status.
+const QUERY_OPTIONS = {
+  selectFromResult: ({ currentData, error, isFetching }) => ({
+    currentData,
+    error: isFetching ? undefined : error,
+  }),
+};
+
 const useFileQuery = (endpoint, owner) => {
-  const { currentData, error, isFetching, refetch } = endpoint.useQuery(owner);
+  const { currentData, error, refetch } = endpoint.useQuery(
+    owner,
+    QUERY_OPTIONS,
+  );
   const isOnline = useSelector(selectIsOnline);
   const retryIfFailed = useEffectEvent(() => error && refetch());
 
@@ -15,7 +26,7 @@ const useFileQuery = (endpoint, owner) => {
     }
   }, [isOnline, owner.remotePath]);
 
-  return { uri: currentData, error: isFetching ? null : error, refetch };
+  return { uri: currentData, error, refetch };
 };
 
 /** Returns { uri, error, refetch } for owner's file. It downloads if needed, again on reconnection. */
@@ -31,4 +42,4 @@ export const useTransferProgress = owner =>
 
 /** Returns the row of owner's file: undefined while it loads, and null if it is not on this phone. */
 export const useLocalMedia = owner =>
-  mediaEndpoints.findMedia.useQuery(owner.mediaId).currentData;
+  mediaEndpoints.findMedia.useQuery(owner.mediaId, QUERY_OPTIONS).currentData;

@@ -15,14 +15,17 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const formatDate = date => moment(date).format('MMM D, YYYY');
 
-export const formatTime = timestamp => moment(timestamp).format('h:mm A');
+// Date parses a timestamp many times faster than moment does.
+const toMoment = timestamp => moment(new Date(timestamp));
+
+export const formatTime = timestamp => toMoment(timestamp).format('h:mm A');
 
 /** Returns "Today", "Yesterday" or the date. */
 export const formatDay = timestamp => {
   const dayCount = moment()
     .startOf('day')
-    .diff(moment(timestamp).startOf('day'), 'days');
-  return ['Today', 'Yesterday'][dayCount] ?? formatDate(timestamp);
+    .diff(toMoment(timestamp).startOf('day'), 'days');
+  return ['Today', 'Yesterday'][dayCount] ?? formatDate(toMoment(timestamp));
 };
 
 export const formatDayAndTime = timestamp =>
@@ -30,7 +33,7 @@ export const formatDayAndTime = timestamp =>
 
 /** Returns "just now", "5 min ago" or, from one hour on, the day and time. */
 export const formatElapsedTime = (timestamp, now = Date.now()) => {
-  const minuteCount = moment(now).diff(timestamp, 'minutes');
+  const minuteCount = moment(now).diff(toMoment(timestamp), 'minutes');
   if (minuteCount >= 60) {
     return formatDayAndTime(timestamp).replace(/^(Today|Yesterday)/, day =>
       day.toLowerCase(),

@@ -19,11 +19,15 @@ import { PasswordPrompt } from '../Team/Page/PasswordPrompt';
 import { ProjectCard } from './Item/ProjectCard';
 import { NoProjects } from './Page/NoProjects';
 
+// A component of its own, so that sync progress does not re-render the list.
+const SyncHeader = headerProps => (
+  <Header {...headerProps} subtitle={useSyncActivityText()} />
+);
+
 export const ProjectListScreen = ({ navigation }) => {
   const user = useUser();
   const projectsQuery = useScreenQuery(projectEndpoints.listProjects);
   const refreshProps = usePullToRefresh();
-  const syncText = useSyncActivityText();
   const [query, setQuery] = useState('');
   const openEditor = canManage(user)
     ? () => navigation.navigate('ProjectEditor', {})
@@ -37,7 +41,10 @@ export const ProjectListScreen = ({ navigation }) => {
       <ProjectCard
         project={project}
         onPress={() =>
-          navigation.navigate('Project', { projectId: project.id })
+          navigation.navigate('Project', {
+            projectId: project.id,
+            initialProject: project,
+          })
         }
       />
     ),
@@ -71,9 +78,8 @@ export const ProjectListScreen = ({ navigation }) => {
 
   return (
     <Screen>
-      <Header
+      <SyncHeader
         title="Projects"
-        subtitle={syncText}
         action={{
           icon: 'cog-outline',
           label: 'Settings',
@@ -85,7 +91,7 @@ export const ProjectListScreen = ({ navigation }) => {
           value={query}
           onChangeText={setQuery}
         />
-      </Header>
+      </SyncHeader>
       <SyncBanner />
       {isAdmin(user) && hasWetlandProject && <PlantListPrompt />}
       <QueryView query={projectsQuery}>{renderProjects}</QueryView>

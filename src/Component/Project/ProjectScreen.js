@@ -18,12 +18,11 @@ const TABS = [
   { value: 'map', label: 'Map' },
 ];
 
+/** route.params.initialProject, if given, is shown while the project loads. */
 export const ProjectScreen = ({ navigation, route }) => {
-  const projectQuery = useScreenQuery(
-    projectEndpoints.findProject,
-    route.params.projectId,
-  );
-  const project = projectQuery.data;
+  const { projectId, initialProject } = route.params;
+  const projectQuery = useScreenQuery(projectEndpoints.findProject, projectId);
+  const { data: project = initialProject } = projectQuery;
   const [tab, setTab] = useState('surveys');
   const [openSheet, setOpenSheet] = useState(null);
 
@@ -75,7 +74,9 @@ export const ProjectScreen = ({ navigation, route }) => {
           <HeaderTabs tabs={TABS} value={tab} onChange={setTab} />
         )}
       </Header>
-      <QueryView query={projectQuery}>{renderContent}</QueryView>
+      <QueryView query={{ ...projectQuery, data: project }}>
+        {renderContent}
+      </QueryView>
     </Screen>
   );
 };

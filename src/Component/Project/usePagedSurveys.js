@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { surveyEndpoints } from '../../Redux/Endpoints/surveyEndpoints';
 
-const PAGE_SIZE = 100;
+const DEFAULT_PAGE_SIZE = 30;
 
 /** Returns the listSurveys query for criteria, and loadNextPage for a list's onEndReached. */
-export const usePagedSurveys = criteria => {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+export const usePagedSurveys = (criteria, pageSize = DEFAULT_PAGE_SIZE) => {
+  const [limit, setLimit] = useState(pageSize);
   const surveysQuery = useScreenQuery(surveyEndpoints.listSurveys, {
     ...criteria,
     limit,

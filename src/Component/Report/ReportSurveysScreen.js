@@ -6,23 +6,36 @@ import { Header } from '../../Control/Header';
 import { Notice } from '../../Control/Notice';
 import { QueryView } from '../../Control/QueryView';
 import { Screen } from '../../Control/Screen';
-import { validateSurveyCount } from '../../Domain/Report/selection';
+import {
+  MAX_SURVEY_COUNT,
+  validateSurveyCount,
+} from '../../Domain/Report/selection';
 import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { surveyEndpoints } from '../../Redux/Endpoints/surveyEndpoints';
 import { formatCount } from '../../Utils/format';
 import { SurveyFilters } from '../Project/Page/SurveyFilters';
+import { usePagedSurveys } from '../Project/usePagedSurveys';
 import { SurveyChecklist } from './Page/SurveyChecklist';
+
+// One more than a report holds, which shows whether all the matches can be selected.
+const PAGE_SIZE = MAX_SURVEY_COUNT + 1;
 
 export const ReportSurveysScreen = ({ navigation, route }) => {
   const { projectId } = route.params;
   const [filter, setFilter] = useState('all');
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState(new Set());
-  const surveysQuery = useScreenQuery(surveyEndpoints.listSurveys, {
+  const { surveysQuery, loadNextPage } = usePagedSurveys(
+    { projectId, filter, query },
+    PAGE_SIZE,
+  );
+  const { data: approved } = useScreenQuery(surveyEndpoints.listSurveys, {
     projectId,
-    filter,
+    filter: 'approved',
     query,
+    limit: PAGE_SIZE,
   });
+  const showsApproved = filter === 'all' || filter === 'approved';
   const limitError = validateSurveyCount(selectedIds.size);
 
   const renderSurveys = ({ rows, counts }) => {
@@ -49,8 +62,10 @@ export const ReportSurveysScreen = ({ navigation, route }) => {
         ) : (
           <SurveyChecklist
             surveys={rows}
+            approvedSurveys={showsApproved && approved ? approved.rows : []}
             selectedIds={selectedIds}
             onChange={setSelectedIds}
+            onEndReached={loadNextPage}
           />
         )}
         <Footer>

@@ -10,9 +10,14 @@ const NO_PLANT_LIST = { species: [] };
 export const useSpeciesCatalog = ({ field, entries, region }) => {
   const isFreeText = Boolean(field.isFreeText);
   const projectId = useFormSelector(form => form.context.project.id);
+  const surveyId = useFormSelector(form => form.survey.id);
   const queries = [
     plantListEndpoints.loadPlantList.useQuery({ region }, { skip: isFreeText }),
-    speciesEndpoints.listProjectSpecies.useQuery({ projectId, isFreeText }),
+    speciesEndpoints.listProjectSpecies.useQuery({
+      projectId,
+      surveyId,
+      isFreeText,
+    }),
     speciesEndpoints.listFavoriteIds.useQuery(),
   ];
   const [loadedList, projectEntries, favoriteIds] = queries.map(

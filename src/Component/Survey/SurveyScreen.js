@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ErrorState } from '../../Control/EmptyState';
 import { Footer } from '../../Control/Footer';
@@ -30,42 +30,32 @@ const selectHeading = ({ survey, template, context, isEditable }) => ({
   ),
 });
 
-const LoadedSurvey = ({ onBack }) => {
-  const heading = useFormSelector(selectHeading);
+const SurveyForm = memo(({ onDone }) => {
   const isEditable = useFormSelector(form => form.isEditable);
   const sectionsRef = useRef(null);
-  const [openSheet, setOpenSheet] = useState(null);
   const showField = key => sectionsRef.current.showField(key);
   return (
-    <Screen>
-      <Header
-        {...heading}
-        action={{
-          icon: 'dots-vertical',
-          label: 'Survey menu',
-          onPress: () => setOpenSheet('menu'),
-        }}
-        onBack={onBack}
-      />
+    <>
       <SaveErrorBanner guardsScreen />
       <FormSections ref={sectionsRef} header={<SurveyNotices />} />
       <Footer>
         <FactorBar onShowField={showField} />
         {isEditable ? (
-          <SubmitBar onShowField={showField} onSubmitted={onBack} />
+          <SubmitBar onShowField={showField} onSubmitted={onDone} />
         ) : (
-          <ReviewBar onReviewed={onBack} />
+          <ReviewBar onReviewed={onDone} />
         )}
       </Footer>
-      <SurveySheets openSheet={openSheet} onChange={setOpenSheet} />
-    </Screen>
+    </>
   );
-};
+});
 
 export const SurveyScreen = ({ navigation, route }) => {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const isLoaded = useFormSelector(form => form.survey.id === surveyId);
+  const heading = useFormSelector(selectHeading);
+  const [openSheet, setOpenSheet] = useState(null);
   const loadError = useSelector(state =>
     selectOpenSurvey(state).surveyId === surveyId
       ? selectOpenSurvey(state).loadError
@@ -77,17 +67,31 @@ export const SurveyScreen = ({ navigation, route }) => {
   }, [dispatch, surveyId]);
   useFocusEffect(loadSurvey);
 
-  if (isLoaded && !loadError) {
-    return <LoadedSurvey onBack={navigation.goBack} />;
+  if (!isLoaded || loadError) {
+    return (
+      <Screen>
+        <Header title="Survey" onBack={navigation.goBack} />
+        {loadError ? (
+          <ErrorState message={loadError.message} onRetry={loadSurvey} />
+        ) : (
+          <SkeletonList />
+        )}
+      </Screen>
+    );
   }
   return (
     <Screen>
-      <Header title="Survey" onBack={navigation.goBack} />
-      {loadError ? (
-        <ErrorState message={loadError.message} onRetry={loadSurvey} />
-      ) : (
-        <SkeletonList />
-      )}
+      <Header
+        {...heading}
+        action={{
+          icon: 'dots-vertical',
+          label: 'Survey menu',
+          onPress: () => setOpenSheet('menu'),
+        }}
+        onBack={navigation.goBack}
+      />
+      <SurveyForm onDone={navigation.goBack} />
+      <SurveySheets openSheet={openSheet} onChange={setOpenSheet} />
     </Screen>
   );
 };

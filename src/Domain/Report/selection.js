@@ -1,7 +1,7 @@
 import { sumBy } from '../../Utils/collections';
 import { formatCount, formatNumber } from '../../Utils/format';
 
-const MAX_SURVEY_COUNT = 500;
+export const MAX_SURVEY_COUNT = 500;
 
 /** Returns the message for a selection over the server's limit, or null. */
 export const validateSurveyCount = surveyCount => {

@@ -15,13 +15,25 @@ const describeField = (field, values) => {
     : text;
 };
 
-/** Returns the identifier and headline result that lists show, such as "W-1 · 0.42 acres". */
-export const summarizeSurvey = ({ fields, properties }, values) => {
+const describeFields = (fields, values) => {
   const texts = fields
-    .filter(
-      field => field.isIdentifier || field.key === properties.summaryField,
-    )
     .filter(field => !isFieldHidden(field, values))
     .map(field => describeField(field, values));
   return truncateText(joinDetails(...texts), MAX_SUMMARY_LENGTH);
 };
+
+/** Returns the answers that identify a survey, such as "W-1", or an empty string. */
+export const formatIdentifier = ({ fields }, values) =>
+  describeFields(
+    fields.filter(field => field.isIdentifier),
+    values,
+  );
+
+/** Returns the identifier and headline result that lists show, such as "W-1 · 0.42 acres". */
+export const summarizeSurvey = ({ fields, properties }, values) =>
+  describeFields(
+    fields.filter(
+      field => field.isIdentifier || field.key === properties.summaryField,
+    ),
+    values,
+  );

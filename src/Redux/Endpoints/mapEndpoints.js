@@ -7,7 +7,7 @@ import {
   setLayerVisibility,
   updateLayer,
 } from '../../Controller/MapLayerController';
-import { listMarkers } from '../../Controller/MarkerController';
+import { findPoint, listMarkers } from '../../Controller/MarkerController';
 import { callController, localApi } from '../localApi';
 
 // Indexing a large layer takes seconds, so it outlasts a visit to another tab.
@@ -21,6 +21,10 @@ export const { endpoints: mapEndpoints } = localApi.injectEndpoints({
     }),
     // For a map inside an open survey, where each autosave would reload every marker.
     listMarkersOnce: build.query({ queryFn: callController(listMarkers) }),
+    findPoint: build.query({
+      queryFn: callController(findPoint),
+      providesTags: ['point'],
+    }),
     listLayers: build.query({
       queryFn: callController(listLayers),
       providesTags: ['mapLayer', 'keyValue'],

@@ -17,6 +17,7 @@ import { describeCourse } from '../../../Domain/Map/distances';
 import { formatCoordinates } from '../../../Domain/Position/coordinates';
 import { formatAccuracy } from '../../../Domain/Position/fixes';
 import { SURVEY_STATUSES } from '../../../Domain/Survey/statuses';
+import { mapEndpoints } from '../../../Redux/Endpoints/mapEndpoints';
 import { formatCount, formatNumber, joinDetails } from '../../../Utils/format';
 import { LayerSwatch } from '../Item/LayerSwatch';
 
@@ -30,7 +31,10 @@ const Detail = ({ children }) => (
 
 const MarkerDetails = ({ marker, position }) => {
   const navigation = useNavigation();
-  const { name, summary, status, surveyId, boundary, accuracyM } = marker;
+  const { name, summary, status, surveyId, boundary } = marker;
+  const { currentData: point } = mapEndpoints.findPoint.useQuery(marker.id, {
+    skip: Boolean(boundary),
+  });
   return (
     <>
       <View>
@@ -43,7 +47,7 @@ const MarkerDetails = ({ marker, position }) => {
         <Detail>
           {joinDetails(
             formatCoordinates(marker),
-            accuracyM && formatAccuracy(accuracyM),
+            point?.accuracyM && formatAccuracy(point.accuracyM),
             boundary && formatCount(boundary.flags.length, 'flag'),
           )}
         </Detail>

@@ -3,6 +3,8 @@ import { Badge } from '../../../Control/Badge';
 import { RowCard } from '../../../Control/Card';
 import { CheckRow } from '../../../Control/CheckRow';
 import { GroupedList } from '../../../Control/GroupedList';
+import { ListRow } from '../../../Control/ListRow';
+import { MAX_SURVEY_COUNT } from '../../../Domain/Report/selection';
 import { SURVEY_STATUSES } from '../../../Domain/Survey/statuses';
 import { groupBy } from '../../../Utils/collections';
 import { formatCount, formatDay, joinDetails } from '../../../Utils/format';
@@ -13,11 +15,14 @@ const groupByForm = surveys =>
   );
 
 /** surveys are rows of listSurveys. selectedIds is a Set, which may also hold other surveys. */
-export const SurveyChecklist = ({ surveys, selectedIds, onChange }) => {
+export const SurveyChecklist = ({
+  surveys,
+  approvedSurveys,
+  selectedIds,
+  onChange,
+  onEndReached,
+}) => {
   const groups = useMemo(() => groupByForm(surveys), [surveys]);
-  const approvedSurveys = surveys.filter(
-    survey => survey.status === 'approved',
-  );
 
   const getCheckProps = rows => ({
     isChecked: rows.every(row => selectedIds.has(row.id)),
@@ -28,14 +33,22 @@ export const SurveyChecklist = ({ surveys, selectedIds, onChange }) => {
     },
   });
 
-  const renderShortcut = (label, rows) => (
-    <CheckRow
-      isInset
-      label={label}
-      trailing={<Badge label={formatCount(rows.length, 'survey')} />}
-      {...getCheckProps(rows)}
-    />
-  );
+  const renderShortcut = (label, rows) =>
+    rows.length > MAX_SURVEY_COUNT ? (
+      <ListRow
+        icon="information-outline"
+        color="secondaryText"
+        title={label}
+        subtitle={`A report holds at most ${MAX_SURVEY_COUNT}. Search or filter to list fewer.`}
+      />
+    ) : (
+      <CheckRow
+        isInset
+        label={label}
+        trailing={<Badge label={formatCount(rows.length, 'survey')} />}
+        {...getCheckProps(rows)}
+      />
+    );
 
   const renderSurvey = survey => (
     <CheckRow
@@ -56,11 +69,12 @@ export const SurveyChecklist = ({ surveys, selectedIds, onChange }) => {
       groups={groups}
       renderRow={renderSurvey}
       topPadding={8}
+      onEndReached={onEndReached}
       ListHeaderComponent={
         <RowCard>
           {approvedSurveys.length > 0 &&
             renderShortcut('Select all approved', approvedSurveys)}
-          {approvedSurveys.length < surveys.length &&
+          {surveys.some(survey => survey.status !== 'approved') &&
             renderShortcut('Select all shown', surveys)}
         </RowCard>
       }

@@ -13,6 +13,7 @@ import { getFieldItem } from '../fieldItems';
 import { FormField } from './FormField';
 
 const SCROLL_RETRY_DELAY_MS = 100;
+const INPUTS_PER_SCREEN = 6;
 
 const getFieldKey = field => field.key;
 const renderScrollView = scrollViewProps => (
@@ -25,6 +26,17 @@ const shareCard = (first, second) =>
   !getFieldItem(first).hasOwnCard &&
   !getFieldItem(second).hasOwnCard &&
   !second.heading;
+
+/** Estimates how many of fields fill a screen. A field with its own card counts as two inputs. */
+const countFirstScreenFields = fields => {
+  let inputCount = 0;
+  let fieldCount = 0;
+  while (inputCount < INPUTS_PER_SCREEN && fieldCount < fields.length) {
+    inputCount += getFieldItem(fields[fieldCount]).hasOwnCard ? 2 : 1;
+    fieldCount += 1;
+  }
+  return fieldCount;
+};
 
 /**
  * The visible fields of one section or row. It scrolls to scrollTarget.key whenever scrollTarget is
@@ -88,7 +100,7 @@ export const FieldList = ({ fields, parentPath, header, scrollTarget }) => {
       renderItem={renderField}
       renderScrollComponent={renderScrollView}
       removeClippedSubviews={false}
-      initialNumToRender={6}
+      initialNumToRender={countFirstScreenFields(fields)}
       maxToRenderPerBatch={4}
       windowSize={11}
       ListHeaderComponent={header}
