@@ -10,6 +10,11 @@ export class HttpError extends Error {
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
+const encodeBody = (data, { responseType }) =>
+  typeof data === 'string' || ['arraybuffer', 'blob'].includes(responseType)
+    ? data
+    : JSON.stringify(data);
+
 /** Returns an axios adapter that answers from handleRequest({ method, path, params, body, token }). */
 export const createHttpAdapter = handleRequest => async config => {
   try {
@@ -21,13 +26,10 @@ export const createHttpAdapter = handleRequest => async config => {
         typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.Authorization?.replace('Bearer ', ''),
     });
-    const isEncoded =
-      typeof data === 'string' ||
-      ['arraybuffer', 'blob'].includes(config.responseType);
     return {
       status: 200,
       headers: JSON_HEADERS,
-      data: isEncoded ? data : JSON.stringify(data),
+      data: encodeBody(data, config),
       config,
     };
   } catch (error) {
@@ -37,7 +39,7 @@ export const createHttpAdapter = handleRequest => async config => {
     const response = {
       status: error.status,
       headers: JSON_HEADERS,
-      data: JSON.stringify({ detail: error.message }),
+      data: encodeBody({ detail: error.message }, config),
       config,
     };
     throw new AxiosError(
