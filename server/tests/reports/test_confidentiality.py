@@ -97,13 +97,18 @@ def test_report_embeds_no_photo_metadata(team, add_survey, is_full_page):
     assert re.findall(rb"SECRET|Exif\0", content) == []
 
 
-def test_site_map_omits_confidential_surveys_and_all_layers(team, project, site, culvert):
-    save_layer(team, project, "Known sites", {"type": "Point", "coordinates": [-121.4, 38.4568]})
-
+def test_site_map_omits_confidential_surveys(team, site, culvert):
     page = create_pdf(team.manager, site, culvert).find_page_text("Grid in decimal degrees")
 
     assert "Culvert" in page
     assert "Finds" not in page
+
+
+def test_site_map_omits_layers_beside_a_confidential_survey(team, project, site, culvert):
+    save_layer(team, project, "Known sites", {"type": "Point", "coordinates": [-121.4, 38.4568]})
+
+    page = create_pdf(team.manager, site, culvert).find_page_text("Grid in decimal degrees")
+
     assert "Known sites" not in page
 
 

@@ -98,16 +98,23 @@ def test_hidden_field_does_not_pass_its_property_name_to_another(team, project):
     assert [feature["properties"].get("Damage") for feature in features] == ["Rust", None]
 
 
-def test_kml_has_longitude_first_and_literal_text(team, wetland):
-    placemark = ElementTree.parse(create_export(team.manager, "kml", wetland)).find(
-        ".//{*}Placemark"
-    )
+def read_placemark(team, survey):
+    return ElementTree.parse(create_export(team.manager, "kml", survey)).find(".//{*}Placemark")
+
+
+def test_kml_has_longitude_first(team, wetland):
+    placemark = read_placemark(team, wetland)
 
     assert placemark.findtext("{*}Point/{*}coordinates") == "-121.40000001,38.50000001"
+
+
+def test_kml_keeps_text_literal(team, wetland):
+    placemark = read_placemark(team, wetland)
+
     assert placemark.findtext(".//{*}Data[@name='Remark']/{*}value") == REMARK
 
 
-def test_shapefile_has_typed_fields_and_the_projection_of_its_datum(team, wetland):
+def test_shapefile_has_typed_fields(team, wetland):
     archive = ZipFile(create_export(team.manager, "shapefile", wetland))
 
     [feature] = read_layer(archive, "Site_visit_points_NAD83_2011")
@@ -117,6 +124,11 @@ def test_shapefile_has_typed_fields_and_the_projection_of_its_datum(team, wetlan
         REMARK,
         0,
     ]
+
+
+def test_shapefile_has_the_projection_of_its_datum(team, wetland):
+    archive = ZipFile(create_export(team.manager, "shapefile", wetland))
+
     assert b"D_NAD_1983_2011" in archive.read("Site_visit_points_NAD83_2011.prj")
 
 
@@ -154,11 +166,23 @@ def test_only_its_author_can_download_an_export(team, survey):
     assert team.admin.get(f"/{export['downloadPath']}").status_code == 404
 
 
-def test_expired_export_is_refused_and_removed_by_the_next_one(team, settings, survey):
+def create_expired_export(team, settings, survey):
+    """Return an export's download path and its file, dated past the expiry."""
     export = request_export(team.manager, "excel", survey).json()
     [path] = (settings.media_directory / "exports").glob(f"{team.manager.id}_*")
     os.utime(path, (0, 0))
+    return export["downloadPath"], path
 
-    assert team.manager.get(f"/{export['downloadPath']}").status_code == 404
+
+def test_expired_export_returns_404(team, settings, survey):
+    download_path, _ = create_expired_export(team, settings, survey)
+
+    assert team.manager.get(f"/{download_path}").status_code == 404
+
+
+def test_expired_export_is_removed_by_the_next_one(team, settings, survey):
+    _, path = create_expired_export(team, settings, survey)
+
     request_export(team.manager, "excel", survey)
+
     assert not path.exists()

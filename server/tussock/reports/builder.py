@@ -6,8 +6,9 @@ from pathlib import Path
 from reportlab.platypus import CondPageBreak, Flowable, PageBreak
 
 from tussock.reports.content.answers import SurveyContent
-from tussock.reports.content.formatting import format_answer, format_status, join_details
+from tussock.reports.content.formatting import format_answer, format_status
 from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import join_details
 from tussock.reports.layouts.registry import build_survey_layout
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.pdf.document import Part, PartStart, ReportDocument

@@ -1,8 +1,8 @@
 """What a report or export says about its own confidentiality and completeness."""
 
 from tussock.reports.content.features import count_missing_photos
-from tussock.reports.content.formatting import format_count
 from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import format_count
 
 CONFIDENTIAL_MARK = "CONFIDENTIAL: contains sensitive locations. Not for public release."
 

@@ -2,7 +2,7 @@
 
 from reportlab.platypus import Flowable, Spacer
 
-from tussock.reports.content.formatting import format_degrees
+from tussock.reports.content.value_formats import format_degrees
 from tussock.reports.corps import parts
 from tussock.reports.corps.lines import FONT_SIZE, FormLine, Span, build_label
 from tussock.reports.corps.regions import HEADERS, MAINLAND_HEADER, HeaderLine

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from reportlab.lib.colors import black
 from reportlab.platypus import CondPageBreak, Flowable, Spacer, Table
 
-from tussock.reports.content.formatting import format_number
+from tussock.reports.content.value_formats import format_number
 from tussock.reports.corps.lines import LEADING, FormLine, Span, build_blank, build_label
 from tussock.reports.corps.sheet import Sheet
 from tussock.reports.pdf import style

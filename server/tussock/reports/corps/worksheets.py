@@ -3,7 +3,7 @@
 from reportlab.lib.colors import black
 from reportlab.platypus import Flowable, HRFlowable
 
-from tussock.reports.content.formatting import format_fixed
+from tussock.reports.content.value_formats import format_fixed
 from tussock.reports.corps import parts
 from tussock.reports.corps.lines import FormLine, build_blank, build_label
 from tussock.reports.corps.sheet import Sheet, Worksheets

@@ -7,7 +7,7 @@ from reportlab.platypus import Flowable, PageBreak
 
 from tussock.reports.content.answers import Answer, SurveyContent
 from tussock.reports.content.form import FormSection
-from tussock.reports.content.formatting import join_details
+from tussock.reports.content.value_formats import join_details
 from tussock.reports.layouts.agency_boxes import create_agency_box, create_checklist_boxes
 from tussock.reports.layouts.grid import BOX_RULES, build_box_grid
 from tussock.reports.layouts.renderer import AnswerRenderer

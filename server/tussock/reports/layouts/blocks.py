@@ -4,12 +4,11 @@ from reportlab.platypus import Flowable, Spacer
 
 from tussock.reports.content.answers import Answer, PhotoSet, Row
 from tussock.reports.content.form import FormField
-from tussock.reports.content.formatting import (
+from tussock.reports.content.formatting import format_answer, format_in_full
+from tussock.reports.content.value_formats import (
     SOURCE_LABELS,
     format_accuracy,
-    format_answer,
     format_degrees,
-    format_in_full,
     join_details,
 )
 from tussock.reports.content.values import Geometry

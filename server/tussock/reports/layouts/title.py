@@ -3,7 +3,7 @@
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import SurveyContent
-from tussock.reports.content.formatting import join_details
+from tussock.reports.content.value_formats import join_details
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import build_title
 from tussock.reports.pdf.style import Brand

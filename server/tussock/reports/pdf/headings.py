@@ -44,7 +44,7 @@ def build_section_heading(text: str, brand: Brand) -> Heading:
         borderPadding=(BAND_PADDING, style.CELL_PADDING),
         leftIndent=style.CELL_PADDING,
         rightIndent=style.CELL_PADDING,
-        spaceBefore=15,
+        spaceBefore=9,
         spaceAfter=BAND_PADDING,
     )
     return Heading(escape_text(text), band_style)

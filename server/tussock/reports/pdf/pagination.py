@@ -13,7 +13,8 @@ from tussock.reports.pdf.tables import MIN_SPLIT_HEIGHT
 # Enough for a table's header and the start of its first row.
 MIN_CONTENT_HEIGHT = 70
 MIN_LAST_PAGE_HEIGHT = 110
-MAX_MOVED_HEIGHT = 400
+# Enough for a certification with two signed statements.
+MAX_MOVED_HEIGHT = 440
 
 
 def measure_height(flowable: Flowable) -> float:

@@ -66,8 +66,8 @@ CELL_BOLD = create_style(BOLD_FONT, 8)
 CELL_ITALIC = create_style(ITALIC_FONT, 8)
 CELL_NUMBER = create_style(REGULAR_FONT, 8, alignment=TA_RIGHT)
 CELL_ALERT = create_style(BOLD_FONT, 8, ALERT_COLOR)
-BLOCK_LABEL = create_style(BOLD_FONT, 8.5, MUTED_COLOR, spaceBefore=7, spaceAfter=3)
-SUBHEADING = create_style(BOLD_FONT, 9.5, spaceBefore=9, spaceAfter=3)
+BLOCK_LABEL = create_style(BOLD_FONT, 8.5, MUTED_COLOR, spaceBefore=5, spaceAfter=3)
+SUBHEADING = create_style(BOLD_FONT, 9.5, spaceBefore=6, spaceAfter=3)
 
 
 def calculate_luminance(color: Color) -> float:

@@ -5,8 +5,9 @@ from statistics import fmean
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.answers import SurveyContent
-from tussock.reports.content.formatting import format_acres, format_fixed, format_key
+from tussock.reports.content.formatting import format_key
 from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import format_acres, format_fixed
 from tussock.reports.content.values import Geometry
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import start_section

@@ -3,8 +3,8 @@
 from reportlab.platypus import Flowable
 
 from tussock.reports.content.features import list_photos
-from tussock.reports.content.formatting import format_count, format_date, join_details
 from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import format_count, format_date, join_details
 from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import Box, ReportCanvas
 from tussock.reports.pdf.figures import Figure

@@ -3,15 +3,15 @@
 from reportlab.platypus import Flowable, PageBreak, Spacer
 
 from tussock.reports.content.features import PhotoEntry, list_photos
-from tussock.reports.content.formatting import (
+from tussock.reports.content.formatting import format_status
+from tussock.reports.content.notes import describe_missing_photos
+from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import (
     format_coordinates,
     format_date_time,
     format_direction,
-    format_status,
     join_details,
 )
-from tussock.reports.content.notes import describe_missing_photos
-from tussock.reports.content.selection import Selection
 from tussock.reports.pdf import style
 from tussock.reports.pdf.figures import build_photo, keep_whole
 from tussock.reports.pdf.headings import start_section

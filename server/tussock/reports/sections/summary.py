@@ -2,14 +2,10 @@
 
 from reportlab.platypus import Flowable
 
-from tussock.reports.content.formatting import (
-    format_date,
-    format_status,
-    format_summary,
-    join_details,
-)
+from tussock.reports.content.formatting import format_status, format_summary
 from tussock.reports.content.notes import list_selection_notes
 from tussock.reports.content.selection import Selection
+from tussock.reports.content.value_formats import format_date, join_details
 from tussock.reports.pdf import style
 from tussock.reports.pdf.headings import start_section
 from tussock.reports.pdf.style import Brand

@@ -4,7 +4,7 @@ import math
 
 from reportlab.lib.colors import white
 
-from tussock.reports.content.formatting import format_number
+from tussock.reports.content.value_formats import format_number
 from tussock.reports.pdf import style
 from tussock.reports.pdf.canvas import ReportCanvas
 from tussock.reports.site_map.projection import MAP_HEIGHT, MAP_WIDTH, Projection, wrap_longitude
