@@ -1,4 +1,4 @@
-export const RATINGS = ['A', 'B', 'C', 'D'];
+const RATINGS = ['A', 'B', 'C', 'D'];
 
 export const WETLAND_TYPE_INPUT = {
   key: 'wetlandType',

@@ -210,3 +210,16 @@ test.each(Object.entries(LIBRARY_FORMULAS))(
     ).toEqual([]);
   },
 );
+
+test('the weekly turbidity average counts two surveys of one day that record no time', () => {
+  const surveys = [40, 80].map(ntu => ({
+    samples: [{ date: '2026-06-10', ntu }],
+  }));
+
+  const { meanNtu } = LIBRARY_FORMULAS.weeklyTurbidityAverage.calculate({
+    samples: surveys[0].samples,
+    surveys,
+  });
+
+  expect(meanNtu).toBe(60);
+});

@@ -30,13 +30,19 @@ const isComplete = ({ date, ntu }) =>
 const getWeekStartDate = ({ date }) =>
   toStoredDate(parseDay(date).startOf('isoWeek'));
 
-/** A copied survey repeats its samples, so a time that an earlier list has is not added again. */
+/** A time identifies a sample. A day without a time does so only together with the reading. */
+const getSampleKey = ({ date, ntu }) =>
+  date.includes('T') ? date : `${date} ${ntu}`;
+
+/** A copied survey repeats its samples, so one that an earlier list has is not added again. */
 const mergeSamples = sampleLists => {
   const merged = [];
-  const seenTimes = new Set();
+  const seenKeys = new Set();
   for (const samples of sampleLists) {
-    merged.push(...samples.filter(({ date }) => !seenTimes.has(date)));
-    samples.forEach(({ date }) => seenTimes.add(date));
+    merged.push(
+      ...samples.filter(sample => !seenKeys.has(getSampleKey(sample))),
+    );
+    samples.forEach(sample => seenKeys.add(getSampleKey(sample)));
   }
   return merged;
 };

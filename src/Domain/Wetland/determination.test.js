@@ -67,11 +67,18 @@ test('concludes Upland when one factor is absent', () => {
   ).toBe('Upland');
 });
 
-test('concludes nothing, and warns, while a factor is undetermined', () => {
-  const values = { ...WETLAND_POINT_VALUES, layers: [], soilIndicators: [] };
+const VALUES_WITHOUT_SOIL = {
+  ...WETLAND_POINT_VALUES,
+  layers: [],
+  soilIndicators: [],
+};
 
-  expect(getSummary(values)).toBe('');
-  expect(listMessages(values)).toContain(
+test('concludes nothing while a factor is undetermined', () => {
+  expect(getSummary(VALUES_WITHOUT_SOIL)).toBe('');
+});
+
+test('warns of an undetermined factor', () => {
+  expect(listMessages(VALUES_WITHOUT_SOIL)).toContain(
     'Hydric soil is undetermined. The sheet will show neither Yes nor No for it.',
   );
 });
