@@ -24,10 +24,11 @@ import { groupMessages } from '../../Domain/Template/validateTemplate';
 import { ErrorNotice } from './Item/ErrorNotice';
 import { FlagRow } from './Item/FlagRow';
 import { OptionalTextField } from './Item/OptionalTextField';
+import { DataSettings } from './Page/DataSettings';
 import { canHaveDefault, DefaultField } from './Page/DefaultField';
 import { EditorFrame } from './Page/EditorFrame';
 import { FieldSheets } from './Page/FieldSheets';
-import { DataSettings, PlacementSettings } from './Page/GeneralSettings';
+import { PlacementSettings } from './Page/PlacementSettings';
 import {
   CheckSettings,
   RequirementSettings,

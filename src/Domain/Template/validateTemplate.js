@@ -93,6 +93,10 @@ const validateFieldEntry = entry => {
   const issues = toIssues({
     label: isEmptyValue(field.label) && 'A label is required',
     key: validateKey(entry, field.pendingKey),
+    isIdentifier:
+      field.isIdentifier &&
+      isLocationField(field) &&
+      'A location cannot be the name shown in lists',
     rules:
       field.rules?.some(rule => isEmptyValue(rule.message)) &&
       'Every check needs a message',

@@ -43,6 +43,10 @@ test.each([
     buildField('a.b', 'text'),
     'A key starts with a letter and has only letters, digits and underscores',
   ],
+  [
+    buildField('quad', 'text', { isIdentifier: true, isConfidential: true }),
+    'A location cannot be the name shown in lists',
+  ],
   [buildField('site', 'text', { label: ' ' }), 'A label is required'],
   [buildField('soil', 'choice', { options: [] }), 'Add at least one option'],
   [
