@@ -6,7 +6,13 @@ const MAX_LABEL_LENGTH = 22;
 const MAX_BASE_LABEL_COUNT = 120;
 const BASE_LABEL_MARGIN = 12;
 const SYMBOL_RADII = { marker: 10, cluster: 20 };
-const MARKER_LABEL_OFFSET = 16;
+const MARKER_LABEL_OFFSET = { x: 16, y: 21 };
+const MARKER_LABEL_SIDES = [
+  { xSign: 1, ySign: 0, anchor: 'start' },
+  { xSign: -1, ySign: 0, anchor: 'end' },
+  { xSign: 0, ySign: 1, anchor: 'middle' },
+  { xSign: 0, ySign: -1, anchor: 'middle' },
+];
 
 const createBox = (x, y, halfWidth, halfHeight) => ({
   left: x - halfWidth,
@@ -37,41 +43,41 @@ const reserveBox = (occupiedBoxes, box) => {
   return isFree;
 };
 
-const layOutMarkerLabel = (occupiedBoxes, { key, x, y, marker }) => {
-  const text = ellipsizeText(marker.name, MAX_LABEL_LENGTH);
-  const halfWidth = getHalfWidth(text);
-  const direction = [1, -1].find(sign =>
-    reserveBox(
-      occupiedBoxes,
-      createBox(
-        x + sign * (MARKER_LABEL_OFFSET + halfWidth),
-        y,
-        halfWidth,
-        LABEL_HEIGHT / 2,
-      ),
-    ),
-  );
-  return (
-    direction && {
-      key,
-      text,
-      kind: 'marker',
-      x: x + direction * MARKER_LABEL_OFFSET,
-      y,
-      anchor: direction > 0 ? 'start' : 'end',
-    }
-  );
+const containsBox = (outer, inner) =>
+  inner.left >= outer.left &&
+  inner.right <= outer.right &&
+  inner.top >= outer.top &&
+  inner.bottom <= outer.bottom;
+
+/** Returns the label's { x, y, anchor, box } to the right, left, bottom and top of its marker. */
+const listPlacements = ({ x, y }, halfWidth) =>
+  MARKER_LABEL_SIDES.map(({ xSign, ySign, anchor }) => {
+    const anchorX = x + xSign * MARKER_LABEL_OFFSET.x;
+    const anchorY = y + ySign * MARKER_LABEL_OFFSET.y;
+    const centerX = anchorX + xSign * halfWidth;
+    const box = createBox(centerX, anchorY, halfWidth, LABEL_HEIGHT / 2);
+    return { x: anchorX, y: anchorY, anchor, box };
+  });
+
+const layOutMarkerLabel = (occupiedBoxes, screenBox, symbol) => {
+  const text = ellipsizeText(symbol.marker.name, MAX_LABEL_LENGTH);
+  const isOnScreen = containsBox(screenBox, createSymbolBox(symbol));
+  const placement = listPlacements(symbol, getHalfWidth(text))
+    .filter(({ box }) => !isOnScreen || containsBox(screenBox, box))
+    .find(({ box }) => reserveBox(occupiedBoxes, box));
+  return placement && { key: symbol.key, text, kind: 'marker', ...placement };
 };
 
 /**
  * Returns the labels that fit without overlap, as { key, text, kind, x, y, anchor }. The names of
  * the markers among symbols come first, then baseLabels, which are centered, in their order.
+ * A marker inside screenBox has its whole label inside it.
  */
-export const layOutLabels = (symbols, baseLabels) => {
+export const layOutLabels = (symbols, baseLabels, screenBox) => {
   const occupiedBoxes = symbols.map(createSymbolBox);
   const markerLabels = symbols
     .filter(symbol => symbol.marker)
-    .map(symbol => layOutMarkerLabel(occupiedBoxes, symbol))
+    .map(symbol => layOutMarkerLabel(occupiedBoxes, screenBox, symbol))
     .filter(Boolean);
   const fittingBaseLabels = baseLabels
     .slice(0, MAX_BASE_LABEL_COUNT)

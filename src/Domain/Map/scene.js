@@ -89,7 +89,12 @@ export const buildScene = (
       drawing: overlay.index.getDrawing(viewport),
     })),
     symbols,
-    labels: layOutLabels(symbols, base.labels),
+    labels: layOutLabels(symbols, base.labels, {
+      left: SCENE_MARGIN,
+      right: SCENE_MARGIN + screenViewport.width,
+      top: SCENE_MARGIN,
+      bottom: SCENE_MARGIN + screenViewport.height,
+    }),
   };
 };
 

@@ -166,6 +166,14 @@ describe('markers', () => {
     ]);
   });
 
+  test('puts a label on the left at the right edge of the screen', () => {
+    const markers = [{ id: 'edge', name: 'SP-03', lat: 38.5, lon: -121.3991 }];
+
+    expect(buildTestScene(buildViewport(18), { markers }).labels).toMatchObject(
+      [{ text: 'SP-03', anchor: 'end' }],
+    );
+  });
+
   test.each([
     [{ lat: 38.501, lon: -121.4 }, '111 m away · 0° N'],
     [{ lat: 38.5, lon: -121.45 }, '4.4 km away · 270° W'],
