@@ -48,7 +48,7 @@ const Selection = ({ chip, notation }) => (
     <View style={styles.selectionTexts}>
       <AppText variant="title">{notation ?? 'No color yet'}</AppText>
       <AppText variant="secondary" color="secondaryText">
-        {chip?.name ?? 'Match moist soil to your book, then tap that chip.'}
+        {chip?.name ?? 'Match moist soil in your book, then tap.'}
       </AppText>
     </View>
   </View>

@@ -1,15 +1,19 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Card } from '../../../Control/Card';
 import { Icon } from '../../../Control/Icon';
 import { Touchable } from '../../../Control/Touchable';
 import { findChip } from '../../../Domain/Munsell/chips';
 import { formatNotation } from '../../../Domain/Munsell/notation';
+import { SCREEN_MARGIN, TOUCH_TARGET } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
 import { groupBy } from '../../../Utils/collections';
 
 const MIN_LIGHT_VALUE = 6;
-const VALUE_COLUMN_WIDTH = 34;
+const VALUE_COLUMN_WIDTH = 32;
+const MAX_ROW_HEIGHT = 96;
+// The card's margins, borders and padding.
+const CARD_FRAME_WIDTH = 44;
 // Axis labels share their width with a chip, so they cannot grow as far as other text.
 const MAX_AXIS_FONT_SCALE = 1.2;
 
@@ -78,14 +82,16 @@ const ChipButton = ({ chip, isSelected, onSelect }) => {
   );
 };
 
-/** One page of the soil color book, laid out as it is printed. */
-export const ChipGrid = ({ page, selectedChip, onSelect }) => {
+const ChipBlock = ({ values, columns, rowHeight, selectedChip, onSelect }) => {
   const styles = useStyles();
 
   const renderCell = (column, value) => {
     const chip = findChip({ ...column, value });
     return (
-      <View key={getColumnKey(column)} style={styles.cell}>
+      <View
+        key={getColumnKey(column)}
+        style={[styles.cell, { height: rowHeight }]}
+      >
         {chip && (
           <ChipButton
             chip={chip}
@@ -98,18 +104,56 @@ export const ChipGrid = ({ page, selectedChip, onSelect }) => {
   };
 
   return (
+    <>
+      {values.map(value => (
+        <View key={value} style={styles.chipRow}>
+          <AxisLabel style={styles.valueColumn}>{value}/</AxisLabel>
+          {columns.map(column => renderCell(column, value))}
+        </View>
+      ))}
+      <ColumnLabels columns={columns} />
+    </>
+  );
+};
+
+const splitInHalf = columns => {
+  const middleIndex = Math.floor(columns.length / 2);
+  return [columns.slice(0, middleIndex), columns.slice(middleIndex)];
+};
+
+/**
+ * One page of the soil color book, laid out as it is printed. To keep each chip a full touch target,
+ * a page first takes the screen margins and then breaks into two blocks.
+ */
+export const ChipGrid = ({ page, ...selectionProps }) => {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const spareWidth =
+    width - VALUE_COLUMN_WIDTH - page.columns.length * TOUCH_TARGET;
+  const blocks = spareWidth < 0 ? splitInHalf(page.columns) : [page.columns];
+  const rowHeight = Math.min(
+    Math.max(TOUCH_TARGET, Math.round(width / 7)),
+    MAX_ROW_HEIGHT,
+  );
+
+  return (
     <Card
       role="radiogroup"
       aria-label={`${page.label} chips`}
-      style={styles.card}
+      style={[
+        styles.card,
+        spareWidth < CARD_FRAME_WIDTH && styles.fullWidthCard,
+      ]}
     >
-      {page.values.map(value => (
-        <View key={value} style={styles.chipRow}>
-          <AxisLabel style={styles.valueColumn}>{value}/</AxisLabel>
-          {page.columns.map(column => renderCell(column, value))}
-        </View>
+      {blocks.map(columns => (
+        <ChipBlock
+          key={getColumnKey(columns[0])}
+          {...selectionProps}
+          values={page.values}
+          columns={columns}
+          rowHeight={rowHeight}
+        />
       ))}
-      <ColumnLabels columns={page.columns} />
       <AppText
         variant="secondary"
         color="secondaryText"
@@ -123,6 +167,14 @@ export const ChipGrid = ({ page, selectedChip, onSelect }) => {
 
 const useStyles = createStyles(colors => ({
   card: { gap: 0, paddingVertical: 10, paddingLeft: 2, paddingRight: 8 },
+  fullWidthCard: {
+    marginTop: -SCREEN_MARGIN,
+    marginHorizontal: -SCREEN_MARGIN,
+    paddingLeft: 0,
+    paddingRight: 0,
+    borderWidth: 0,
+    borderRadius: 0,
+  },
   chipRow: { flexDirection: 'row', alignItems: 'center' },
   labelRow: {
     flexDirection: 'row',
@@ -138,8 +190,7 @@ const useStyles = createStyles(colors => ({
   cell: { flex: 1 },
   centeredText: { textAlign: 'center' },
   target: {
-    minWidth: 0,
-    height: 58,
+    flex: 1,
     padding: 1,
     borderWidth: 2,
     borderRadius: 11,
