@@ -31,7 +31,11 @@ export const PickerBox = ({
         onPress={onPress}
       >
         {leading ?? <Icon name={icon} color="secondaryText" />}
-        <AppText color={text ? 'text' : 'secondaryText'} style={styles.text}>
+        <AppText
+          color={text ? 'text' : 'secondaryText'}
+          numberOfLines={3}
+          style={styles.text}
+        >
           {text || placeholder}
         </AppText>
       </Touchable>

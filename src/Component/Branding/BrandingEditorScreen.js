@@ -96,7 +96,7 @@ export const BrandingEditorScreen = ({ navigation, route }) => {
           />
           <TextField
             label="Header text"
-            placeholder="Address, phone or license number"
+            placeholder="Such as your address"
             value={fields.headerText}
             maxLength={MAX_TEXT_LENGTH}
             onChangeText={headerText => addChanges({ headerText })}

@@ -32,7 +32,7 @@ export const ReportOptionsScreen = ({ navigation, route }) => {
     <Screen>
       <Header
         title="New report"
-        subtitle="Step 2 of 2: choose options"
+        subtitle="Step 2 of 2: make the file"
         onBack={navigation.goBack}
       />
       <QueryView query={sourcesQuery}>

@@ -64,7 +64,7 @@ export const SettingsScreen = ({ navigation }) => {
         <SectionLabel>This phone</SectionLabel>
         <RowCard>
           <ListRow
-            icon="cloud-check-outline"
+            icon="cloud-sync-outline"
             title="Sync details"
             subtitle={lastSyncText}
             onPress={createOpener('SyncDetails')}

@@ -40,7 +40,7 @@ export const SignInScreen = () => {
             <AppText role="heading" variant="display" color="onHeader">
               Tussock
             </AppText>
-            <AppText color="onHeaderSecondary">
+            <AppText color="onHeaderSecondary" style={styles.centeredText}>
               Field data, ready to report
             </AppText>
           </View>
@@ -49,7 +49,11 @@ export const SignInScreen = () => {
             style={styles.server}
             onPress={() => setIsEditingServer(true)}
           >
-            <AppText variant="secondary" color="onHeaderSecondary">
+            <AppText
+              variant="secondary"
+              color="onHeaderSecondary"
+              style={styles.centeredText}
+            >
               Server: {serverUrl ? formatServerUrl(serverUrl) : 'not set'} ·{' '}
               <AppText variant="secondary" color="onHeader" style={styles.link}>
                 {serverUrl ? 'Change' : 'Set address'}
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: 8, padding: 20 },
   brand: { alignItems: 'center', gap: 4, marginBottom: 32 },
   server: { justifyContent: 'center' },
+  centeredText: { textAlign: 'center' },
   link: { textDecorationLine: 'underline' },
 });

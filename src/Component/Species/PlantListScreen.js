@@ -75,7 +75,7 @@ export const PlantListScreen = ({ navigation }) => {
     <Screen>
       <Header
         title="Plant list"
-        subtitle="The Corps’ National Wetland Plant List"
+        subtitle="National Wetland Plant List"
         onBack={navigation.goBack}
       />
       <QueryView query={statusQuery}>{renderStatus}</QueryView>

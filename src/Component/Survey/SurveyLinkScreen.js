@@ -40,7 +40,7 @@ export const SurveyLinkScreen = ({ navigation, route }) => {
       <EmptyState
         icon="link-variant"
         title="No other surveys"
-        message="This project has no other survey to link to yet."
+        message="Once this project has another survey, you can link to it here."
         action={{
           label: 'Back to the form',
           onPress: () => navigation.goBack(),

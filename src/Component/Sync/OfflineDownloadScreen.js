@@ -72,7 +72,9 @@ export const OfflineDownloadScreen = ({ navigation, route }) => {
       missingCount > 0
         ? {
             icon: 'download',
-            label: `Download ${formatCount(missingCount, 'file')}`,
+            label: download.progress
+              ? 'Downloading'
+              : `Download ${formatCount(missingCount, 'file')}`,
           }
         : { icon: 'sync', label: 'Check again', variant: 'tonal' };
     return (

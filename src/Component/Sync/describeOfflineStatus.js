@@ -17,7 +17,7 @@ const describeProgress = ({ fileIndex, fileCount, fraction }) => ({
   title: `Downloading file ${formatNumber(fileIndex + 1)} of ${formatNumber(
     fileCount,
   )}`,
-  message: 'Keep Tussock open. You can leave this screen.',
+  message: 'You can keep working, but leave Tussock open.',
   progress: fraction,
 });
 

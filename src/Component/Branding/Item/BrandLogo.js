@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { darkenForPaper } from '../../../Domain/Report/branding';
 import { mediaEndpoints } from '../../../Redux/Endpoints/mediaEndpoints';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 
 const LOGO_HEIGHT = 44;
 
@@ -32,9 +33,10 @@ export const BrandLogo = ({ profile }) => {
         <AppText
           variant="label"
           numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={{ color: darkenForPaper(profile.brandColor) }}
         >
-          {profile.name}
+          {profile.name.trim() || 'Your firm'}
         </AppText>
       )}
     </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { chooseColorOnBrand } from '../../../Domain/Report/branding';
 import { PAPER_COLORS } from '../../../Themes/paperColors';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 import { BrandLogo } from '../Item/BrandLogo';
 
 /** The running header of a report page with profile's branding. */
@@ -9,7 +10,12 @@ export const HeaderPreview = ({ profile }) => (
   <View style={styles.paper}>
     <View style={[styles.header, { borderBottomColor: profile.brandColor }]}>
       <BrandLogo profile={profile} />
-      <AppText variant="caption" numberOfLines={4} style={styles.headerText}>
+      <AppText
+        variant="caption"
+        numberOfLines={4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.headerText}
+      >
         {profile.headerText}
       </AppText>
     </View>

@@ -64,6 +64,7 @@ export const PhotoItem = ({
             key={photo.id}
             photo={photo}
             name={`Photo ${index + 1}`}
+            isReordering={isReordering && photos.length > 1}
             onPress={() =>
               navigation.navigate('Photo', { path, index, label: field.label })
             }

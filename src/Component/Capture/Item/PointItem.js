@@ -18,12 +18,19 @@ import { createDraft } from '../Page/CoordinateForm';
 import { PointSheet } from '../Page/PointSheet';
 import { CaptureButton } from './CaptureButton';
 
+// A larger longitude would break between two digits.
+const MAX_COORDINATE_FONT_SCALE = 1.6;
+
 const PointSummary = ({ point, children }) => (
   <>
     <View style={styles.row}>
       <Icon name="map-marker-outline" color="primary" />
       <View style={styles.texts}>
-        <AppText selectable variant="bodyStrong">
+        <AppText
+          selectable
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_COORDINATE_FONT_SCALE}
+        >
           {formatCoordinates(point)}
         </AppText>
         <AppText variant="secondary" color="secondaryText">

@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../../Control/Badge';
 import { Touchable } from '../../../Control/Touchable';
 import { summarizeGnss } from '../../../Domain/Position/status';
 import { RADIUS } from '../../../Themes/metrics';
+import { createStyles } from '../../../Themes/theme';
 
 /** gnss is the result of useGnss. */
 export const AccuracyPill = ({ gnss, style, onPress }) => {
+  const styles = useStyles();
   const summary = summarizeGnss(gnss);
   return (
     <Touchable
@@ -18,7 +19,12 @@ export const AccuracyPill = ({ gnss, style, onPress }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   target: { justifyContent: 'center' },
-  pill: { minHeight: 36, paddingHorizontal: 14, borderRadius: RADIUS.pill },
-});
+  pill: {
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+}));

@@ -4,16 +4,18 @@ import { formatMeters } from '../../../Domain/Position/fixes';
 import { createStyles, useColors } from '../../../Themes/theme';
 
 const DIAMETER = 124;
+const COMPACT_DIAMETER = 104;
 const MAX_LARGE_TEXT_LENGTH = 5;
 // The ring has a fixed size.
 const MAX_FONT_SCALE = 1.15;
 
-export const AccuracyRing = ({ fix, hasWarning }) => {
+export const AccuracyRing = ({ fix, hasWarning, isCompact }) => {
   const styles = useStyles();
   const colors = useColors();
+  const ringStyle = [styles.ring, isCompact && styles.compactRing];
   if (!fix) {
     return (
-      <View style={styles.ring}>
+      <View style={ringStyle}>
         <ActivityIndicator
           aria-label="Finding position"
           size="large"
@@ -25,9 +27,11 @@ export const AccuracyRing = ({ fix, hasWarning }) => {
   const isKnown = fix.accuracyM !== null;
   const text = isKnown ? `±${formatMeters(fix.accuracyM)}` : 'Unknown';
   return (
-    <View style={[styles.ring, hasWarning ? styles.warning : styles.accurate]}>
+    <View style={[ringStyle, hasWarning ? styles.warning : styles.accurate]}>
       <AppText
-        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'title' : 'result'}
+        variant={
+          isCompact || text.length > MAX_LARGE_TEXT_LENGTH ? 'title' : 'result'
+        }
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {text}
@@ -53,6 +57,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: DIAMETER / 2,
     borderColor: colors.divider,
   },
+  compactRing: { width: COMPACT_DIAMETER, height: COMPACT_DIAMETER },
   accurate: { borderColor: colors.primary },
   warning: { borderColor: colors.warningAccent },
 }));

@@ -1,11 +1,12 @@
 import moment from 'moment';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Control/AppText';
 import { Badge } from '../../../Control/Badge';
 import { Notice } from '../../../Control/Notice';
 import { AXES, formatDegrees } from '../../../Domain/Position/coordinates';
 import { SOURCES } from '../../../Domain/Position/fixes';
 import { formatAge, listGnssWarnings } from '../../../Domain/Position/status';
+import { useIsCompact } from '../../../Themes/layout';
 import { joinDetails } from '../../../Utils/format';
 import { AccuracyRing } from './AccuracyRing';
 import { LocationDeniedNotice } from './PermissionNotice';
@@ -45,7 +46,7 @@ const FixDetails = ({ fix, ageMs, isCompact }) => (
 /** The present fix and its warnings, or why there is none. gnss is the result of useGnss. */
 export const GnssReadout = ({ gnss }) => {
   const { status, fix, ageMs } = gnss;
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isCompact = useIsCompact(MIN_REGULAR_WIDTH);
   if (status === 'denied') {
     return <LocationDeniedNotice />;
   }
@@ -63,7 +64,11 @@ export const GnssReadout = ({ gnss }) => {
   return (
     <>
       <View style={styles.row}>
-        <AccuracyRing fix={fix} hasWarning={warnings.length > 0} />
+        <AccuracyRing
+          fix={fix}
+          hasWarning={warnings.length > 0}
+          isCompact={isCompact}
+        />
         <View style={[styles.details, !fix && styles.searching]}>
           {fix ? (
             <FixDetails fix={fix} ageMs={ageMs} isCompact={isCompact} />
@@ -89,8 +94,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 12,
+    gap: 18,
   },
   details: { flexGrow: 1, gap: 6 },
   searching: { flexBasis: 120 },

@@ -35,7 +35,7 @@ export const ZoomableImage = ({ uri, label, onSwipe }) => {
       <EmptyState
         icon="image-broken-variant"
         tone="error"
-        title="This image can't be shown"
+        title="This image cannot be shown"
         message="Its file is damaged."
       />
     );

@@ -7,6 +7,7 @@ import { GroupedList } from '../../../Control/GroupedList';
 import { SURVEY_STATUSES } from '../../../Domain/Survey/statuses';
 import { CONTENT_COLUMN, SCREEN_MARGIN } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 import { sumBy } from '../../../Utils/collections';
 import {
   formatDayAndTime,
@@ -21,10 +22,18 @@ const ColumnHeading = ({ title, editedAt, color }) => {
   const styles = useStyles();
   return (
     <View style={styles.column}>
-      <AppText variant="label" color={color}>
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </AppText>
-      <AppText variant="caption" color="secondaryText">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {formatDayAndTime(editedAt)}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ export const ConflictNotice = ({ surveyId, style }) => {
         tone="warning"
         icon="source-branch"
         title="Conflict."
-        message="Two phones changed this survey. The other version is saved for a manager to decide on."
+        message="Two phones changed this survey. Both versions are saved."
         actionLabel="Compare"
         style={style}
         onPress={() => navigation.navigate('Conflict', { conflictId })}

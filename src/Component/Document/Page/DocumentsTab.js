@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../Control/EmptyState';
 import { FloatingButton } from '../../../Control/FloatingButton';
 import { MenuSheet } from '../../../Control/MenuSheet';
@@ -7,6 +6,7 @@ import { Notice } from '../../../Control/Notice';
 import { QueryView } from '../../../Control/QueryView';
 import { useScreenQuery } from '../../../Hooks/useScreenQuery';
 import { documentEndpoints } from '../../../Redux/Endpoints/documentEndpoints';
+import { useContentInset } from '../../../Themes/layout';
 import { SCREEN_MARGIN } from '../../../Themes/metrics';
 import { LibraryDeniedNotice } from '../../Capture/Page/PermissionNotice';
 import { DocumentList } from './DocumentList';
@@ -31,6 +31,11 @@ export const DocumentsTab = ({ project }) => {
   );
   const [pickDocument, pick] = documentEndpoints.pickDocument.useMutation();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
+
+  const noticeStyle = {
+    marginTop: SCREEN_MARGIN,
+    marginHorizontal: useContentInset(),
+  };
 
   const uploadAction = project.status === 'active' &&
     !project.isAccessLost && {
@@ -66,11 +71,11 @@ export const DocumentsTab = ({ project }) => {
           tone="error"
           message={pick.error.message}
           actionLabel="OK"
-          style={styles.notice}
+          style={noticeStyle}
           onPress={pick.reset}
         />
       )}
-      {pick.data?.isDenied && <LibraryDeniedNotice style={styles.notice} />}
+      {pick.data?.isDenied && <LibraryDeniedNotice style={noticeStyle} />}
       <QueryView query={documentsQuery}>{renderDocuments}</QueryView>
       {isChoosingSource && (
         <MenuSheet
@@ -85,7 +90,3 @@ export const DocumentsTab = ({ project }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: { margin: SCREEN_MARGIN, marginBottom: 0 },
-});

@@ -17,7 +17,7 @@ const PdfPages = ({ uri }) => {
       <EmptyState
         icon="file-alert-outline"
         tone="error"
-        title="This PDF can't be opened"
+        title="This PDF cannot be opened"
         message="It is damaged or needs a password. Share it to try another app."
       />
     );

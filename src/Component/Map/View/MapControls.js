@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../Control/AppText';
+import { AppText, MaxFontScaleContext } from '../../../Control/AppText';
 import { IconButton } from '../../../Control/IconButton';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../Domain/Map/camera';
 import { SITE_SCALE_ZOOM } from '../../../Domain/Map/scene';
@@ -13,11 +13,13 @@ import {
   TOUCH_TARGET,
 } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 import { AccuracyPill } from '../../Capture/Page/AccuracyPill';
 import { GnssStatusSheet } from '../../Capture/Page/GnssStatusSheet';
 import { ScaleBar } from './ScaleBar';
 
 const POSITION_ZOOM = 17;
+const MAX_PANEL_WIDTH = 480;
 // On a shorter map, a card lifts the accuracy pill up to the buttons.
 const MIN_TALL_MAP_HEIGHT = 640;
 
@@ -73,7 +75,7 @@ export const MapControls = ({
   ].filter(Boolean);
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <View style={[styles.overlay, styles.top, { left, right }]}>
         <View style={styles.notice}>{notice}</View>
         <View style={styles.buttons}>
@@ -109,7 +111,7 @@ export const MapControls = ({
           onClose={() => setIsGnssSheetOpen(false)}
         />
       )}
-    </>
+    </MaxFontScaleContext>
   );
 };
 
@@ -120,8 +122,18 @@ const useStyles = createStyles(colors => ({
     padding: CARD_GAP,
     pointerEvents: 'box-none',
   },
-  top: { top: 0, flexDirection: 'row', alignItems: 'flex-start' },
-  notice: { flex: 1, gap: 8, pointerEvents: 'box-none' },
+  top: {
+    top: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
+  notice: {
+    flex: 1,
+    maxWidth: MAX_PANEL_WIDTH,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
   buttons: { gap: 8 },
   button: {
     borderRadius: RADIUS.card,
@@ -146,6 +158,7 @@ const useStyles = createStyles(colors => ({
   },
   panel: {
     ...CONTENT_COLUMN,
+    maxWidth: MAX_PANEL_WIDTH,
     borderRadius: RADIUS.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },

@@ -13,8 +13,7 @@ export const NoProjects = ({ onCreate }) => {
   }
   const content = onCreate
     ? {
-        message:
-          'Create a project, add your crew and choose the forms they will fill in.',
+        message: 'Create a project, add your crew and choose their forms.',
         action: { label: 'New project', icon: 'plus', onPress: onCreate },
       }
     : {

@@ -13,11 +13,12 @@ import { hasAdaptation } from '../../../Domain/Species/ratings';
 import { hasColumns, hasCover } from '../../../Domain/Species/speciesFields';
 import { useIssuesWithin } from '../../../Hooks/useOpenForm';
 import { changeField } from '../../../Redux/openSurveyThunks';
-import { FONTS } from '../../../Themes/typography';
+import { FONTS, MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 import { joinDetails } from '../../../Utils/format';
 import { renderIssueBadge } from '../../Survey/Item/TableItem';
 import { RatingBadge } from './RatingBadge';
 
+const NAMES_WIDTH = 130;
 const COVER_BOX_WIDTH = 68;
 
 const describeEntry = (field, entry) =>
@@ -30,29 +31,24 @@ const describeEntry = (field, entry) =>
   );
 
 const EntryNames = ({ field, entry, isDominant }) => {
+  const { fontScale } = useWindowDimensions();
   const details = describeEntry(field, entry);
   return (
-    <View style={styles.names}>
+    <View style={[styles.names, { flexBasis: NAMES_WIDTH * fontScale }]}>
       <AppText variant={field.isFreeText ? 'bodyStrong' : 'scientific'}>
         {entry.scientificName}
       </AppText>
-      <View style={styles.commonNameLine}>
-        {Boolean(entry.commonName) && (
-          <AppText
-            variant="secondary"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.commonName}
-          >
-            {entry.commonName}
-          </AppText>
-        )}
-        {isDominant && (
-          <AppText variant="label" color="primary" style={styles.dominant}>
-            Dominant
-          </AppText>
-        )}
-      </View>
+      {Boolean(entry.commonName || isDominant) && (
+        <AppText variant="secondary" color="secondaryText">
+          {entry.commonName}
+          {Boolean(entry.commonName && isDominant) && ' · '}
+          {isDominant && (
+            <AppText variant="label" color="primary">
+              Dominant
+            </AppText>
+          )}
+        </AppText>
+      )}
       {Boolean(details) && (
         <AppText variant="secondary" color="secondaryText">
           {details}
@@ -70,10 +66,18 @@ const CoverBox = ({ entry, onChange }) => {
       label={`Cover of ${entry.scientificName}`}
       value={entry.coverPct}
       hasError={Boolean(validateCover(entry))}
-      style={{ width: COVER_BOX_WIDTH * fontScale }}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={{
+        width: COVER_BOX_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE),
+      }}
       inputStyle={styles.coverInput}
       trailing={
-        <AppText variant="caption" color="secondaryText" style={styles.unit}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.unit}
+        >
           %
         </AppText>
       }
@@ -94,7 +98,7 @@ export const SpeciesEntryRow = memo(
     return (
       <View style={styles.row}>
         <Touchable
-          style={styles.target}
+          style={[styles.target, hasCover(field) && styles.besideCover]}
           onPress={() =>
             navigation.push('SpeciesEntry', { path, entryId: entry.id })
           }
@@ -138,15 +142,11 @@ const styles = StyleSheet.create({
   target: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     gap: 6,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  commonNameLine: { flexDirection: 'row', gap: 6 },
-  commonName: { flexShrink: 1 },
-  dominant: { flexShrink: 0 },
+  besideCover: { flexWrap: 'wrap', alignContent: 'center' },
+  names: { flexGrow: 1, flexShrink: 1 },
   badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   coverInput: {
     paddingLeft: 2,

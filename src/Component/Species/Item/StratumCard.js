@@ -7,6 +7,7 @@ import { AddRow, ListRow } from '../../../Control/ListRow';
 import { Banner } from '../../../Control/Notice';
 import { hasCover } from '../../../Domain/Species/speciesFields';
 import { calculateTotalCoverPct } from '../../../Domain/Wetland/Vegetation/cover';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes/typography';
 import { joinDetails } from '../../../Utils/format';
 import { FieldCard } from '../../Survey/Item/FieldCard';
 import { SpeciesEntryRow } from './SpeciesEntryRow';
@@ -56,7 +57,11 @@ export const StratumCard = ({ speciesField, stratum, hasError }) => {
           title={stratum.title}
           trailing={
             <View style={styles.trailing}>
-              <AppText variant="secondary" color="secondaryText">
+              <AppText
+                variant="secondary"
+                color="secondaryText"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 None
               </AppText>
               <Icon name="plus" color="primary" />

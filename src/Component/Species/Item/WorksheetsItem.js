@@ -6,6 +6,7 @@ import { Card } from '../../../Control/Card';
 import { Icon } from '../../../Control/Icon';
 import { Notice } from '../../../Control/Notice';
 import { Touchable } from '../../../Control/Touchable';
+import { useIsCompact } from '../../../Themes/layout';
 import { CARD_GAP } from '../../../Themes/metrics';
 import { DominanceSheet, PrevalenceSheet } from '../Page/WorksheetSheets';
 
@@ -33,9 +34,13 @@ const describePrevalence = ({ prevalenceIndex, isIndexAtMostThree }) =>
   };
 
 const ResultTile = ({ label, result, emptyText, onPress }) => {
+  const isCompact = useIsCompact();
   const Container = result ? Touchable : View;
   return (
-    <Container style={styles.tile} onPress={onPress}>
+    <Container
+      style={[styles.tile, isCompact && styles.fullWidthTile]}
+      onPress={onPress}
+    >
       <Card style={styles.card}>
         <View style={styles.labelRow}>
           <AppText
@@ -107,6 +112,7 @@ const styles = StyleSheet.create({
   field: { gap: CARD_GAP },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   tile: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fullWidthTile: { flexBasis: '100%' },
   card: { flexGrow: 1, gap: 4 },
   labelRow: { flexDirection: 'row', alignItems: 'center', marginRight: -6 },
   label: { flex: 1 },

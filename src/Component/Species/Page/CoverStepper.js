@@ -4,12 +4,15 @@ import { IconButton } from '../../../Control/IconButton';
 import { NumberBox } from '../../../Control/NumberBox';
 import { Touchable } from '../../../Control/Touchable';
 import { stepCover } from '../../../Domain/Wetland/Vegetation/cover';
+import { useIsCompact } from '../../../Themes/layout';
 import { RADIUS } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
 import { TEXT_VARIANTS } from '../../../Themes/typography';
 
 const PRESET_COVERS = [1, 5, 10, 25, 50, 75];
 const BOX_WIDTH = 128;
+// The window width at which all presets fit in one row of a sheet.
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** Sets a percent cover by steps or by typing. */
 export const CoverStepper = ({ value, error, onChange }) => {
@@ -56,13 +59,18 @@ export const CoverStepper = ({ value, error, onChange }) => {
 
 export const CoverPresets = ({ value, onChange }) => {
   const styles = useStyles();
+  const isCompact = useIsCompact(MIN_SINGLE_ROW_WIDTH);
   return (
     <View style={styles.presets}>
       {PRESET_COVERS.map(coverPct => (
         <Touchable
           key={coverPct}
           aria-label={`${coverPct}%`}
-          style={[styles.preset, coverPct === value && styles.selected]}
+          style={[
+            styles.preset,
+            isCompact && styles.widePreset,
+            coverPct === value && styles.selected,
+          ]}
           onPress={() => onChange(coverPct)}
         >
           <AppText variant="bodyStrong">{coverPct}</AppText>
@@ -95,16 +103,17 @@ const useStyles = createStyles(colors => ({
     fontSize: TEXT_VARIANTS.display.fontSize,
   },
   error: { textAlign: 'center' },
-  // Six touch targets are wider than the sheet's content on a 320-point screen.
-  presets: { flexDirection: 'row', justifyContent: 'center', gap: 4 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   preset: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADIUS.input,
   },
+  widePreset: { flexBasis: '30%' },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.successFill,

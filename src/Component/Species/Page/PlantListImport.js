@@ -27,11 +27,14 @@ export const PlantListImport = () => {
     <>
       <SectionLabel>Import</SectionLabel>
       <Card>
-        <AppText color="secondaryText">
-          Download the national workbook (.xlsx) from nwpl.sec.usace.army.mil
-          and choose it here. A regional workbook replaces only its own region.
-          Drafts take the new ratings; submitted and approved surveys keep
-          theirs.
+        <AppText selectable>
+          Download the Corps’ national workbook (.xlsx) from{' '}
+          <AppText variant="bodyStrong">nwpl.sec.usace.army.mil</AppText> and
+          choose it here.
+        </AppText>
+        <AppText variant="secondary" color="secondaryText">
+          A regional workbook replaces only its own region. Drafts take the new
+          ratings; submitted and approved surveys keep theirs.
         </AppText>
         {result && (
           <Notice

@@ -58,7 +58,12 @@ export const ChecklistCard = ({
       style={item.parent && styles.subItem}
     >
       {field.isMatrix || isReadOnly ? (
-        <AppText style={styles.itemLabel}>{item.label}</AppText>
+        <AppText
+          variant={field.isMatrix ? 'bodyStrong' : 'body'}
+          style={styles.itemLabel}
+        >
+          {item.label}
+        </AppText>
       ) : (
         <CheckRow
           label={item.label}
@@ -118,7 +123,7 @@ export const ChecklistItem = ({ field, value, onChange, ...cardProps }) => (
 
 const useStyles = createStyles(colors => ({
   group: { paddingHorizontal: 16, paddingVertical: 6 },
-  groupLabel: { paddingTop: 8 },
+  groupLabel: { paddingTop: 8, paddingBottom: 4 },
   itemLabel: { paddingVertical: 8 },
   subItem: { marginLeft: 28 },
   columns: {

@@ -8,6 +8,7 @@ import { Icon } from '../../../Control/Icon';
 import { Notice } from '../../../Control/Notice';
 import { useCloseSheet } from '../../../Control/Sheet';
 import { isError } from '../../../Domain/Form/evaluateForm';
+import { findFieldAt } from '../../../Domain/Form/paths';
 import {
   selectForm,
   selectOpenSurvey,
@@ -35,12 +36,21 @@ const SaveState = () => {
   );
 };
 
+/** Away from its field, a warning needs the field's label, unless its message has it. */
+const addFieldTitle = (template, issue) => {
+  const label = findFieldAt(template.fields, issue.path)?.label;
+  return label && !issue.message.includes(label)
+    ? { ...issue, title: `${label}:` }
+    : issue;
+};
+
 const WarningList = ({ warnings, onShowField }) => {
   const closeSheet = useCloseSheet();
-  return warnings.map(({ path, message }) => (
+  return warnings.map(({ path, title, message }) => (
     <Notice
       key={[...path, message].join()}
       tone="warning"
+      title={title}
       message={message}
       actionLabel="View"
       onPress={() => closeSheet(() => onShowField(path[0]))}
@@ -55,13 +65,14 @@ export const SubmitBar = ({ onShowField, onSubmitted }) => {
   const [confirmation, setConfirmation] = useState(null);
 
   const validateSurvey = () => {
-    const { issues, survey } = selectForm(store.getState());
+    const { issues, survey, template } = selectForm(store.getState());
     const firstError = issues.find(isError);
     dispatch(submitAttempted());
     if (firstError) {
       onShowField(firstError.path[0]);
     } else {
-      setConfirmation({ name: survey.name, warnings: issues });
+      const warnings = issues.map(issue => addFieldTitle(template, issue));
+      setConfirmation({ name: survey.name, warnings });
     }
   };
 

@@ -45,11 +45,7 @@ export const TemporaryPasswordSheet = ({
           </View>
         ))}
       </Card>
-      <Button
-        icon="share-variant-outline"
-        label="Share"
-        onPress={shareDetails}
-      />
+      <Button icon="export-variant" label="Share" onPress={shareDetails} />
       <SheetButton variant="text" label="Done" />
     </Sheet>
   );
