@@ -6,6 +6,7 @@ const CHANGE_EVENTS = ['storage', 'online', 'offline'];
 export const CONDITION_CONTROLS = {
   isOffline: { label: 'Offline', initialValue: false },
   isStorageFull: { label: 'Storage full', initialValue: false },
+  isDatabaseFailing: { label: 'Database failing', initialValue: false },
   isCameraDenied: { label: 'Camera denied', initialValue: false },
   isPhotoLibraryDenied: { label: 'Photo library denied', initialValue: false },
   isLocationDenied: { label: 'Location denied', initialValue: false },

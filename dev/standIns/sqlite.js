@@ -20,8 +20,12 @@ export const openDatabase = async name => {
   await sqlite.open(name);
   return {
     execute: async (sql, parameters = []) => {
+      const { isDatabaseFailing, isStorageFull } = getConditions();
+      if (isDatabaseFailing) {
+        throw new Error('simulated disk I/O error');
+      }
       const isWrite = /^(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP)/.test(sql);
-      if (isWrite && getConditions().isStorageFull) {
+      if (isWrite && isStorageFull) {
         throw new Error('database or disk is full');
       }
       lastStatement = sqlite.execute(

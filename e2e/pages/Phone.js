@@ -68,11 +68,15 @@ export class Phone {
     );
   }
 
-  /** Signs in and waits for the first sync. */
-  async signIn({ email, password }, waitOptions) {
+  async submitCredentials({ email, password }) {
     await this.enterText('E-mail', email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.pressButton('Sign in');
+  }
+
+  /** Signs in and waits for the first sync. */
+  async signIn(user, waitOptions) {
+    await this.submitCredentials(user);
     await expect(this.getByText('Synced just now')).toBeVisible(waitOptions);
   }
 

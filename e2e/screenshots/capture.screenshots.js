@@ -51,6 +51,9 @@ test('point field', async ({ org, openPhone }) => {
   await phone.enterText('Longitude', '121.4');
   await phone.pressButton('Save point');
   await captureScreen(phone, 'gnss-manual');
+  await phone.pressButton('Save anyway');
+  await expect(phone.getByRole('button', 'Undo')).toBeVisible();
+  await captureScreen(phone, 'gnss-undo');
 });
 
 test('GNSS settings', async ({ org, openPhone }) => {
@@ -165,8 +168,12 @@ test('documents', async ({ org, openPhone, browser }) => {
   await captureScreen(phone, 'documents-list');
   await phone.pressButton(/^Health/);
   await captureScreen(phone, 'documents-offline');
-  await phone.page.route('**/media/**', () => {});
+  await phone.page.route('**/media/**', route => route.abort());
   await phone.setConditions({ isOffline: false });
+  await expect(phone.getByRole('button', 'Retry')).toBeVisible();
+  await captureScreen(phone, 'documents-error');
+  await phone.page.route('**/media/**', () => {});
+  await phone.pressButton('Retry');
   await captureScreen(phone, 'documents-downloading');
   await phone.pressButton('Back');
   await phone.pressButton('Menu for Section 404 permit.pdf');

@@ -31,21 +31,23 @@ const findSeriousViolations = async page => {
  * of SCREENSHOT_SIZES, and scans it for accessibility faults.
  */
 export const captureScreen = async ({ page }, name) => {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    for (const sizeName of SIZE_NAMES) {
-      await page.setViewportSize(VIEWPORTS[sizeName]);
-      const hasSheet = (await page.getByRole('dialog').count()) > 0;
-      await page.waitForTimeout(
-        hasSheet ? SHEET_ANIMATION_MS : RENDER_DELAY_MS,
-      );
+  for (const sizeName of SIZE_NAMES) {
+    await page.setViewportSize(VIEWPORTS[sizeName]);
+    if ((await page.getByRole('dialog').count()) > 0) {
+      await page.waitForTimeout(SHEET_ANIMATION_MS);
+    }
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(RENDER_DELAY_MS);
       await page.screenshot({
         path: `out/screenshots/${sizeName}/${name}-${colorScheme}.png`,
       });
+      if (sizeName === SIZE_NAMES.at(-1)) {
+        expect
+          .soft(await findSeriousViolations(page), `${name}, ${colorScheme}`)
+          .toEqual([]);
+      }
     }
-    expect
-      .soft(await findSeriousViolations(page), `${name}, ${colorScheme}`)
-      .toEqual([]);
-    await page.setViewportSize(VIEWPORTS.phone);
   }
+  await page.setViewportSize(VIEWPORTS.phone);
 };

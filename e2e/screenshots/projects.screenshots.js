@@ -36,6 +36,9 @@ test('first project', async ({ org, openPhone }) => {
   await phone.page.getByLabel('California').click();
   await phone.scrollTo(phone.getByRole('heading', 'Forms'));
   await captureScreen(phone, 'project-editor-members');
+  await phone.pressButton('Close');
+  await captureScreen(phone, 'project-editor-discard');
+  await phone.pressButton('Keep editing');
   await phone.pressButton('Save project');
   await captureScreen(phone, 'surveys-empty');
   await phone.pressButton('New survey');
@@ -82,6 +85,9 @@ test('projects with surveys', async ({ org, openPhone }) => {
   await phone.startSurvey('Site visit');
   await phone.pressButton('Back');
   await captureScreen(phone, 'surveys-offline');
+  await phone.enterText('Search by name, form or author', 'quarry');
+  await captureScreen(phone, 'surveys-no-results');
+  await phone.pressButton('Show all');
   await phone.pressButton('Project menu');
   await captureScreen(phone, 'project-menu');
   await phone.pressButton('Delete project');
