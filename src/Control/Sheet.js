@@ -16,6 +16,8 @@ import { AppText, MaxFontScaleContext } from './AppText';
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
 const MAX_SHEET_WIDTH = 560;
+// A chosen action waits for this animation.
+const CLOSE_ANIMATION = { duration: 120 };
 const RELAYOUT_DELAY_MS = 150;
 const MODAL_DISMISSAL_DELAY_MS = 100;
 
@@ -104,6 +106,7 @@ export const Sheet = ({
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      closeAnimationConfig={CLOSE_ANIMATION}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.45}
       safeAreaInsets={insets}

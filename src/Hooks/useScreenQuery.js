@@ -6,10 +6,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 /** Returns a function that returns its argument, or its previous result if isSame(previous, argument). */
-const useStabilizer = isSame =>
-  useState(() =>
-    lruMemoize(value => value, { resultEqualityCheck: isSame }),
-  )[0];
+const createStabilizer = (isSame, initialValue) => {
+  const stabilizeValue = lruMemoize(value => value, {
+    resultEqualityCheck: isSame,
+  });
+  stabilizeValue(initialValue);
+  return stabilizeValue;
+};
 
 const isSameOrUnloaded = (previousData, data) =>
   data === undefined || isEqual(previousData, data);
@@ -18,11 +21,15 @@ const isSameOrUnloaded = (previousData, data) =>
  * Returns { data, error, refetch } for a query endpoint. It pauses while another screen covers
  * this one, so an autosave reloads no hidden list, and it keeps its last data while it reloads.
  * Unlike useQuery, it re-renders only when data or error changes, not with focus or request status.
+ * initialData, if given, is the data until the first load ends.
  */
-export const useScreenQuery = (endpoint, argument) => {
+export const useScreenQuery = (endpoint, argument, initialData) => {
   const dispatch = useDispatch();
-  const stableArgument = useStabilizer(isEqual)(argument);
-  const stabilizeData = useStabilizer(isSameOrUnloaded);
+  const [stabilizeArgument] = useState(() => createStabilizer(isEqual));
+  const [stabilizeData] = useState(() =>
+    createStabilizer(isSameOrUnloaded, initialData),
+  );
+  const stableArgument = stabilizeArgument(argument);
   const selectResult = useMemo(
     () => endpoint.select(stableArgument),
     [endpoint, stableArgument],

@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { TABLE_NAMES } from '../Controller/SessionController';
 import { handleError } from './handleError';
@@ -18,7 +19,9 @@ export const callController =
   controller =>
   async (argument, { extra: services }) => {
     try {
-      return { data: (await controller(services.session, argument)) ?? null };
+      const data = (await controller(services.session, argument)) ?? null;
+      // Immer would otherwise visit and freeze every nested object, of 10,000 rows too.
+      return { data: freeze(data) };
     } catch (error) {
       return { error: handleError(services.device, error) };
     }

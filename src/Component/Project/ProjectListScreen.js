@@ -37,9 +37,11 @@ export const ProjectListScreen = ({ navigation }) => {
   );
 
   const renderProject = useCallback(
-    ({ item: project }) => (
+    ({ item: { surveyCount, unsyncedCount, ...project } }) => (
       <ProjectCard
         project={project}
+        surveyCount={surveyCount}
+        unsyncedCount={unsyncedCount}
         onPress={() =>
           navigation.navigate('Project', {
             projectId: project.id,

@@ -21,8 +21,12 @@ const TABS = [
 /** route.params.initialProject, if given, is shown while the project loads. */
 export const ProjectScreen = ({ navigation, route }) => {
   const { projectId, initialProject } = route.params;
-  const projectQuery = useScreenQuery(projectEndpoints.findProject, projectId);
-  const { data: project = initialProject } = projectQuery;
+  const projectQuery = useScreenQuery(
+    projectEndpoints.findProject,
+    projectId,
+    initialProject,
+  );
+  const project = projectQuery.data;
   const [tab, setTab] = useState('surveys');
   const [openSheet, setOpenSheet] = useState(null);
 
@@ -74,9 +78,7 @@ export const ProjectScreen = ({ navigation, route }) => {
           <HeaderTabs tabs={TABS} value={tab} onChange={setTab} />
         )}
       </Header>
-      <QueryView query={{ ...projectQuery, data: project }}>
-        {renderContent}
-      </QueryView>
+      <QueryView query={projectQuery}>{renderContent}</QueryView>
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { Button } from '../../Control/Button';
 import { EmptyState, NoResults } from '../../Control/EmptyState';
@@ -29,13 +30,15 @@ export const ReportSurveysScreen = ({ navigation, route }) => {
     { projectId, filter, query },
     PAGE_SIZE,
   );
-  const { data: approved } = useScreenQuery(surveyEndpoints.listSurveys, {
-    projectId,
-    filter: 'approved',
-    query,
-    limit: PAGE_SIZE,
-  });
-  const showsApproved = filter === 'all' || filter === 'approved';
+  // A list that is cut off at PAGE_SIZE may lack approved surveys.
+  const isPartialList =
+    filter === 'all' && surveysQuery.data?.rows.length >= PAGE_SIZE;
+  const approvedQuery = useScreenQuery(
+    surveyEndpoints.listSurveys,
+    isPartialList
+      ? { projectId, filter: 'approved', query, limit: PAGE_SIZE }
+      : skipToken,
+  );
   const limitError = validateSurveyCount(selectedIds.size);
 
   const renderSurveys = ({ rows, counts }) => {
@@ -62,7 +65,11 @@ export const ReportSurveysScreen = ({ navigation, route }) => {
         ) : (
           <SurveyChecklist
             surveys={rows}
-            approvedSurveys={showsApproved && approved ? approved.rows : []}
+            approvedSurveys={
+              isPartialList
+                ? approvedQuery.data?.rows ?? []
+                : rows.filter(({ status }) => status === 'approved')
+            }
             selectedIds={selectedIds}
             onChange={setSelectedIds}
             onEndReached={loadNextPage}

@@ -1,6 +1,8 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { createCatalog } from '../../Domain/Species/catalog';
 import { useFormSelector } from '../../Hooks/useOpenForm';
+import { useScreenQuery } from '../../Hooks/useScreenQuery';
 import { plantListEndpoints } from '../../Redux/Endpoints/plantListEndpoints';
 import { speciesEndpoints } from '../../Redux/Endpoints/speciesEndpoints';
 
@@ -12,13 +14,16 @@ export const useSpeciesCatalog = ({ field, entries, region }) => {
   const projectId = useFormSelector(form => form.context.project.id);
   const surveyId = useFormSelector(form => form.survey.id);
   const queries = [
-    plantListEndpoints.loadPlantList.useQuery({ region }, { skip: isFreeText }),
-    speciesEndpoints.listProjectSpecies.useQuery({
+    useScreenQuery(
+      plantListEndpoints.loadPlantList,
+      isFreeText ? skipToken : { region },
+    ),
+    useScreenQuery(speciesEndpoints.listProjectSpecies, {
       projectId,
       surveyId,
       isFreeText,
     }),
-    speciesEndpoints.listFavoriteIds.useQuery(),
+    useScreenQuery(speciesEndpoints.listFavoriteIds),
   ];
   const [loadedList, projectEntries, favoriteIds] = queries.map(
     query => query.data,

@@ -12,6 +12,7 @@ export const { endpoints: speciesEndpoints } = localApi.injectEndpoints({
     listFavoriteIds: build.query({
       queryFn: callController(listFavoriteIds),
       providesTags: ['favorite'],
+      keepUnusedDataFor: Infinity,
     }),
     // Cached by the argument's surveyId and without a tag, so that a plot reads the project's surveys once.
     listProjectSpecies: build.query({

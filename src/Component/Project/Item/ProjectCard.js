@@ -14,7 +14,12 @@ const STATUS_BADGES = {
   accessLost: { label: 'No access', tone: 'error' },
 };
 
-export const ProjectCard = ({ project, onPress }) => (
+export const ProjectCard = ({
+  project,
+  surveyCount,
+  unsyncedCount,
+  onPress,
+}) => (
   <Touchable onPress={onPress}>
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -36,16 +41,13 @@ export const ProjectCard = ({ project, onPress }) => (
           color="secondaryText"
           style={styles.counts}
         >
-          {joinDetails(
-            formatCount(project.surveyCount, 'survey'),
-            project.state,
-          )}
+          {joinDetails(formatCount(surveyCount, 'survey'), project.state)}
         </AppText>
-        {project.unsyncedCount > 0 && (
+        {unsyncedCount > 0 && (
           <Badge
             tone="warning"
             icon="cloud-upload-outline"
-            label={`${formatNumber(project.unsyncedCount)} unsynced`}
+            label={`${formatNumber(unsyncedCount)} unsynced`}
           />
         )}
         <Badge

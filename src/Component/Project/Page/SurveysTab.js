@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { EmptyState, NoResults } from '../../../Control/EmptyState';
 import { FloatingButton } from '../../../Control/FloatingButton';
 import { QueryView } from '../../../Control/QueryView';
@@ -17,7 +17,7 @@ import { SurveyFilters } from './SurveyFilters';
 import { SurveyList } from './SurveyList';
 import { TemplatePickerSheet } from './TemplatePickerSheet';
 
-export const SurveysTab = ({ project }) => {
+export const SurveysTab = memo(({ project }) => {
   const navigation = useNavigation();
   const user = useUser();
   const [filter, setFilter] = useState('all');
@@ -124,4 +124,4 @@ export const SurveysTab = ({ project }) => {
       )}
     </>
   );
-};
+});

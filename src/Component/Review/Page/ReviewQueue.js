@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Control/Button';
 import { CheckRow } from '../../../Control/CheckRow';
@@ -20,7 +20,7 @@ import { ApprovalSheet } from './ApprovalSheet';
 import { ReviewFilterSheet } from './ReviewFilterSheet';
 
 /** A manager's list of every submitted survey, to filter and to approve several at once. */
-export const ReviewQueue = ({ projectId, query, onOpen }) => {
+export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
   const user = useUser();
   const surveysQuery = useScreenQuery(surveyEndpoints.listSurveys, {
     projectId,
@@ -138,7 +138,7 @@ export const ReviewQueue = ({ projectId, query, onOpen }) => {
       )}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   toolbar: {

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { SkeletonList } from '../../../Control/SkeletonList';
 import { createPreviewForm } from '../../../Domain/Template/previewForm';
@@ -11,7 +11,6 @@ import { FormSections } from '../../Survey/Page/FormSections';
 /** The working form of template, whose answers are not stored. It opens at initialFieldKey, if given. */
 export const FormPreview = ({ template, header, initialFieldKey }) => {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const { displayName } = useUser();
   const sectionsRef = useRef(null);
   const previewForm = useMemo(
@@ -22,11 +21,13 @@ export const FormPreview = ({ template, header, initialFieldKey }) => {
     form => form.survey.id === previewForm.survey.id,
   );
 
-  useEffect(() => {
-    if (isFocused && !isOpen) {
-      dispatch(openPreview(previewForm));
-    }
-  }, [dispatch, isFocused, isOpen, previewForm]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpen) {
+        dispatch(openPreview(previewForm));
+      }
+    }, [dispatch, isOpen, previewForm]),
+  );
 
   useEffect(() => {
     if (isOpen && initialFieldKey) {
