@@ -8,6 +8,7 @@ from tussock.dependencies import SessionDependency, SettingsDependency
 from tussock.exports.schemas import ExportCreate, ExportPublic
 from tussock.exports.service import generate_export, get_export_path, is_available
 from tussock.reports.worker import run_job
+from tussock.responses import LargeFileResponse
 
 router = APIRouter(tags=["exports"])
 
@@ -30,4 +31,4 @@ def download_export(
     path = get_export_path(settings.media_directory, user.id, export_id)
     if not is_available(path):
         raise HTTPException(status.HTTP_404_NOT_FOUND, "This export has expired. Make it again.")
-    return FileResponse(path, media_type="application/octet-stream")
+    return LargeFileResponse(path, media_type="application/octet-stream")

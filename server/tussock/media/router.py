@@ -15,6 +15,7 @@ from tussock.media.multipart import receive_upload
 from tussock.media.schemas import UploadFields, UploadRequest, UploadResponse
 from tussock.media.service import find_readable_file, store_upload
 from tussock.media.storage import STAGING_DIRECTORY_NAME, Rendition, get_media_path
+from tussock.responses import LargeFileResponse
 
 router = APIRouter(tags=["media"])
 
@@ -77,5 +78,5 @@ def download_media(
         if disk_path.is_file():
             # Without a media type, a rendition's is taken from its extension.
             media_type = None if rendition else file.mime
-            return FileResponse(disk_path, media_type=media_type, headers=DOWNLOAD_HEADERS)
+            return LargeFileResponse(disk_path, media_type=media_type, headers=DOWNLOAD_HEADERS)
     raise HTTPException(status.HTTP_404_NOT_FOUND, "This file is not on the server.")
