@@ -44,6 +44,12 @@ def test_remark_that_looks_like_a_formula_stays_text(team, project, template, re
     assert (cell.value, cell.data_type) == (remark, "s")
 
 
+def test_remark_that_looks_like_rich_text_xml_stays_text(team, project, template):
+    survey = save_survey(team, project, template, {"site": "<r>muck & roots</r>"})
+
+    assert export_workbook(team, survey)["Site visit"]["C2"].value == "<r>muck & roots</r>"
+
+
 def test_says_where_it_cuts_text_at_the_cell_limit(team, project, template):
     survey = save_survey(team, project, template, {"site": "x" * 40000})
 

@@ -100,6 +100,17 @@ def build_photo_record(entry: PhotoEntry) -> Record:
     )
 
 
+def write_text(worksheet: Any, row: int, column: int, text: str) -> None:
+    if len(text) > MAX_CELL_LENGTH:
+        text = text[: MAX_CELL_LENGTH - len(TRUNCATION_MARK)] + TRUNCATION_MARK
+    if text.startswith("<r>"):
+        # write_string would take this for XML. write_rich_string escapes it, in three parts.
+        worksheet.write_rich_string(row, column, text[0], text[1], text[2:])
+    else:
+        # write would turn text that starts with "=" into a formula.
+        worksheet.write_string(row, column, text)
+
+
 def write_cell(
     worksheet: Any, row: int, column: int, value: CellValue, formats: dict[type, Any]
 ) -> None:
@@ -110,10 +121,7 @@ def write_cell(
     elif isinstance(value, int | float):
         worksheet.write_number(row, column, value)
     elif value:
-        if len(value) > MAX_CELL_LENGTH:
-            value = value[: MAX_CELL_LENGTH - len(TRUNCATION_MARK)] + TRUNCATION_MARK
-        # write would turn text that starts with "=" into a formula.
-        worksheet.write_string(row, column, value)
+        write_text(worksheet, row, column, value)
 
 
 def write_sheets(path: Path, sheets: list[Sheet], page_header: str) -> None:
