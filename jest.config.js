@@ -24,6 +24,8 @@ module.exports = {
     './test/setup.js',
   ],
   setupFilesAfterEnv: ['./test/configureQueries.js'],
+  // The default leaves one core free, which on two cores means no parallel tests.
+  maxWorkers: '100%',
   testTimeout: 120000,
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

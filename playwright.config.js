@@ -7,7 +7,8 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A test often waits for an animation or a sync, so two workers would leave two cores partly idle.
+  workers: 3,
   timeout: 180000,
   expect: { timeout: 20000 },
   use: {
