@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { chooseFiles } from './chooseFiles';
 
 export const LAYER_HOST = 'https://gis.example.com';
 
@@ -51,15 +52,9 @@ export class ProjectMap {
   /** rowName is the row of the import sheet that takes the file. */
   async importFile(rowName, name, content) {
     await this.phone.pressButton('Import layer');
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.phone.pressButton(new RegExp(`^${rowName}`));
-    await (
-      await fileChooser
-    ).setFiles({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(content),
-    });
+    await chooseFiles(this.phone, new RegExp(`^${rowName}`), [
+      { name, buffer: Buffer.from(content) },
+    ]);
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 

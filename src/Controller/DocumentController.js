@@ -1,6 +1,7 @@
 import { documentTable } from '../Database/documentTable';
 import { selectMediaByIds } from '../Database/mediaTable';
-import { canDeleteDocument, toDocumentName } from '../Domain/Media/documents';
+import { canDeleteFile } from '../Domain/Account/roles';
+import { toDocumentName } from '../Domain/Media/documents';
 import { PDF } from '../Domain/Media/fileTypes';
 import { checkFileSize } from '../Domain/Media/kinds';
 import { indexById } from '../Utils/collections';
@@ -99,7 +100,7 @@ export const renameDocument = ({ database }, { id, name }) =>
 
 export const deleteDocument = ({ database, user }, id) =>
   editDocument(database, id, document => {
-    if (!canDeleteDocument(user, document)) {
+    if (!canDeleteFile(user, document)) {
       throw new UserError(
         'Only a manager or the person who added this can delete it.',
       );

@@ -14,3 +14,7 @@ export const canManage = user =>
   user.role === 'manager' || user.role === 'admin';
 
 export const isAdmin = user => user.role === 'admin';
+
+/** record is a document or a map layer. */
+export const canDeleteFile = (user, record) =>
+  canManage(user) || record.authorId === user.id;

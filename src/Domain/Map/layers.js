@@ -3,7 +3,6 @@
  * area for a layer; levels for imagery; and cause after a failure.
  */
 import { formatNumber } from '../../Utils/format';
-import { canManage } from '../Account/roles';
 
 export const LAYER_FAILURE_MESSAGE = 'Layer could not be read';
 export const MAX_LAYER_NAME_LENGTH = 80;
@@ -26,9 +25,6 @@ export const validateLayerLink = link => {
     ? `A link can have at most ${formatNumber(MAX_LINK_LENGTH)} characters`
     : null;
 };
-
-export const canDeleteLayer = (user, layer) =>
-  layer.authorId === user.id || canManage(user);
 
 /**
  * Returns the { status, cause } to show for layer. layerImport is its entry in the layer import

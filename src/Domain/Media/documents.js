@@ -1,6 +1,5 @@
 import { formatBytes, joinDetails } from '../../Utils/format';
 import { truncateText } from '../../Utils/text';
-import { canManage } from '../Account/roles';
 import { JPEG, PDF, PNG } from './fileTypes';
 
 export const MAX_DOCUMENT_NAME_LENGTH = 200;
@@ -13,9 +12,6 @@ export const describeDocument = document =>
     isPdf(document) ? 'PDF' : 'Image',
     formatBytes(document.sizeBytes),
   );
-
-export const canDeleteDocument = (user, document) =>
-  canManage(user) || document.authorId === user.id;
 
 /** Returns a name that the server accepts, with the extension of the stored type. */
 export const toDocumentName = (fileName, mime) => {

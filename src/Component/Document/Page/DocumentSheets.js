@@ -1,10 +1,8 @@
 import { ConfirmSheet } from '../../../Control/ConfirmSheet';
 import { MenuSheet } from '../../../Control/MenuSheet';
 import { PromptSheet } from '../../../Control/PromptSheet';
-import {
-  canDeleteDocument,
-  MAX_DOCUMENT_NAME_LENGTH,
-} from '../../../Domain/Media/documents';
+import { canDeleteFile } from '../../../Domain/Account/roles';
+import { MAX_DOCUMENT_NAME_LENGTH } from '../../../Domain/Media/documents';
 import { useCommand } from '../../../Hooks/useCommand';
 import { useUser } from '../../../Hooks/useUser';
 import { documentEndpoints } from '../../../Redux/Endpoints/documentEndpoints';
@@ -49,7 +47,7 @@ export const DocumentSheets = ({ openSheet, onChange }) => {
       />
     );
   }
-  const canChange = canDeleteDocument(user, document);
+  const canChange = canDeleteFile(user, document);
   const items = [
     {
       icon: 'export-variant',

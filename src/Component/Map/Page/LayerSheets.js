@@ -1,8 +1,8 @@
 import { ConfirmSheet } from '../../../Control/ConfirmSheet';
 import { MenuSheet } from '../../../Control/MenuSheet';
 import { PromptSheet } from '../../../Control/PromptSheet';
+import { canDeleteFile } from '../../../Domain/Account/roles';
 import {
-  canDeleteLayer,
   MAX_LAYER_NAME_LENGTH,
   validateLayerLink,
 } from '../../../Domain/Map/layers';
@@ -55,7 +55,7 @@ export const LayerSheets = ({
       label: 'Change link',
       onPress: () => onChange('link'),
     },
-    canDeleteLayer(user, layer) && {
+    canDeleteFile(user, layer) && {
       icon: 'trash-can-outline',
       label: 'Delete',
       isDestructive: true,
