@@ -114,14 +114,17 @@ const pushTable = async (session, run, table) => {
 
   let batch = await readBatch(run.sizer.getSize());
   while (batch) {
-    if (!isOrderIndependent(batch.rows)) {
-      await saveOldestResponses(0);
-    }
+    const concurrency = isOrderIndependent(batch.rows)
+      ? run.sizer.getConcurrency()
+      : 1;
+    await saveOldestResponses(concurrency);
+    // This response is saved only after the next request is sent, so that the server is not idle.
+    await requests.at(-concurrency);
     const request = sendBatch(session, run, batch);
     // Its error is thrown when it is the oldest. Later responses then count as lost.
     request.catch(() => {});
     requests.push(request);
-    await saveOldestResponses(run.sizer.getConcurrency() - 1);
+    await saveOldestResponses(concurrency);
     batch = await readBatch(run.sizer.getSize());
   }
   await saveOldestResponses(0);
