@@ -23,8 +23,8 @@ export const ChipBar = ({ chips, value, onChange, hasSurface }) => {
       });
     }
   };
-  const handleValueChange = useEffectEvent(scrollToSelection);
-  useEffect(() => handleValueChange(), [value]);
+  const revealSelection = useEffectEvent(scrollToSelection);
+  useEffect(() => revealSelection(), [value, width]);
 
   return (
     <View style={hasSurface && styles.surface}>

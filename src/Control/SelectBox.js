@@ -106,11 +106,9 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  heading: { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 4 },
+  heading: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
   search: {
     height: TOUCH_TARGET,
-    margin: 12,
-    marginBottom: 0,
     borderRadius: RADIUS.input,
     borderColor: colors.inputBorder,
     fontFamily: FONTS.regular,

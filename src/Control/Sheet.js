@@ -15,7 +15,6 @@ import { createStyles } from '../Themes/theme';
 import { AppText, MaxFontScaleContext } from './AppText';
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
-const MAX_SHEET_WIDTH = 560;
 // A chosen action waits for this animation.
 const CLOSE_ANIMATION = { duration: 120 };
 const RELAYOUT_DELAY_MS = 150;
@@ -141,7 +140,6 @@ export const Sheet = ({
 const useStyles = createStyles(colors => ({
   sheet: {
     ...CONTENT_COLUMN,
-    maxWidth: MAX_SHEET_WIDTH,
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -11,7 +11,7 @@ export const FileRow = ({
   onPress,
   children,
 }) => (
-  <View style={styles.row}>
+  <View style={[styles.row, !children && styles.rowWithoutButtons]}>
     <Touchable style={styles.summary} onPress={onPress}>
       {picture}
       <View style={styles.texts}>
@@ -32,6 +32,7 @@ export const FileRow = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  rowWithoutButtons: { paddingRight: 16 },
   summary: {
     flex: 1,
     flexDirection: 'row',

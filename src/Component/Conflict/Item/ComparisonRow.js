@@ -5,6 +5,8 @@ import { joinDetails } from '../../../Utils/format';
 import { PhotoThumbnail } from '../../Capture/Item/PhotoThumbnail';
 
 const THUMBNAIL_SIZE = 56;
+// In half of the screen, a larger longitude would break between two digits.
+const MAX_ANSWER_FONT_SCALE = 1.5;
 
 const Answer = ({ versionName, text, style }) => {
   const styles = useStyles();
@@ -16,7 +18,11 @@ const Answer = ({ versionName, text, style }) => {
       aria-label={`${versionName}: ${shownText}`}
       style={[styles.answer, style]}
     >
-      <AppText variant="secondary" color={text ? 'text' : 'secondaryText'}>
+      <AppText
+        variant="secondary"
+        color={text ? 'text' : 'secondaryText'}
+        maxFontSizeMultiplier={MAX_ANSWER_FONT_SCALE}
+      >
         {shownText}
       </AppText>
     </View>

@@ -7,7 +7,10 @@ import { stepCover } from '../../../Domain/Wetland/Vegetation/cover';
 import { useIsCompact } from '../../../Themes/layout';
 import { RADIUS } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
-import { TEXT_VARIANTS } from '../../../Themes/typography';
+import {
+  MAX_VARIANT_FONT_SCALES,
+  TEXT_VARIANTS,
+} from '../../../Themes/typography';
 
 const PRESET_COVERS = [1, 5, 10, 25, 50, 75];
 const BOX_WIDTH = 128;
@@ -35,6 +38,7 @@ export const CoverStepper = ({ value, error, onChange }) => {
           selectTextOnFocus
           label="Absolute cover"
           unit="%"
+          maxFontSizeMultiplier={MAX_VARIANT_FONT_SCALES.display}
           value={value}
           hasError={Boolean(error)}
           style={[styles.box, { width: BOX_WIDTH * fontScale }]}

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../Control/Button';
 import { PickerBox } from '../../../Control/PickerBox';
+import { ellipsizeText } from '../../../Utils/text';
 import { NotRecorded } from './ReadOnlyValue';
+
+const MAX_NAME_LENGTH = 30;
 
 export const SurveyLinkItem = ({
   field,
@@ -32,7 +35,7 @@ export const SurveyLinkItem = ({
         <Button
           variant="tonal"
           icon="open-in-app"
-          label={`Open ${value.name}`}
+          label={`Open ${ellipsizeText(value.name, MAX_NAME_LENGTH)}`}
           onPress={() =>
             navigation.push('Survey', { surveyId: value.surveyId })
           }

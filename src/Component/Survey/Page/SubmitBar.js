@@ -36,10 +36,10 @@ const SaveState = () => {
   );
 };
 
-/** Away from its field, a warning needs the field's label, unless its message has it. */
+/** Away from its input, a warning needs the input's label. A formula's warning explains itself. */
 const addFieldTitle = (template, issue) => {
-  const label = findFieldAt(template.fields, issue.path)?.label;
-  return label && !issue.message.includes(label)
+  const { label, type } = findFieldAt(template.fields, issue.path) ?? {};
+  return label && type !== 'computed' && !issue.message.includes(label)
     ? { ...issue, title: `${label}:` }
     : issue;
 };
