@@ -36,6 +36,14 @@
       #root {
         display: flex;
       }
+      /* In a column, Chromium lays out every field on each keystroke. A phone skips unchanged ones. */
+      [data-testid='fieldList'] {
+        flex-direction: row !important;
+        justify-content: center;
+      }
+      [data-testid='fieldList'] > * {
+        align-self: flex-start !important;
+      }
       #panel {
         display: none;
       }

@@ -95,6 +95,7 @@ export const FieldList = ({ fields, parentPath, header, scrollTarget }) => {
   return (
     <FlatList
       ref={listRef}
+      testID="fieldList"
       data={fields}
       keyExtractor={getFieldKey}
       renderItem={renderField}
@@ -102,7 +103,7 @@ export const FieldList = ({ fields, parentPath, header, scrollTarget }) => {
       removeClippedSubviews={false}
       initialNumToRender={countFirstScreenFields(fields)}
       maxToRenderPerBatch={4}
-      windowSize={11}
+      windowSize={7}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
       onScrollToIndexFailed={handleScrollFailure}
