@@ -4,7 +4,14 @@ import json
 
 import pytest
 
-from tests.factories import build_point, build_project, build_survey, build_template, edit_record
+from tests.factories import (
+    build_point,
+    build_project,
+    build_record,
+    build_survey,
+    build_template,
+    edit_record,
+)
 
 
 def test_survey_of_another_organization_is_rejected(team, other_team, project):
@@ -39,6 +46,14 @@ def test_records_apply_parent_first_whatever_their_order(team):
     results = team.admin.push(build_point(survey), survey, project, template)
 
     assert [result["status"] for result in results] == ["applied"] * 4
+
+
+def test_new_favorite_is_stored(team):
+    fields = {"userId": team.technician.id, "speciesId": "salix-exigua"}
+
+    team.technician.save(build_record("favorite", fields))
+
+    assert team.technician.list_records("favorite")[0]["speciesId"] == "salix-exigua"
 
 
 def test_second_copy_of_a_record_in_one_push_is_rejected(team, project):
