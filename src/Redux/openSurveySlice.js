@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, freeze, original } from '@reduxjs/toolkit';
 import { sessionStarted } from './sessionSlice';
 
 const initialState = {
@@ -23,20 +23,25 @@ export const openSurveySlice = createSlice({
       surveyId,
     }),
     formLoaded: (state, { payload: form }) => {
-      state.form = form;
+      state.form = freeze(form);
       state.loadError = null;
     },
     formLoadFailed: (state, { payload: error }) => {
       state.loadError = error;
     },
     formEdited: (state, { payload: { form, attachments = [] } }) => {
-      state.form = form;
+      // Immer does not traverse a frozen object, which it would otherwise do on each keystroke.
+      state.form = freeze(form);
       state.revision += 1;
       state.unsavedAttachments.push(...attachments);
     },
     formSaved: (state, { payload: { survey, revision, attachmentCount } }) => {
+      const form = original(state.form);
       // The name may have been edited while this save was in progress.
-      state.form.survey = { ...survey, name: state.form.survey.name };
+      state.form = freeze({
+        ...form,
+        survey: { ...survey, name: form.survey.name },
+      });
       state.savedRevision = revision;
       state.unsavedAttachments.splice(0, attachmentCount);
       state.saveError = null;
