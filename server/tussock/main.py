@@ -1,6 +1,7 @@
 """Builds the FastAPI application."""
 
 import gc
+import sys
 from asyncio import Semaphore
 
 import psycopg
@@ -48,6 +49,16 @@ COMPRESSED_CONTENT_TYPES = (
     "image/*",
 )
 GZIP_LEVEL = 6
+GC_ALLOCATION_THRESHOLD = 50_000
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
+
+
+def tune_interpreter() -> None:
+    # Parsing a push would trigger many collections, and full ones rescan every imported module.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # The holder of an organization's lock can wait this long for the GIL after each statement.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
 
 
 def create_api() -> FastAPI:
@@ -80,6 +91,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["*"],
     )
     app.add_middleware(RequestLogMiddleware)
-    # Parsing a push triggers full collections, which would each rescan every imported module.
-    gc.freeze()
+    tune_interpreter()
     return app

@@ -19,10 +19,10 @@ from tussock.sync.schemas import (
     SyncQuery,
 )
 
-# Against gzip, quality 4 makes a page 35% smaller in a third of the time. Quality 6 saves another
-# 9% in twice that time, which a phone does not wait for if it requested the page in advance.
+# Against gzip, quality 4 makes a page 35% smaller in a third of the time. Quality 9 saves another
+# 14% in 4.5 times that time, which a phone does not wait for if it requested the page in advance.
 BROTLI_QUALITY = 4
-PREFETCH_BROTLI_QUALITY = 6
+PREFETCH_BROTLI_QUALITY = 9
 MEDIA_TYPES_BY_FORMAT = {"json": "application/json", "lines": "text/plain"}
 
 # The access token is verified before a body is read or a database connection is taken.
