@@ -4,19 +4,22 @@ import { Icon } from '../../../Control/Icon';
 import { Sheet, useCloseSheet } from '../../../Control/Sheet';
 import { Touchable } from '../../../Control/Touchable';
 import { FIELD_TYPES } from '../../../Domain/Form/fieldTypes';
+import { useIsCompact } from '../../../Themes/layout';
 import { RADIUS } from '../../../Themes/metrics';
 import { createStyles } from '../../../Themes/theme';
 
 const TYPES_WITH_COLUMNS = ['table', 'checklist'];
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 const TypeTile = ({ type, onSelect }) => {
   const styles = useStyles();
   const closeSheet = useCloseSheet();
+  const isCompact = useIsCompact(MIN_TWO_COLUMN_WIDTH);
   const { icon, label } = FIELD_TYPES[type];
   return (
     <Touchable
       aria-label={label}
-      style={styles.tile}
+      style={[styles.tile, isCompact && styles.fullWidthTile]}
       onPress={() => closeSheet(() => onSelect(type))}
     >
       <Icon name={icon} color="primary" />
@@ -66,5 +69,6 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.divider,
     borderRadius: RADIUS.card,
   },
+  fullWidthTile: { width: '100%' },
   label: { flex: 1 },
 }));
