@@ -1,4 +1,5 @@
 import { wrap } from 'comlink';
+import { del, get } from 'idb-keyval';
 import { bindLikeAndroid } from '../../test/sqlJs';
 import { getConditions } from '../conditions';
 
@@ -14,9 +15,19 @@ export const waitForStorage = async () => {
   }
 };
 
+/** Moves the database name out of IndexedDB, where version 0.1 stored it. */
+const importIndexedDatabase = async (sqlite, name) => {
+  const bytes = await get(name);
+  if (bytes) {
+    await sqlite.importFile(name, bytes);
+    await del(name);
+  }
+};
+
 /** Opens a SQLite file. As on a phone, another thread runs its statements. index.html starts that worker. */
 export const openDatabase = async name => {
   const sqlite = wrap(window.sqliteWorker);
+  await importIndexedDatabase(sqlite, name);
   await sqlite.open(name);
   return {
     execute: async (sql, parameters = []) => {

@@ -23,6 +23,8 @@ const poolPromise = openPool();
 const databases = new Map();
 
 expose({
+  importFile: async (name, bytes) =>
+    (await poolPromise).importDb(`/${name}`, bytes),
   open: async name => {
     const { OpfsSAHPoolDb } = await poolPromise;
     databases.set(name, new OpfsSAHPoolDb(`/${name}`));
