@@ -84,7 +84,7 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
       <SurveyList surveys={matches} renderRow={renderSurvey} />
     );
 
-  return (
+  const renderQueue = () => (
     <>
       <View style={styles.toolbar}>
         <View style={styles.selectAll}>
@@ -109,7 +109,7 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
           onPress={() => setOpenSheet('filter')}
         />
       </View>
-      <QueryView query={surveysQuery}>{renderMatches}</QueryView>
+      {renderMatches()}
       {selection.length > 0 && (
         <Footer>
           <Button
@@ -138,6 +138,8 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
       )}
     </>
   );
+
+  return <QueryView query={surveysQuery}>{renderQueue}</QueryView>;
 });
 
 const styles = StyleSheet.create({
