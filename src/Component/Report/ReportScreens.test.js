@@ -12,12 +12,13 @@ import {
 
 const openSurveyPicker = async ({ statuses, template }) => {
   const org = createTestOrg({ template });
-  const surveys = statuses.map(status =>
+  const surveys = statuses.map((status, index) =>
     buildSurvey({
       project: org.project,
       template: org.template,
       author: org.technician,
       status,
+      createdAt: new Date(Date.UTC(2026, 5, 1, 0, index)).toISOString(),
     }),
   );
   org.addRecords(...surveys);
@@ -44,6 +45,14 @@ test('reports only the approved surveys, without confidential locations by defau
     surveyIds: [surveys[0].id],
     includesConfidentialLocations: false,
   });
+});
+
+test('selects an approved survey that is past the first page of the list', async () => {
+  await openSurveyPicker({
+    statuses: ['approved', ...Array(501).fill('draft')],
+  });
+
+  expect(await screen.findByText('Continue with 1 survey')).toBeOnTheScreen();
 });
 
 test('shows the cause of a failure and keeps the options for the next attempt', async () => {
