@@ -20,7 +20,8 @@ import { useColorMode, useColors } from './Themes/theme';
 
 const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// In any other headerMode, each card has a header container and is laid out again when it is covered.
+const SCREEN_OPTIONS = { headerShown: false, headerMode: 'float' };
 const DOCUMENT_TITLE = { enabled: false };
 
 // Each value returns the screen's component, so that its modules load when it first opens.
