@@ -1,6 +1,8 @@
 import { createTestOrg } from '../../test/createTestOrg';
 import { buildPoint, buildSurvey } from '../../test/factories';
 import { buildFlags, buildRectangle } from '../../test/layerFixtures';
+import { pointTable } from '../Database/pointTable';
+import { surveyTable } from '../Database/surveyTable';
 import { buildBoundary } from '../Domain/Map/boundary';
 import { createId } from '../Utils/ids';
 import { listMarkers } from './MarkerController';
@@ -16,7 +18,15 @@ const FIELDS = [
   },
   { key: 'code', label: 'Code', type: 'text', isIdentifier: true },
   BOUNDARY_FIELD,
-  { key: 'pools', label: 'Pools', type: 'table', columns: [BOUNDARY_FIELD] },
+  {
+    key: 'pools',
+    label: 'Pools',
+    type: 'table',
+    columns: [
+      BOUNDARY_FIELD,
+      { key: 'center', label: 'Center', type: 'point' },
+    ],
+  },
 ];
 const BOUNDARY = buildBoundary(
   'polygon',
@@ -42,6 +52,83 @@ test('omits a point that the values of its survey do not list', async () => {
   expect(markers).toMatchObject([
     { id: listedId, name: 'SV-JM-01', status: 'draft', lat: 38.412706 },
   ]);
+});
+
+describe('as records are stored', () => {
+  let org;
+  let session;
+
+  /** Returns a survey and the point that it lists. */
+  const buildLocatedSurvey = overrides => {
+    const id = createId();
+    const survey = buildSurvey({
+      project: org.project,
+      template: org.template,
+      author: org.technician,
+      values: { location: id },
+      ...overrides,
+    });
+    return { survey, point: buildPoint({ survey, id }) };
+  };
+  const saveRecord = (table, record) =>
+    session.database.transact(transaction =>
+      table.saveEdit(transaction, record),
+    );
+  const listProjectMarkers = () => listMarkers(session, org.project.id);
+
+  beforeEach(async () => {
+    org = createTestOrg({ template: { fields: FIELDS } });
+    session = await org.createSession(org.technician);
+  });
+
+  test('marks a point that arrives before its survey', async () => {
+    const { survey, point } = buildLocatedSurvey();
+
+    await saveRecord(pointTable, point);
+    await saveRecord(surveyTable, survey);
+
+    expect(await listProjectMarkers()).toMatchObject([{ id: point.id }]);
+  });
+
+  test('omits a point once a later version of its survey does not list it', async () => {
+    const { survey, point } = buildLocatedSurvey();
+    await saveRecord(surveyTable, survey);
+    await saveRecord(pointTable, point);
+
+    await saveRecord(surveyTable, { ...survey, values: {} });
+
+    expect(await listProjectMarkers()).toEqual([]);
+  });
+
+  test.each([
+    ['a unit separator', 'Kāne\x1fʻohe', 'Kāne ʻohe'],
+    ['a null character', 'East\0 bank', 'East'],
+  ])(
+    'keeps the next marker intact after a name with %s',
+    async (description, name, expectedName) => {
+      for (const { survey, point } of [
+        buildLocatedSurvey({ name }),
+        buildLocatedSurvey({ name: 'West' }),
+      ]) {
+        await saveRecord(surveyTable, survey);
+        await saveRecord(pointTable, point);
+      }
+
+      expect(await listProjectMarkers()).toMatchObject([
+        { name: expectedName, status: 'draft' },
+        { name: 'West', status: 'draft' },
+      ]);
+    },
+  );
+});
+
+test('marks each of 1,200 points', async () => {
+  const pointIds = Array.from({ length: 1200 }, () => createId());
+  const pools = pointIds.map(id => ({ id: `row-${id}`, center: id }));
+
+  const markers = await listSurveyMarkers({ pools }, pointIds);
+
+  expect(markers.map(marker => marker.id).sort()).toEqual(pointIds.sort());
 });
 
 test('marks the center of a boundary in a table row', async () => {

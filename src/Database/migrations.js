@@ -93,6 +93,13 @@ export const MIGRATIONS = [
       isLost INTEGER NOT NULL DEFAULT 0
     )`,
   ],
+  [
+    'ALTER TABLE point ADD COLUMN isListed INTEGER',
+    `UPDATE point SET isListed = (
+      SELECT instr(CAST(survey.data AS BLOB), CAST(point.id AS BLOB)) > 0
+      FROM survey WHERE survey.id = point.surveyId
+    )`,
+  ],
 ];
 
 export const migrateDatabase = (database, migrations = MIGRATIONS) =>

@@ -31,12 +31,13 @@ const serializeRecord = (record, valuesJson) =>
  * columns names the record's keys that the table repeats as columns; getColumnValues supplies
  * any that are not plain keys. A record that is read has the phone's own baseUpdatedAt,
  * syncState ('local' or 'synced') and syncError beside its synced keys, and the server's receipt
- * for the version baseUpdatedAt.
+ * for the version baseUpdatedAt. afterPut(transaction, records) updates what is derived from them.
  */
 export const createRecordTable = ({
   type,
   columns,
   getColumnValues = record => record,
+  afterPut,
 }) => {
   const indexedColumns = ['id', 'projectId', ...columns];
 
@@ -62,13 +63,15 @@ export const createRecordTable = ({
   };
 
   /** Writes records exactly as given, with their sync keys. */
-  const putRecords = (transaction, records) =>
-    replaceRows(
+  const putRecords = async (transaction, records) => {
+    await replaceRows(
       transaction,
       type,
       [...indexedColumns, ...SYNC_COLUMNS],
       records.map(toRow),
     );
+    await afterPut?.(transaction, records);
+  };
 
   /**
    * Marks rows as synced. Each of versions is { id, serverFields }. serverFields gets a column of

@@ -1,19 +1,57 @@
+import { splitIntoChunks } from '../Utils/collections';
 import { surveyTable } from './surveyTable';
+
+// Thousands of points come as a few texts, because SQLite hands over each value at a high cost.
+// Android limits a row to 2 MB.
+const POINTS_PER_TEXT = 500;
+const SEPARATOR = '\x1f';
+const MAX_TEXT_LENGTH = 300;
+
+// substr also ends the value at a null character, which would otherwise end the whole text.
+const toTextColumn = name =>
+  `replace(substr(IFNULL(${name}, ''), 1, ${MAX_TEXT_LENGTH}), char(31), ' ')`;
+
+const POINT_COLUMNS = [
+  'point.id',
+  'point.lat',
+  'point.lon',
+  'point.surveyId',
+  toTextColumn('survey.name'),
+  'survey.status',
+  toTextColumn('survey.summary'),
+  'survey.templateId',
+];
+
+const parsePoints = text =>
+  splitIntoChunks(text.split(SEPARATOR), POINT_COLUMNS.length).map(
+    ([id, lat, lon, surveyId, name, status, summary, templateId]) => ({
+      id,
+      lat: Number(lat),
+      lon: Number(lon),
+      surveyId,
+      name,
+      status,
+      summary,
+      templateId,
+    }),
+  );
 
 /**
  * Returns each point of the project that its survey's values list, as { id, lat, lon, surveyId }
  * with that survey's name, status, summary and templateId.
  */
-export const selectSurveyPoints = (executor, projectId) =>
-  executor.execute(
-    `SELECT point.id, point.lat, point.lon, point.surveyId,
-       survey.name, survey.status, survey.summary, survey.templateId
+export const selectSurveyPoints = async (executor, projectId) => {
+  const rows = await executor.execute(
+    `SELECT group_concat(${POINT_COLUMNS.join(
+      ' || char(31) || ',
+    )}, char(31)) AS text
      FROM point JOIN survey ON survey.id = point.surveyId
-     WHERE point.projectId = ? AND point.deleted = 0 AND survey.deleted = 0
-       AND instr(CAST(survey.data AS BLOB), CAST(point.id AS BLOB)) > 0
-     ORDER BY survey.name, point.id`,
+     WHERE point.projectId = ? AND point.deleted = 0 AND point.isListed AND survey.deleted = 0
+     GROUP BY point.rowid / ${POINTS_PER_TEXT}`,
     [projectId],
   );
+  return rows.flatMap(row => parsePoints(row.text));
+};
 
 /** Returns the project's surveys whose template has a geometry field. */
 export const selectBoundarySurveys = (executor, projectId) =>

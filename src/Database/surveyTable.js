@@ -1,3 +1,4 @@
+import { markListedPoints } from './pointTable';
 import { createRecordTable } from './recordTable';
 
 export const surveyTable = createRecordTable({
@@ -11,6 +12,11 @@ export const surveyTable = createRecordTable({
     'reviewComment',
     'createdAt',
   ],
+  afterPut: (transaction, surveys) =>
+    markListedPoints(
+      transaction,
+      surveys.map(survey => survey.id),
+    ),
 });
 
 const IS_IN_FAMILY =

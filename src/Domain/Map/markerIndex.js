@@ -56,9 +56,11 @@ export const createMarkerIndex = markers => {
     /** Returns the zoom at which a cluster splits. It exceeds MAX_ZOOM if its markers coincide. */
     getExpansionZoom: clusterId => clusters.getClusterExpansionZoom(clusterId),
 
+    /** Returns a cluster's markers by name. */
     listClusterMarkers: clusterId =>
       clusters
         .getLeaves(clusterId, Infinity)
-        .map(leaf => leaf.properties.marker),
+        .map(leaf => leaf.properties.marker)
+        .sort((first, second) => first.name.localeCompare(second.name)),
   };
 };
