@@ -7,7 +7,6 @@ import { Footer } from '../../../Control/Footer';
 import { QueryView } from '../../../Control/QueryView';
 import { canReviewSurvey } from '../../../Domain/Survey/permissions';
 import { useCommand } from '../../../Hooks/useCommand';
-import { useScreenQuery } from '../../../Hooks/useScreenQuery';
 import { useUser } from '../../../Hooks/useUser';
 import { surveyEndpoints } from '../../../Redux/Endpoints/surveyEndpoints';
 import { CONTENT_COLUMN, SCREEN_MARGIN } from '../../../Themes/metrics';
@@ -15,6 +14,7 @@ import { setIncluded } from '../../../Utils/collections';
 import { formatCount } from '../../../Utils/format';
 import { showToast } from '../../../Utils/toast';
 import { SurveyList } from '../../Project/Page/SurveyList';
+import { usePagedSurveys } from '../../Project/usePagedSurveys';
 import { SelectableSurveyRow } from '../Item/SelectableSurveyRow';
 import { ApprovalSheet } from './ApprovalSheet';
 import { ReviewFilterSheet } from './ReviewFilterSheet';
@@ -22,7 +22,7 @@ import { ReviewFilterSheet } from './ReviewFilterSheet';
 /** A manager's list of every submitted survey, to filter and to approve several at once. */
 export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
   const user = useUser();
-  const surveysQuery = useScreenQuery(surveyEndpoints.listSurveys, {
+  const { surveysQuery, loadNextPage, loadAllPages } = usePagedSurveys({
     projectId,
     query,
     filter: 'submitted',
@@ -37,14 +37,26 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
 
   const submitted = surveysQuery.data?.rows ?? [];
   const activeFilters = Object.entries(filters).filter(([, value]) => value);
-  const matches = submitted.filter(survey =>
-    activeFilters.every(([key, value]) => survey[key] === value),
-  );
-  const reviewable = matches.filter(survey => canReviewSurvey(user, survey));
+  const isMatch = survey =>
+    activeFilters.every(([key, value]) => survey[key] === value);
+  const isReviewable = survey =>
+    isMatch(survey) && canReviewSurvey(user, survey);
+  const matches = submitted.filter(isMatch);
+  const reviewable = submitted.filter(isReviewable);
   const checkedIdSet = new Set(checkedIds);
   // A checked survey that a filter hides is not approved.
   const selection = reviewable.filter(survey => checkedIdSet.has(survey.id));
   const selectionText = formatCount(selection.length, 'survey');
+
+  const checkAll = async () =>
+    setCheckedIds(
+      (await loadAllPages()).filter(isReviewable).map(({ id }) => id),
+    );
+
+  const openFilterSheet = async () => {
+    await loadAllPages();
+    setOpenSheet('filter');
+  };
 
   const approveSelection = () =>
     reviewSurveys(
@@ -81,7 +93,11 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
         }}
       />
     ) : (
-      <SurveyList surveys={matches} renderRow={renderSurvey} />
+      <SurveyList
+        surveys={matches}
+        renderRow={renderSurvey}
+        onEndReached={loadNextPage}
+      />
     );
 
   const renderQueue = () => (
@@ -93,9 +109,7 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
             isChecked={
               selection.length > 0 && selection.length === reviewable.length
             }
-            onChange={isChecked =>
-              setCheckedIds(isChecked ? reviewable.map(({ id }) => id) : [])
-            }
+            onChange={isChecked => (isChecked ? checkAll() : setCheckedIds([]))}
           />
         </View>
         <Button
@@ -106,7 +120,7 @@ export const ReviewQueue = memo(({ projectId, query, onOpen }) => {
               ? formatCount(activeFilters.length, 'filter')
               : 'Filter'
           }
-          onPress={() => setOpenSheet('filter')}
+          onPress={openFilterSheet}
         />
       </View>
       {renderMatches()}
