@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
 import { LegacyScrollView } from 'react-native-gesture-handler';
@@ -23,8 +16,9 @@ const MODAL_DISMISSAL_DELAY_MS = 100;
 const CloseSheetContext = createContext(null);
 
 /**
- * Returns closeSheet(afterClose) for the enclosing Sheet. afterClose runs once the sheet is gone,
- * because iOS cannot present a picker or a second modal over one that is closing.
+ * Returns closeSheet(afterClose, { isImmediate }) for the enclosing Sheet. afterClose runs once the
+ * sheet is gone, because iOS cannot present a picker or a second modal over one that is closing.
+ * isImmediate skips the animation and that wait, for an action that presents neither.
  */
 export const useCloseSheet = () => useContext(CloseSheetContext);
 
@@ -84,10 +78,15 @@ export const Sheet = ({
     sheetRef.current.show();
   }, []);
 
-  const closeSheet = useCallback(afterClose => {
-    afterCloseRef.current = afterClose;
-    sheetRef.current?.hide();
-  }, []);
+  const closeSheet = (afterClose, { isImmediate } = {}) => {
+    if (isImmediate) {
+      onClose();
+      afterClose();
+    } else {
+      afterCloseRef.current = afterClose;
+      sheetRef.current?.hide();
+    }
+  };
 
   const handleClose = () => {
     const afterClose = afterCloseRef.current;

@@ -19,21 +19,31 @@ jest.unmock(
 );
 jest.useFakeTimers();
 
-const renderMenu = onPress =>
+const renderMenu = (item, onClose = jest.fn()) =>
   render(
     <ThemeProvider theme={THEMES.light}>
-      <MenuSheet items={[{ label: 'Share', onPress }]} onClose={jest.fn()} />
+      <MenuSheet items={[{ label: 'Share', ...item }]} onClose={onClose} />
     </ThemeProvider>,
   );
 
 test('calls an action only after the native modal has unmounted', async () => {
   const countModals = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
-  renderMenu(countModals);
+  renderMenu({ onPress: countModals });
 
   fireEvent.press(screen.getByText('Share'));
   await waitFor(() => expect(countModals).toHaveBeenCalled());
 
   expect(countModals).toHaveReturnedWith(0);
+});
+
+test('closes and opens a screen without waiting for an animation', () => {
+  const [onPress, onClose] = [jest.fn(), jest.fn()];
+  renderMenu({ opensScreen: true, onPress }, onClose);
+
+  fireEvent.press(screen.getByText('Share'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('lets its content scroll simultaneously with its pan gesture', () => {

@@ -15,11 +15,13 @@ export const AddSketchButton = ({ field, path, hasError }) => {
     {
       icon: 'draw',
       label: 'Draw on screen',
+      opensScreen: true,
       onPress: () => navigation.navigate('Sketch', { path, label }),
     },
     {
       icon: 'camera-outline',
       label: 'Photograph a paper sketch',
+      opensScreen: true,
       onPress: () =>
         navigation.navigate('Camera', { path, label, kind: 'drawing' }),
     },

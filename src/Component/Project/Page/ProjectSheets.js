@@ -83,11 +83,13 @@ export const ProjectSheets = ({ project, openSheet, onChange }) => {
     {
       icon: 'file-chart-outline',
       label: 'Reports and exports',
+      opensScreen: true,
       onPress: () => navigation.navigate('Reports', { projectId }),
     },
     {
       icon: 'pencil-outline',
       label: 'Edit project',
+      opensScreen: true,
       onPress: () => navigation.navigate('ProjectEditor', { project }),
     },
     project.status === 'active'
@@ -112,6 +114,7 @@ export const ProjectSheets = ({ project, openSheet, onChange }) => {
     {
       icon: 'cloud-download-outline',
       label: 'Download for offline',
+      opensScreen: true,
       onPress: () => navigation.navigate('OfflineDownload', { projectId }),
     },
     ...(isManager ? managerItems : []),

@@ -27,6 +27,7 @@ export const TemplatePickerSheet = ({ project, onSelect, onClose }) => {
       {listedTemplates.map(template => (
         <SheetRow
           key={template.id}
+          opensScreen
           aria-label={template.name}
           leading={
             <OptionalIconTile icon={getDiscipline(template.discipline).icon} />

@@ -80,17 +80,20 @@ export const SurveySheets = ({ openSheet, onChange }) => {
         icon: 'file-plus-outline',
         label: followUpLabel,
         description: 'A new draft for this site, without the findings',
+        opensScreen: true,
         onPress: () => createFollowUp(surveyId, openDraft),
       },
     isProjectActive && {
       icon: 'content-copy',
       label: 'Duplicate',
       description: 'A new draft with these answers, without points or photos',
+      opensScreen: true,
       onPress: () => duplicateSurvey(surveyId, openDraft),
     },
     {
       icon: 'history',
       label: 'History',
+      opensScreen: true,
       onPress: () => navigation.navigate('SurveyHistory', { surveyId }),
     },
     isDeletable && {
