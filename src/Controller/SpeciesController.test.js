@@ -162,6 +162,22 @@ describe('plant lists', () => {
     expect(server.requests).toEqual(['GET /sync/pull']);
   });
 
+  test.each([6000, 6001])(
+    'loads all %i species of a long list in order',
+    async speciesCount => {
+      const species = Array.from({ length: speciesCount }, (_, index) =>
+        buildSpecies(`Carex ${String(index).padStart(4, '0')}`),
+      );
+      const { session } = await openOrg({
+        plantList: { ...NEW_EDITION, species },
+      });
+
+      const plantList = await loadPlantList(session, { region: ARID_WEST });
+
+      expect(plantList.species).toEqual(species);
+    },
+  );
+
   test('a later import replaces the downloaded species', async () => {
     const { session, server } = await openOrg({ plantList: NEW_EDITION });
     const species = [buildSpecies('Salix exigua')];

@@ -5,6 +5,8 @@ import { surveyTable } from './surveyTable';
 
 const DOWNLOADED_LISTS_KEY = 'downloadedPlantLists';
 const ID_CHUNK_SIZE = 500;
+// One text of many species loads five times as fast as a row each. Android limits a row to 2 MB.
+const SPECIES_PER_TEXT = 3000;
 
 const parseRow = row => JSON.parse(row.data);
 
@@ -36,12 +38,22 @@ export const replaceDownloadedLists = async (
   transaction.markChanged('species');
 };
 
+/** Returns a list's species in the order of their ids. */
 export const selectAllSpecies = async (executor, plantListId) => {
-  const rows = await executor.execute(
-    'SELECT data FROM species WHERE plantListId = ? ORDER BY id',
-    [plantListId],
-  );
-  return rows.map(parseRow);
+  let species = [];
+  let page;
+  do {
+    const [row] = await executor.execute(
+      `SELECT '[' || IFNULL(group_concat(data), '') || ']' AS data FROM (
+         SELECT data FROM species WHERE plantListId = ? AND id > ?
+         ORDER BY id LIMIT ${SPECIES_PER_TEXT}
+       )`,
+      [plantListId, species.at(-1)?.id ?? ''],
+    );
+    page = parseRow(row);
+    species = species.concat(page);
+  } while (page.length === SPECIES_PER_TEXT);
+  return species;
 };
 
 export const selectSpeciesByIds = async (executor, plantListId, ids) => {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../Control/AppText';
@@ -15,6 +15,9 @@ import { useCommand } from '../../../Hooks/useCommand';
 import { speciesEndpoints } from '../../../Redux/Endpoints/speciesEndpoints';
 import { CONTENT_COLUMN, SCREEN_MARGIN } from '../../../Themes/metrics';
 import { SpeciesOptionRow } from '../Item/SpeciesOptionRow';
+
+// FlashList estimates a layout for every item, and a blank query matches thousands.
+const PAGE_SIZE = 100;
 
 const EMPTY_TABS = {
   all: {
@@ -57,6 +60,7 @@ export const SpeciesResults = ({
 }) => {
   const insets = useSafeAreaInsets();
   const listRef = useRef(null);
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const [setFavorite] = useCommand(speciesEndpoints.setFavorite);
   const allMatches = useMemo(() => catalog.search(query), [catalog, query]);
   const tabIds = { favorites: new Set(favoriteIds), project: catalog.usedIds }[
@@ -128,10 +132,12 @@ export const SpeciesResults = ({
   return (
     <List
       ref={listRef}
-      data={matches}
+      data={matches.slice(0, limit)}
       renderItem={renderSpecies}
       ListFooterComponent={typedName === '' || hasExactMatch ? null : footer}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
+      onEndReachedThreshold={3}
+      onEndReached={() => limit < matches.length && setLimit(limit * 2)}
     />
   );
 };
