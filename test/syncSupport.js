@@ -68,3 +68,9 @@ export const delaySecondRequest = ({ routes }, routeKey, onResume) => {
       return handleRequest(request);
     });
 };
+
+export const listServerValues = (org, type) =>
+  org.server.store.listRecords(type).map(record => record.values);
+
+/** Stops Date.now at time, and returns the mock. */
+export const setClock = time => jest.spyOn(Date, 'now').mockReturnValue(time);

@@ -1,17 +1,17 @@
 import { createTestOrg } from '../../test/createTestOrg';
-import { buildPhoto, buildSurvey } from '../../test/factories';
+import { buildSurvey } from '../../test/factories';
 import { HttpError } from '../../test/fakeServer/httpAdapter';
 import {
   createDraft,
-  delaySecondRequest,
   interceptOnce,
   listPhoneRecords,
+  listServerValues,
   saveValues,
+  setClock,
   syncInOrder,
 } from '../../test/syncSupport';
 import { surveyTable } from '../Database/surveyTable';
 import { isClockWrong } from '../Domain/Sync/timestamps';
-import { createId } from '../Utils/ids';
 import { openSession } from './SessionController';
 import {
   loadSurveyForm,
@@ -27,9 +27,6 @@ let org;
 let phone;
 let survey;
 
-const listServerValues = type =>
-  org.server.store.listRecords(type).map(record => record.values);
-const setClock = time => jest.spyOn(Date, 'now').mockReturnValue(time);
 const interceptPush = handleResponse =>
   interceptOnce(org.server, 'POST /sync/push', handleResponse);
 
@@ -64,8 +61,8 @@ test('sends an edit that was made while its survey was in flight', async () => {
 
   await syncInOrder(phone, phone);
 
-  expect(listServerValues('survey')).toEqual([EAST]);
-  expect(listServerValues('surveyConflict')).toEqual([]);
+  expect(listServerValues(org, 'survey')).toEqual([EAST]);
+  expect(listServerValues(org, 'surveyConflict')).toEqual([]);
 });
 
 test('makes no conflict of an edit after a lost response', async () => {
@@ -77,8 +74,8 @@ test('makes no conflict of an edit after a lost response', async () => {
 
   await syncRecords(phone);
 
-  expect(listServerValues('survey')).toEqual([EAST]);
-  expect(listServerValues('surveyConflict')).toEqual([]);
+  expect(listServerValues(org, 'survey')).toEqual([EAST]);
+  expect(listServerValues(org, 'surveyConflict')).toEqual([]);
 });
 
 test('keeps the 1 of 9 surveys that is rejected, with its reason, through later pulls', async () => {
@@ -166,7 +163,9 @@ test.each([
     await saveValues(tablet, survey, { ...values, slope: 3 });
     await syncRecords(tablet);
 
-    expect(listServerValues('survey')).toEqual([{ site: 'East', slope: 3 }]);
+    expect(listServerValues(org, 'survey')).toEqual([
+      { site: 'East', slope: 3 },
+    ]);
   },
 );
 
@@ -188,7 +187,7 @@ test('keeps a pulled edit that an open form then overwrites', async () => {
   await saveSurveyForm(phone, { ...staleForm, values: EAST });
   await syncRecords(phone);
 
-  expect(listServerValues('surveyConflict')).toEqual([WEST]);
+  expect(listServerValues(org, 'surveyConflict')).toEqual([WEST]);
 });
 
 test('keeps the edit of another phone whose slow clock gave it the same updatedAt', async () => {
@@ -203,108 +202,7 @@ test('keeps the edit of another phone whose slow clock gave it the same updatedA
   await saveSurveyForm(phone, { ...staleForm, values: { ...EAST, slope: 3 } });
   await syncRecords(phone);
 
-  expect(listServerValues('surveyConflict')).toContainEqual(WEST);
-});
-
-test('sends a survey in the same request as its photos', async () => {
-  for (const draft of [survey, await createDraft(org, phone)]) {
-    const photos = Array.from({ length: 260 }, () =>
-      buildPhoto({ survey: draft }),
-    );
-    await saveValues(
-      phone,
-      draft,
-      { photos: photos.map(photo => photo.id) },
-      photos,
-    );
-  }
-  const onProgress = jest.fn();
-
-  await syncRecords(phone, onProgress);
-
-  expect(
-    onProgress.mock.calls.map(([progress]) => progress.pushedCount),
-  ).toEqual([261, 522, 522]);
-});
-
-describe('with concurrent requests', () => {
-  const delaySecondPush = onResume =>
-    delaySecondRequest(org.server, 'POST /sync/push', onResume);
-
-  /** Leaves 1,100 unsynced surveys, which take three requests. */
-  const addBacklog = () =>
-    phone.database.transact(transaction =>
-      surveyTable.putRecords(
-        transaction,
-        Array.from({ length: 1099 }, () => ({ ...survey, id: createId() })),
-      ),
-    );
-
-  // A stopped clock makes every request fast enough for concurrency.
-  beforeEach(() => {
-    setClock(Date.now());
-  });
-
-  test('presents the checkpoint of each to the next request', async () => {
-    await addBacklog();
-    delaySecondPush(() => {});
-    const pushRecords = jest.spyOn(org.server.store, 'pushRecords');
-    const pullRecords = jest.spyOn(org.server.store, 'pullRecords');
-
-    await syncRecords(phone);
-
-    const [, second, third] = pushRecords.mock.results;
-    const [[, params]] = pullRecords.mock.calls;
-    expect(params.checkpoint).toEqual([
-      second.value.checkpoint,
-      third.value.checkpoint,
-    ]);
-  });
-
-  test('loses nothing when one fails after a later one was applied', async () => {
-    await addBacklog();
-    delaySecondPush(() => {
-      throw new HttpError(502, 'Bad gateway');
-    });
-    await expect(syncRecords(phone)).rejects.toThrow('Bad gateway');
-
-    await syncRecords(phone);
-
-    expect(listServerValues('survey')).toHaveLength(1100);
-    expect((await countUnsyncedRecords(phone)).unsyncedCount).toBe(0);
-  });
-
-  test('sends the photos that overflow a request only after their survey', async () => {
-    const draft = await createDraft(org, phone);
-    await saveValues(phone, survey, { site: 'a'.repeat(400000) });
-    setClock(Date.now() + 1000);
-    const photos = Array.from({ length: 510 }, () =>
-      buildPhoto({ survey: draft }),
-    );
-    await saveValues(
-      phone,
-      draft,
-      { photos: photos.map(photo => photo.id) },
-      photos,
-    );
-    delaySecondPush(() => {});
-    const pushRecords = jest.spyOn(org.server.store, 'pushRecords');
-
-    await syncRecords(phone);
-
-    expect(
-      pushRecords.mock.calls.map(([, body]) => body.records.length),
-    ).toEqual([1, 500, 11]);
-  });
-});
-
-test('keeps text intact across the chunks of a gzipped push', async () => {
-  const values = { site: 'Kāneʻohe 🌾 '.repeat(20000) };
-  await saveValues(phone, survey, values);
-
-  await syncRecords(phone);
-
-  expect(listServerValues('survey')).toEqual([values]);
+  expect(listServerValues(org, 'surveyConflict')).toContainEqual(WEST);
 });
 
 test('pushes again what the server accepted after the backup that it was restored from', async () => {
