@@ -1,5 +1,10 @@
 const PRESET = 'module:@react-native/babel-preset';
 
+// Metro defers a named import until its first use, but not a default import.
+const deferImports = isDeferred => [
+  [PRESET, { lazyImportExportTransform: isDeferred }],
+];
+
 // These files re-export a whole library, which would otherwise load at launch.
 const LIBRARY_INDEX_PATTERN =
   /(@rneui[\\/]themed|react-native-web)[\\/]dist[\\/](config[\\/])?index\.js$/;
@@ -10,7 +15,8 @@ module.exports = {
   overrides: [
     {
       test: filename => LIBRARY_INDEX_PATTERN.test(filename),
-      presets: [[PRESET, { lazyImportExportTransform: () => true }]],
+      presets: deferImports(() => true),
     },
+    { test: './src/Domain', presets: deferImports(name => name === 'proj4') },
   ],
 };

@@ -2,6 +2,6 @@ import { PhotoItem } from './Item/PhotoItem';
 import { PointItem } from './Item/PointItem';
 
 export const CAPTURE_FIELD_ITEMS = {
-  point: { Item: PointItem },
-  photo: { Item: PhotoItem, hasOwnCard: true },
+  point: { getItem: () => PointItem },
+  photo: { getItem: () => PhotoItem, hasOwnCard: true },
 };

@@ -8,4 +8,4 @@ const DrawingItem = props =>
     <SketchItem {...props} />
   );
 
-export const DRAWING_FIELD_ITEMS = { drawing: { Item: DrawingItem } };
+export const DRAWING_FIELD_ITEMS = { drawing: { getItem: () => DrawingItem } };

@@ -1,5 +1,5 @@
 import { GeometryItem } from './Item/GeometryItem';
 
 export const MAP_FIELD_ITEMS = {
-  geometry: { Item: GeometryItem, hasOwnCard: true },
+  geometry: { getItem: () => GeometryItem, hasOwnCard: true },
 };

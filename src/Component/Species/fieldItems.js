@@ -2,6 +2,6 @@ import { SpeciesItem } from './Item/SpeciesItem';
 import { WorksheetsItem } from './Item/WorksheetsItem';
 
 export const SPECIES_FIELD_ITEMS = {
-  species: { Item: SpeciesItem, hasOwnCard: true },
-  vegetationWorksheets: { Item: WorksheetsItem, hasOwnCard: true },
+  species: { getItem: () => SpeciesItem, hasOwnCard: true },
+  vegetationWorksheets: { getItem: () => WorksheetsItem, hasOwnCard: true },
 };

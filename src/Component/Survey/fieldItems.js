@@ -17,22 +17,23 @@ import { YesNoItem } from './Item/YesNoItem';
 /**
  * The component for each field type, and for each appearance that a field may name instead.
  *
+ * getItem returns the component, so that its modules load when a field first shows it.
  * Item receives { field, path, value, isReadOnly, hasError, onChange(value, attachments) }.
  * With isText, a read-only value is shown as text and Item is not rendered.
  * With hasOwnCard, Item draws its own card, label and help.
  */
 const FIELD_ITEMS = {
-  text: { Item: TextItem, isText: true },
-  number: { Item: NumberItem, isText: true },
-  choice: { Item: ChoiceItem, isText: true },
-  yesNo: { Item: YesNoItem, isText: true },
-  date: { Item: TemporalItem, isText: true },
-  time: { Item: TemporalItem, isText: true },
-  dateTime: { Item: TemporalItem, isText: true },
-  surveyLink: { Item: SurveyLinkItem },
-  table: { Item: TableItem, hasOwnCard: true },
-  checklist: { Item: ChecklistItem, hasOwnCard: true },
-  computed: { Item: ComputedItem, hasOwnCard: true },
+  text: { getItem: () => TextItem, isText: true },
+  number: { getItem: () => NumberItem, isText: true },
+  choice: { getItem: () => ChoiceItem, isText: true },
+  yesNo: { getItem: () => YesNoItem, isText: true },
+  date: { getItem: () => TemporalItem, isText: true },
+  time: { getItem: () => TemporalItem, isText: true },
+  dateTime: { getItem: () => TemporalItem, isText: true },
+  surveyLink: { getItem: () => SurveyLinkItem },
+  table: { getItem: () => TableItem, hasOwnCard: true },
+  checklist: { getItem: () => ChecklistItem, hasOwnCard: true },
+  computed: { getItem: () => ComputedItem, hasOwnCard: true },
   ...CAPTURE_FIELD_ITEMS,
   ...DRAWING_FIELD_ITEMS,
   ...MAP_FIELD_ITEMS,
@@ -40,7 +41,7 @@ const FIELD_ITEMS = {
   ...WETLAND_FIELD_ITEMS,
 };
 
-const UNKNOWN_FIELD_ITEM = { Item: UnknownItem };
+const UNKNOWN_FIELD_ITEM = { getItem: () => UnknownItem };
 
 export const getFieldItem = field =>
   FIELD_ITEMS[field.appearance] ??

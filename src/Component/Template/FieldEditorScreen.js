@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Card } from '../../Control/Card';
+import { Deferred } from '../../Control/Deferred';
 import { FieldFrame } from '../../Control/FieldFrame';
 import { Notice } from '../../Control/Notice';
 import { PickerBox } from '../../Control/PickerBox';
@@ -142,19 +143,21 @@ export const FieldEditorScreen = ({ route }) => {
         />
         {canHaveDefault(field, scope) && <DefaultField {...settingsProps} />}
       </Card>
-      <VisibilitySettings
-        element={field}
-        scope={scope}
-        errors={errors}
-        onChange={changeField}
-      />
-      {field.requiredWhen && <RequirementSettings {...settingsProps} />}
-      <CheckSettings {...settingsProps} />
-      <PlacementSettings {...settingsProps} />
-      <DataSettings
-        {...settingsProps}
-        onEditKey={canEditKey ? () => setSheet({ name: 'key' }) : undefined}
-      />
+      <Deferred>
+        <VisibilitySettings
+          element={field}
+          scope={scope}
+          errors={errors}
+          onChange={changeField}
+        />
+        {field.requiredWhen && <RequirementSettings {...settingsProps} />}
+        <CheckSettings {...settingsProps} />
+        <PlacementSettings {...settingsProps} />
+        <DataSettings
+          {...settingsProps}
+          onEditKey={canEditKey ? () => setSheet({ name: 'key' }) : undefined}
+        />
+      </Deferred>
     </EditorFrame>
   );
 };

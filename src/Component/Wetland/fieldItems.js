@@ -5,9 +5,12 @@ import { SoilProfileItem } from './Item/SoilProfileItem';
 import { SuggestionsItem } from './Item/SuggestionsItem';
 
 export const WETLAND_FIELD_ITEMS = {
-  munsell: { Item: MunsellItem },
-  soilProfile: { Item: SoilProfileItem, hasOwnCard: true },
-  indicatorSuggestions: { Item: SuggestionsItem, hasOwnCard: true },
-  indicatorChecklist: { Item: IndicatorChecklistItem, hasOwnCard: true },
-  factorResult: { Item: FactorResultItem, hasOwnCard: true },
+  munsell: { getItem: () => MunsellItem },
+  soilProfile: { getItem: () => SoilProfileItem, hasOwnCard: true },
+  indicatorSuggestions: { getItem: () => SuggestionsItem, hasOwnCard: true },
+  indicatorChecklist: {
+    getItem: () => IndicatorChecklistItem,
+    hasOwnCard: true,
+  },
+  factorResult: { getItem: () => FactorResultItem, hasOwnCard: true },
 };

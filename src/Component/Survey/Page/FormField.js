@@ -38,8 +38,8 @@ export const FormField = memo(({ field, parentPath }) => {
     [dispatch, path],
   );
 
-  const { Item, isText, hasOwnCard } = getFieldItem(field);
-  const Content = isReadOnly && isText ? ReadOnlyValue : Item;
+  const { getItem, isText, hasOwnCard } = getFieldItem(field);
+  const Content = isReadOnly && isText ? ReadOnlyValue : getItem();
   const content = (
     <Content
       field={field}
