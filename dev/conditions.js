@@ -10,6 +10,7 @@ export const CONDITION_CONTROLS = {
   isCameraDenied: { label: 'Camera denied', initialValue: false },
   isPhotoLibraryDenied: { label: 'Photo library denied', initialValue: false },
   isLocationDenied: { label: 'Location denied', initialValue: false },
+  isSearching: { label: 'No fix yet', initialValue: false },
   isReceiverConnected: { label: 'External receiver', initialValue: false },
   lat: { label: 'Latitude', initialValue: 38.412706 },
   lon: { label: 'Longitude', initialValue: -121.384519 },

@@ -5,9 +5,9 @@ import { API_URL, SERVER_ENV } from './environment';
 import { Phone } from './pages/Phone';
 
 // Chromium logs each failed request, and react-native-svg passes a native-only prop to the DOM.
-// The isDatabaseFailing condition reaches the crash reporter, whose stand-in is the console.
+// A simulated error reaches the crash reporter, whose stand-in is the console.
 const IGNORED_CONSOLE_PATTERN =
-  /Failed to load resource|collapsable|simulated disk I\/O error/;
+  /Failed to load resource|collapsable|simulated (disk I\/O|render) error/;
 
 const createOrg = async team => {
   const adminApi = await connectAs(API_URL, team.admin);

@@ -27,9 +27,12 @@ test.slow();
 test('point field', async ({ org, openPhone }) => {
   const { phone, pointField } = await startCaptureSurvey(org, openPhone, {
     accuracyM: 7.4,
+    isSearching: true,
   });
   await captureScreen(phone, 'capture-empty');
   await pointField.openPanel();
+  await captureScreen(phone, 'gnss-searching');
+  await phone.setConditions({ isSearching: false });
   await captureScreen(phone, 'gnss-poor');
   await phone.setConditions({ fixAgeSeconds: 600 });
   await captureScreen(phone, 'gnss-stale');

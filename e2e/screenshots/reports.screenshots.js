@@ -1,7 +1,8 @@
 import { seedSamples } from '../../dev/samples/seedSamples';
+import { buildSurvey } from '../../test/factories';
 import { buildFilledSurvey } from '../../test/fillTemplate';
 import { API_URL } from '../environment';
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { Reports } from '../pages/Reports';
 import { chooseOrgLogo } from '../reportSupport';
 import { captureScreen } from './captureScreen';
@@ -32,6 +33,25 @@ test('report', async ({ org, openPhone }) => {
   await captureScreen(phone, 'report-preview');
   await phone.pressButton('Back');
   await captureScreen(phone, 'reports');
+});
+
+test('more surveys than a report holds', async ({ org, openPhone }) => {
+  const { project, template } = await org.addProject();
+  const surveys = Array.from({ length: 501 }, (_, index) =>
+    buildSurvey({
+      project,
+      template,
+      author: org.technician,
+      name: `CV-JM-${index + 1}`,
+    }),
+  );
+  await (await org.connectAs(org.technician)).pushRecords(surveys);
+  const phone = await openPhone(org.manager);
+  await phone.openProject(project.name);
+  await new Reports(phone).openList();
+  await phone.pressButton('New report');
+  await expect(phone.getByText(/^A report holds at most/)).toBeVisible();
+  await captureScreen(phone, 'report-surveys-limit');
 });
 
 test('confidential export', async ({ org, openPhone }) => {

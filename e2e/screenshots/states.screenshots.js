@@ -1,6 +1,7 @@
 import { buildSurvey } from '../../test/factories';
 import { CULVERT_TEMPLATE } from '../../test/sampleTemplate';
 import { expect, test } from '../fixtures';
+import { pushEdit } from '../serverEdits';
 import { captureScreen } from './captureScreen';
 
 const SQLITE_MODULE_URL = '**/sqlite3.wasm';
@@ -31,6 +32,32 @@ test('failed query', async ({ org, openPhone }) => {
   await phone.pressButton('Report branding');
   await expect(phone.getByText('This could not be loaded')).toBeVisible();
   await captureScreen(phone, 'list-error');
+});
+
+test('failed render', async ({ org, openPhone }) => {
+  await org.addProject();
+  const phone = await openPhone(org.technician);
+  // The project search normalizes its text while the list renders.
+  await phone.page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native
+    String.prototype.normalize = () => {
+      throw new Error('simulated render error');
+    };
+  });
+  await phone.enterText('Search projects or clients', 'creek');
+  await expect(phone.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(phone, 'render-error');
+});
+
+test('project deleted while it is open', async ({ org, openPhone }) => {
+  const { project } = await org.addProject();
+  const phone = await openPhone(org.technician);
+  await phone.openProject(project.name);
+  await pushEdit(await org.connectAs(org.admin), project, { deleted: true });
+  await phone.setConditions({ isOffline: true });
+  await phone.setConditions({ isOffline: false });
+  await expect(phone.getByText('Project not available')).toBeVisible();
+  await captureScreen(phone, 'project-unavailable');
 });
 
 test('very long text', async ({ org, openPhone }) => {
