@@ -4,7 +4,7 @@ import { PickerBox } from '../../../Control/PickerBox';
 import { ellipsizeText } from '../../../Utils/text';
 import { NotRecorded } from './ReadOnlyValue';
 
-const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 20;
 
 export const SurveyLinkItem = ({
   field,

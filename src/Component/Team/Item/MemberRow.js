@@ -11,7 +11,8 @@ const ROLE_ICONS = {
 export const MemberRow = ({ member, isCurrentUser, onPress }) => {
   const details = [
     ROLE_LABELS[member.role],
-    member.email,
+    // A zero-width space lets a long address wrap before its domain.
+    member.email.replace('@', '\u200B@'),
     member.isActive && member.hasTemporaryPassword && 'Temporary password',
   ];
   return (
