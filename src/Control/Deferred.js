@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
 
-/** Renders children after the screen's first frame. For the part of a long screen that is below the fold. */
+/** Renders children, the lower part of a long screen, after that screen's first frame. */
 export const Deferred = ({ children }) =>
   useDeferredValue(true, false) && children;

@@ -2,18 +2,18 @@ import { createRecordTable } from './recordTable';
 import { executeForIds } from './sql';
 
 /**
- * Sets isListed on the points of surveyIds: whether the survey's values hold the point's id. A
- * point of a conflict's losing version is not listed, nor one that syncs before its survey.
+ * Sets isListed on each point whose idColumn, 'id' or 'surveyId', is in ids: whether its survey's
+ * values hold its id. They do not for a conflict's losing version, or before the survey has synced.
  */
-export const markListedPoints = (transaction, surveyIds) =>
+export const markListedPoints = (transaction, idColumn, ids) =>
   executeForIds(
     transaction,
-    surveyIds,
+    ids,
     placeholders =>
       `UPDATE point SET isListed = (
          SELECT instr(CAST(survey.data AS BLOB), CAST(point.id AS BLOB)) > 0
          FROM survey WHERE survey.id = point.surveyId
-       ) WHERE surveyId IN (${placeholders})`,
+       ) WHERE ${idColumn} IN (${placeholders})`,
   );
 
 export const pointTable = createRecordTable({
@@ -22,6 +22,7 @@ export const pointTable = createRecordTable({
   afterPut: (transaction, points) =>
     markListedPoints(
       transaction,
-      points.map(point => point.surveyId),
+      'id',
+      points.map(point => point.id),
     ),
 });

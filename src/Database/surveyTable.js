@@ -15,6 +15,7 @@ export const surveyTable = createRecordTable({
   afterPut: (transaction, surveys) =>
     markListedPoints(
       transaction,
+      'surveyId',
       surveys.map(survey => survey.id),
     ),
 });
