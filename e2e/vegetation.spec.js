@@ -61,6 +61,18 @@ const startPlot = async ({
   return { project, phone, field: new SpeciesField(phone) };
 };
 
+test('the picker scrolls to a species past its first pages', async ({
+  org,
+  openPhone,
+}) => {
+  const { phone, field } = await startPlot({ org, openPhone });
+  await field.openPicker('Herb');
+
+  await phone.scrollTo(field.getRow('Xanthium strumarium'));
+
+  await expect(field.getRow('Xanthium strumarium')).toBeVisible();
+});
+
 test('acceptance 4: FACW 40, FAC 30 and UPL 30 pass the dominance test, 2 of 3', async ({
   org,
   openPhone,
