@@ -64,7 +64,7 @@ def tune_interpreter() -> None:
 def create_api() -> FastAPI:
     """Return the routes alone, which is enough to generate the OpenAPI file."""
     # The interactive documentation pages would load scripts from a third-party host.
-    api = FastAPI(title="Tussock", version="0.2.0", docs_url=None, redoc_url=None)
+    api = FastAPI(title="Tussock", version="0.3.0", docs_url=None, redoc_url=None)
     for router in ROUTERS:
         api.include_router(router, generate_unique_id_function=lambda route: route.name)
     return api
