@@ -16,6 +16,18 @@ let org;
 let phone;
 let survey;
 
+const addPhotos = (draft, photoCount) => {
+  const photos = Array.from({ length: photoCount }, () =>
+    buildPhoto({ survey: draft }),
+  );
+  return saveValues(
+    phone,
+    draft,
+    { photos: photos.map(photo => photo.id) },
+    photos,
+  );
+};
+
 beforeEach(async () => {
   org = createTestOrg();
   phone = await org.createSession(org.technician);
@@ -26,15 +38,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('sends a survey in the same request as its photos', async () => {
   for (const draft of [survey, await createDraft(org, phone)]) {
-    const photos = Array.from({ length: 260 }, () =>
-      buildPhoto({ survey: draft }),
-    );
-    await saveValues(
-      phone,
-      draft,
-      { photos: photos.map(photo => photo.id) },
-      photos,
-    );
+    await addPhotos(draft, 260);
   }
   const onProgress = jest.fn();
 
@@ -96,15 +100,7 @@ describe('with concurrent requests', () => {
     const draft = await createDraft(org, phone);
     await saveValues(phone, survey, { site: 'a'.repeat(400000) });
     setClock(Date.now() + 1000);
-    const photos = Array.from({ length: 510 }, () =>
-      buildPhoto({ survey: draft }),
-    );
-    await saveValues(
-      phone,
-      draft,
-      { photos: photos.map(photo => photo.id) },
-      photos,
-    );
+    await addPhotos(draft, 510);
     delaySecondPush(() => {});
     const pushRecords = jest.spyOn(org.server.store, 'pushRecords');
 

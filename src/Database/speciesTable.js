@@ -5,8 +5,8 @@ import { surveyTable } from './surveyTable';
 
 const DOWNLOADED_LISTS_KEY = 'downloadedPlantLists';
 const ID_CHUNK_SIZE = 500;
-// One text of many species loads five times as fast as a row each. Android limits a row to 2 MB.
-const SPECIES_PER_TEXT = 3000;
+// A JSON array of many species loads faster than a row for each. Android limits a row to 2 MB.
+const SPECIES_PER_ROW = 3000;
 
 const parseRow = row => JSON.parse(row.data);
 
@@ -46,13 +46,13 @@ export const selectAllSpecies = async (executor, plantListId) => {
     const [row] = await executor.execute(
       `SELECT '[' || IFNULL(group_concat(data), '') || ']' AS data FROM (
          SELECT data FROM species WHERE plantListId = ? AND id > ?
-         ORDER BY id LIMIT ${SPECIES_PER_TEXT}
+         ORDER BY id LIMIT ${SPECIES_PER_ROW}
        )`,
       [plantListId, species.at(-1)?.id ?? ''],
     );
     page = parseRow(row);
     species = species.concat(page);
-  } while (page.length === SPECIES_PER_TEXT);
+  } while (page.length === SPECIES_PER_ROW);
   return species;
 };
 

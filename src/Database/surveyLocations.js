@@ -1,15 +1,16 @@
 import { splitIntoChunks } from '../Utils/collections';
 import { surveyTable } from './surveyTable';
 
-// Thousands of points come as a few texts, because SQLite hands over each value at a high cost.
+// Points are concatenated into a few rows, because each value that crosses from native code is slow.
 // Android limits a row to 2 MB.
-const POINTS_PER_TEXT = 500;
+const POINTS_PER_ROW = 500;
 const SEPARATOR = '\x1f';
+const SEPARATOR_SQL = 'char(31)';
 const MAX_TEXT_LENGTH = 300;
 
-// substr also ends the value at a null character, which would otherwise end the whole text.
+// substr also ends the value at a null character, which would otherwise truncate the whole row.
 const toTextColumn = name =>
-  `replace(substr(IFNULL(${name}, ''), 1, ${MAX_TEXT_LENGTH}), char(31), ' ')`;
+  `replace(substr(IFNULL(${name}, ''), 1, ${MAX_TEXT_LENGTH}), ${SEPARATOR_SQL}, ' ')`;
 
 const POINT_COLUMNS = [
   'point.id',
@@ -21,6 +22,7 @@ const POINT_COLUMNS = [
   toTextColumn('survey.summary'),
   'survey.templateId',
 ];
+const POINT_SQL = POINT_COLUMNS.join(` || ${SEPARATOR_SQL} || `);
 
 const parsePoints = text =>
   splitIntoChunks(text.split(SEPARATOR), POINT_COLUMNS.length).map(
@@ -42,12 +44,10 @@ const parsePoints = text =>
  */
 export const selectSurveyPoints = async (executor, projectId) => {
   const rows = await executor.execute(
-    `SELECT group_concat(${POINT_COLUMNS.join(
-      ' || char(31) || ',
-    )}, char(31)) AS text
+    `SELECT group_concat(${POINT_SQL}, ${SEPARATOR_SQL}) AS text
      FROM point JOIN survey ON survey.id = point.surveyId
      WHERE point.projectId = ? AND point.deleted = 0 AND point.isListed AND survey.deleted = 0
-     GROUP BY point.rowid / ${POINTS_PER_TEXT}`,
+     GROUP BY point.rowid / ${POINTS_PER_ROW}`,
     [projectId],
   );
   return rows.flatMap(row => parsePoints(row.text));

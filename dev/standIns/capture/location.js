@@ -18,8 +18,11 @@ const createReading = () => {
 /** Reports the panel's position each second. With a fix age it reports once, as without a signal. */
 export const location = {
   subscribe: ({ onReading }) => {
-    const emitReading = () =>
-      !getConditions().isSearching && onReading(createReading());
+    const emitReading = () => {
+      if (!getConditions().isSearching) {
+        onReading(createReading());
+      }
+    };
     const timer = setInterval(
       () => !getConditions().fixAgeSeconds && emitReading(),
       READING_INTERVAL_MS,
